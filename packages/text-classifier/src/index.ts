@@ -1,0 +1,7 @@
+export { rankLabels, predictProbabilities } from './inference';
+export type { Classifier, ClassifierInput, LabelProbability } from './inference';
+export { isHanCharacter, normalizeText, tokenizeText } from './normalization';
+export { deserializeClassifier, serializeClassifier } from './serialization';
+export type { SerializedClassifier } from './serialization';
+export { trainClassifier } from './training';
+export type { TrainingExample, TrainingOptions } from './training';
