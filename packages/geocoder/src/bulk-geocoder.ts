@@ -1,7 +1,12 @@
 import { normalizeCountry } from './countries';
 import { toGeocodeMatch, type GeocodeMatch } from './geocode-match';
 import { loadIndex } from './load-index';
-import { findLocations, type LocationCandidate } from './location-index';
+import {
+  findLocations,
+  type IndexName,
+  type LocationCandidate,
+  type LocationIndex,
+} from './location-index';
 import { normalizeName } from './normalize-name';
 import { findPostcodeMatch, parsePostcode } from './postcodes';
 import { rankCandidates, scoreCandidate } from './ranking';
@@ -14,6 +19,9 @@ export interface BulkGeocoder {
   findTown(town: string, region: string | undefined, country: string): GeocodeMatch | undefined;
 }
 
+type Indexes = Record<IndexName, LocationIndex>;
+
+const MAX_CACHE_SIZE = 100_000;
 /** How far the best candidate must outscore the next when no region separates them. */
 const MIN_SCORE_RATIO = 10;
 
@@ -29,11 +37,40 @@ function isAmbiguous([best, next]: LocationCandidate[]): boolean {
   return scoreCandidate(best) < scoreCandidate(next) * MIN_SCORE_RATIO;
 }
 
+function findTownMatch(
+  indexes: Indexes,
+  town: string,
+  region: string | undefined,
+  country: string
+): GeocodeMatch | undefined {
+  const regionCode = region ? parseRegion(region, country) : undefined;
+  const key = normalizeName(town);
+  const isInArea = (candidate: LocationCandidate): boolean =>
+    candidate.country === country && (!regionCode || candidate.region === regionCode);
+
+  const cities = findLocations(indexes.cities, key).filter(isInArea);
+  const candidates = rankCandidates(
+    cities.length > 0 ? cities : findLocations(indexes.postcodes, key).filter(isInArea)
+  );
+  if (!candidates[0] || (!regionCode && isAmbiguous(candidates))) return undefined;
+  return toGeocodeMatch(candidates[0]);
+}
+
+/** The returned object caches its results, so create one per import and then discard it. */
 export async function loadBulkGeocoder(): Promise<BulkGeocoder> {
-  const [postcodeIndex, cityIndex] = await Promise.all([
-    loadIndex('postcodes'),
-    loadIndex('cities'),
-  ]);
+  const [postcodes, cities] = await Promise.all([loadIndex('postcodes'), loadIndex('cities')]);
+  const matchCache = new Map<string, GeocodeMatch | undefined>();
+
+  function getCachedMatch(
+    cacheKey: string,
+    findMatch: () => GeocodeMatch | undefined
+  ): GeocodeMatch | undefined {
+    if (matchCache.has(cacheKey)) return matchCache.get(cacheKey);
+    if (matchCache.size >= MAX_CACHE_SIZE) matchCache.clear();
+    const match = findMatch();
+    matchCache.set(cacheKey, match);
+    return match;
+  }
 
   return {
     findPostcode(postcode, country) {
@@ -41,22 +78,15 @@ export async function loadBulkGeocoder(): Promise<BulkGeocoder> {
       const text = countryCode === 'US' ? restoreLeadingZeros(postcode.trim()) : postcode;
       const parsedPostcode = parsePostcode(text, countryCode);
       if (parsedPostcode?.country !== countryCode) return undefined;
-      return findPostcodeMatch(postcodeIndex, parsedPostcode);
+      return getCachedMatch(parsedPostcode.code, () =>
+        findPostcodeMatch(postcodes, parsedPostcode)
+      );
     },
 
     findTown(town, region, country) {
-      const countryCode = normalizeCountry(country);
-      const regionCode = region ? parseRegion(region, countryCode) : undefined;
-      const key = normalizeName(town);
-      const isInArea = (candidate: LocationCandidate): boolean =>
-        candidate.country === countryCode && (!regionCode || candidate.region === regionCode);
-
-      const cities = findLocations(cityIndex, key).filter(isInArea);
-      const candidates = rankCandidates(
-        cities.length > 0 ? cities : findLocations(postcodeIndex, key).filter(isInArea)
+      return getCachedMatch([town, region, country].join('\t'), () =>
+        findTownMatch({ postcodes, cities }, town, region, normalizeCountry(country))
       );
-      if (!candidates[0] || (!regionCode && isAmbiguous(candidates))) return undefined;
-      return toGeocodeMatch(candidates[0]);
     },
   };
 }
