@@ -1,0 +1,3 @@
+<resources>
+  <color name="splashscreen_background">#1A1A2E</color>
+</resources>
