@@ -1,0 +1,4 @@
+// Used by Jest. Lazy imports mirror the inline requires of the release bundle.
+module.exports = {
+  presets: [['babel-preset-expo', { lazyImports: () => true }]],
+};
