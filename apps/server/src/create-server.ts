@@ -1,0 +1,70 @@
+import { once } from 'node:events';
+import { createServer as createHttpServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { getRequestListener } from '@hono/node-server';
+import { sql } from 'drizzle-orm';
+import { createContext, type ContextOptions } from './create-context';
+import { createFeatures } from './create-features';
+import { createAuthenticator } from './features/account/sessions';
+import type { ServerContext } from './platform/context';
+import type { ServerFeature } from './platform/feature';
+import { createHttpApp } from './platform/http/app';
+import { startJobRunner, type Job } from './platform/jobs';
+import { attachSocketServer } from './platform/socket/server';
+
+const SEED_LOCK_ID = 7_310_002;
+const DRAIN_TIMEOUT_MS = 10_000;
+
+export interface ServerOptions extends ContextOptions {
+  createExtraFeatures?: (context: ServerContext) => ServerFeature[];
+  /** Defaults to true. When false, jobs stay queued for another process. */
+  runsJobs?: boolean;
+}
+
+export interface ServerHandle {
+  port: number;
+  context: ServerContext;
+  jobs: Job[];
+  /** Stops accepting connections, drains in-flight work and closes the database pool. */
+  close(): Promise<void>;
+}
+
+async function seedContent(context: ServerContext, features: ServerFeature[]): Promise<void> {
+  await context.db.transaction(async transaction => {
+    await transaction.execute(sql`select pg_advisory_xact_lock(${SEED_LOCK_ID})`);
+    for (const feature of features) await feature.seedContent?.(transaction);
+  });
+}
+
+export async function createServer(options: ServerOptions): Promise<ServerHandle> {
+  const context = await createContext(options);
+  const features = [...createFeatures(context), ...(options.createExtraFeatures?.(context) ?? [])];
+  await seedContent(context, features);
+
+  const authenticateToken = createAuthenticator(context);
+  const httpServer = createHttpServer(
+    getRequestListener(createHttpApp(context, features, authenticateToken).fetch)
+  );
+  attachSocketServer(context, httpServer, features, authenticateToken);
+  await once(httpServer.listen(context.config.PORT, context.config.HOST), 'listening');
+
+  const jobs = features.flatMap(feature => feature.jobs ?? []);
+  const jobRunner =
+    options.runsJobs === false
+      ? undefined
+      : await startJobRunner(context.pool, jobs, context.logger);
+
+  return {
+    port: (httpServer.address() as AddressInfo).port,
+    context,
+    jobs,
+    async close() {
+      httpServer.close();
+      const drainTimer = setTimeout(() => httpServer.closeAllConnections(), DRAIN_TIMEOUT_MS);
+      await Promise.all([jobRunner?.stop(), ...features.map(feature => feature.close?.())]);
+      await context.io.close();
+      clearTimeout(drainTimer);
+      await context.pool.end();
+    },
+  };
+}

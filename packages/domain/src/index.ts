@@ -1,0 +1,5 @@
+export * from './crisis';
+export * from './errors';
+export * from './languages';
+export * from './local-date';
+export * from './primitives';

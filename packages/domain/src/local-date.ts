@@ -1,0 +1,19 @@
+import { DateTime, IANAZone } from 'luxon';
+import { z } from 'zod';
+
+export const timeZoneSchema = z
+  .string()
+  .max(64)
+  .refine(name => IANAZone.isValidZone(name), 'must be an IANA time zone name');
+
+/** Returns the calendar date of `instant` in `timeZone`, as YYYY-MM-DD. */
+export function getLocalDate(instant: Date, timeZone: string): string {
+  return DateTime.fromJSDate(instant, { zone: timeZone }).toISODate() as string;
+}
+
+export function getNextLocalMidnight(instant: Date, timeZone: string): Date {
+  return DateTime.fromJSDate(instant, { zone: timeZone })
+    .plus({ days: 1 })
+    .startOf('day')
+    .toJSDate();
+}
