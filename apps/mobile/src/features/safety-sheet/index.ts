@@ -1,0 +1,9 @@
+import type { AppFeature } from '../../ui/feature';
+
+declare module '../../ui/navigation' {
+  interface RouteParams {
+    SafetySheet: { childId?: string } | undefined;
+  }
+}
+
+export const safetySheetFeature: AppFeature = {};

@@ -1,0 +1,3 @@
+import type { AppFeature } from '../../ui/feature';
+
+export const tipsFeature: AppFeature = {};

@@ -1,0 +1,3 @@
+import type { MapServices } from '.';
+
+export const deviceMapServices: MapServices = {};

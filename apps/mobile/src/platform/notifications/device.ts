@@ -1,0 +1,5 @@
+import type { NotificationServices } from '.';
+
+export const deviceNotificationServices: NotificationServices = {
+  notifier: { requestPermission: async () => false },
+};

@@ -1,0 +1,3 @@
+export interface NotificationServices {
+  notifier: { requestPermission(): Promise<boolean> };
+}

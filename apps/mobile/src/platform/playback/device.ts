@@ -1,0 +1,3 @@
+import type { PlaybackServices } from '.';
+
+export const devicePlaybackServices: PlaybackServices = {};

@@ -1,0 +1,29 @@
+import { File, Paths } from 'expo-file-system';
+import Share from 'react-native-share';
+
+export interface TextFile {
+  fileName: string;
+  mimeType: string;
+  content: string;
+}
+
+/** The system share sheet. Cancelling it is not an error. */
+export interface Sharing {
+  shareText(text: string): Promise<void>;
+  shareTextFile(file: TextFile): Promise<void>;
+}
+
+export async function shareLocalFile(uri: string, mimeType: string): Promise<void> {
+  await Share.open({ url: uri, type: mimeType, failOnCancel: false });
+}
+
+export const deviceSharing: Sharing = {
+  async shareText(text) {
+    await Share.open({ message: text, failOnCancel: false });
+  },
+  async shareTextFile({ fileName, mimeType, content }) {
+    const file = new File(Paths.cache, fileName);
+    file.write(content);
+    await shareLocalFile(file.uri, mimeType);
+  },
+};

@@ -1,0 +1,3 @@
+import type { VoiceServices } from '.';
+
+export const deviceVoiceServices: VoiceServices = {};

@@ -1,0 +1,69 @@
+import type { i18n as I18n } from 'i18next';
+import { applyLanguage, createI18n } from '../i18n/create-i18n';
+import type { AppServices } from '../platform/services';
+import { api } from '../sync/api';
+import { startConnectionMonitor } from '../sync/connection-monitor';
+import { createStore, type StoreHandle } from '../sync/create-store';
+import { observeStore } from '../sync/observe-store';
+import { startOutboxProcessor } from '../sync/outbox-processor';
+import { restoreSession } from '../sync/session-thunks';
+import { startSocketConnection } from '../sync/socket';
+import { FEATURES } from './features';
+import { loadFonts } from './fonts';
+
+interface Runtime {
+  store: StoreHandle['store'];
+  i18n: I18n;
+  /** Loads stored state and starts background work. Returns a function that stops it. */
+  start(onReady: () => void): () => void;
+}
+
+export function createRuntime(services: AppServices): Runtime {
+  const i18n = createI18n();
+  const { store, extra } = createStore(
+    services,
+    FEATURES.flatMap(feature => feature.persistedSlices ?? []),
+    FEATURES.flatMap(feature => feature.transientSlices ?? [])
+  );
+
+  function startListeners(): (() => void)[] {
+    return [
+      store.subscribe(() => void extra.persistence.flush()),
+      observeStore(
+        store,
+        state => state.preferences.language,
+        language => applyLanguage(i18n, language)
+      ),
+      startConnectionMonitor(store, services.apiUrl),
+      ...FEATURES.flatMap(feature => feature.startListeners?.(store, extra) ?? []),
+      startSocketConnection(store, extra.socket),
+      startOutboxProcessor({
+        store,
+        sendRequest: extra.sendRequest,
+        flushStorage: extra.persistence.flush,
+        getHandlers: () => FEATURES.flatMap(feature => feature.getOutboxHandlers?.() ?? []),
+      }),
+    ];
+  }
+
+  return {
+    store,
+    i18n,
+    start(onReady) {
+      let stopFunctions: (() => void)[] = [];
+      let isStopped = false;
+      // The app opens even if a font or the stored state is unreadable: it holds the emergency numbers.
+      void Promise.allSettled([loadFonts(), store.dispatch(restoreSession())]).then(() => {
+        if (isStopped) return;
+        stopFunctions = startListeners();
+        onReady();
+      });
+      return () => {
+        isStopped = true;
+        stopFunctions.forEach(stopListener => stopListener());
+        // After any queued write, which would otherwise see an empty cache and delete the stored one.
+        void extra.persistence.flush().then(() => store.dispatch(api.util.resetApiState()));
+      };
+    },
+  };
+}

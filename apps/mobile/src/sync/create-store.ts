@@ -1,0 +1,80 @@
+import { combineSlices, configureStore, type Reducer, type Store } from '@reduxjs/toolkit';
+import type { AppServices } from '../platform/services';
+import { api } from './api';
+import { connectionSlice } from './connection';
+import { createRequestSender } from './http';
+import { outboxSlice } from './outbox';
+import { createPersistence } from './persistence';
+import { preferencesSlice } from './preferences';
+import { accountStateLoaded, sessionSlice } from './session';
+import { expireSession } from './session-thunks';
+import { createSocket } from './socket';
+import type { AppState, AppStore, ThunkExtra } from './store-types';
+
+export interface FeatureSlice {
+  reducerPath: string;
+  // `never` accepts a reducer of any state type.
+  reducer(state: never, action: never): unknown;
+}
+
+export interface StoreHandle {
+  store: AppStore & Store<AppState>;
+  extra: ThunkExtra;
+}
+
+/** Both kinds of feature slice are reset when the account changes. */
+export function createStore(
+  services: AppServices,
+  persistedSlices: FeatureSlice[],
+  transientSlices: FeatureSlice[]
+): StoreHandle {
+  const featureReducers = Object.fromEntries(
+    [...persistedSlices, ...transientSlices].map(slice => [
+      slice.reducerPath,
+      slice.reducer as Reducer,
+    ])
+  );
+  const combinedReducer = combineSlices(
+    api,
+    connectionSlice,
+    outboxSlice,
+    preferencesSlice,
+    sessionSlice,
+    featureReducers
+  ) as unknown as Reducer<AppState>;
+
+  const rootReducer: Reducer<AppState> = (state, action) => {
+    if (!state || !accountStateLoaded.match(action)) return combinedReducer(state, action);
+    const { api: apiState, connection, preferences } = state;
+    return combinedReducer(
+      { ...action.payload.slices, api: apiState, connection, preferences } as AppState,
+      action
+    );
+  };
+
+  const extra: ThunkExtra = {
+    services,
+    socket: services.socket ?? createSocket(services.apiUrl),
+    persistence: createPersistence(
+      () => store,
+      persistedSlices.map(slice => slice.reducerPath)
+    ),
+    sendRequest: createRequestSender(
+      services,
+      () => store.getState().session.token,
+      () => void store.dispatch(expireSession())
+    ),
+  };
+  const store: StoreHandle['store'] = configureStore({
+    reducer: rootReducer,
+    devTools: false,
+    // Both checks walk the whole cache on every action.
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: extra },
+        serializableCheck: false,
+        immutableCheck: false,
+      }).concat(api.middleware),
+  });
+  return { store, extra };
+}

@@ -1,0 +1,133 @@
+import type { User } from '@steadykin/domain/account';
+import { connectionChanged } from './connection';
+import type { OutboxEntry } from './outbox';
+import { selectPersistedQueries, toStoredQuery } from './persisted-queries';
+import { preferencesChanged, type PreferencesState } from './preferences';
+import {
+  deleteRecords,
+  listRecordKeys,
+  readRecords,
+  writeRecords,
+  type Records,
+} from './record-storage';
+import type { AccountState } from './session';
+import type { AppState, AppStore } from './store-types';
+
+const DEVICE_PREFIX = 'device/';
+const PREFERENCES_KEY = `${DEVICE_PREFIX}preferences`;
+const USER_KEY = `${DEVICE_PREFIX}user`;
+
+export interface Persistence {
+  /** Restores the preferences, and returns the user whose state the device last showed. */
+  loadDeviceState(): Promise<User | null>;
+  loadAccountState(userId: string): Promise<Pick<AccountState, 'slices' | 'queries'>>;
+  deleteAccountState(userId: string): Promise<void>;
+  /** Writes what changed since the last write. A failure sets `hasStorageFailure`. */
+  flush(): Promise<void>;
+}
+
+/** `revision` is compared by reference to decide whether `value` needs writing. */
+type Snapshot = Map<string, { revision: unknown; value: unknown }>;
+
+function getAccountPrefix(userId: string): string {
+  return `account/${userId}/`;
+}
+
+function getRecordsByName(records: Records, prefix: string): Record<string, unknown> {
+  const entries = [...records].filter(([key]) => key.startsWith(prefix));
+  return Object.fromEntries(entries.map(([key, value]) => [key.slice(prefix.length), value]));
+}
+
+export function createPersistence(
+  getStore: () => AppStore,
+  persistedSliceNames: string[]
+): Persistence {
+  const writtenRevisions = new Map<string, unknown>();
+  let lastWrite = Promise.resolve();
+  let queuedWrite: Promise<void> | undefined;
+
+  function createSnapshot(state: AppState): Snapshot {
+    const snapshot: Snapshot = new Map();
+    const addRecord = (key: string, value: unknown, revision = value): void =>
+      void snapshot.set(key, { value, revision });
+    addRecord(PREFERENCES_KEY, state.preferences);
+    addRecord(USER_KEY, state.session.user);
+    if (!state.session.user) return snapshot;
+
+    const prefix = getAccountPrefix(state.session.user.id);
+    for (const name of persistedSliceNames)
+      addRecord(`${prefix}slice/${name}`, state[name as keyof AppState]);
+    for (const entry of state.outbox) addRecord(`${prefix}outbox/${entry.id}`, entry);
+    const isStored = (cacheKey: string): boolean =>
+      writtenRevisions.has(`${prefix}query/${cacheKey}`);
+    for (const [cacheKey, query] of selectPersistedQueries(state, isStored)) {
+      addRecord(`${prefix}query/${cacheKey}`, toStoredQuery(query), query.data);
+    }
+    return snapshot;
+  }
+
+  async function writeChanges(): Promise<void> {
+    const state = getStore().getState();
+    const snapshot = createSnapshot(state);
+    const prefix = state.session.user && getAccountPrefix(state.session.user.id);
+    const changed = [...snapshot].filter(
+      ([key, { revision }]) => writtenRevisions.get(key) !== revision
+    );
+    const removedKeys = [...writtenRevisions.keys()].filter(
+      key => prefix && key.startsWith(prefix) && !snapshot.has(key)
+    );
+    // Writing first means that a crash in between replays a sent entry and loses nothing.
+    await writeRecords(changed.map(([key, { value }]) => [key, value]));
+    changed.forEach(([key, { revision }]) => writtenRevisions.set(key, revision));
+    await deleteRecords(removedKeys);
+    removedKeys.forEach(key => writtenRevisions.delete(key));
+  }
+
+  function flush(): Promise<void> {
+    queuedWrite ??= lastWrite.then(async () => {
+      queuedWrite = undefined;
+      const hasStorageFailure = await writeChanges().then(
+        () => false,
+        () => true
+      );
+      const store = getStore();
+      if (hasStorageFailure !== store.getState().connection.hasStorageFailure)
+        store.dispatch(connectionChanged({ hasStorageFailure }));
+    });
+    lastWrite = queuedWrite;
+    return queuedWrite;
+  }
+
+  return {
+    flush,
+    async loadDeviceState() {
+      const records = await readRecords(DEVICE_PREFIX);
+      getStore().dispatch(preferencesChanged(records.get(PREFERENCES_KEY) as PreferencesState));
+      return (records.get(USER_KEY) as User | undefined) ?? null;
+    },
+    async loadAccountState(userId) {
+      await lastWrite;
+      const prefix = getAccountPrefix(userId);
+      const records = await readRecords(prefix);
+      for (const [key, value] of records) {
+        writtenRevisions.set(
+          key,
+          key.startsWith(`${prefix}query/`) ? (value as { data: unknown }).data : value
+        );
+      }
+      const outbox = (
+        Object.values(getRecordsByName(records, `${prefix}outbox/`)) as OutboxEntry[]
+      ).sort((left, right) => left.sequence - right.sequence);
+      return {
+        slices: { ...getRecordsByName(records, `${prefix}slice/`), outbox },
+        queries: getRecordsByName(records, `${prefix}query/`),
+      };
+    },
+    async deleteAccountState(userId) {
+      await flush();
+      const keys = await listRecordKeys(getAccountPrefix(userId));
+      await deleteRecords(keys);
+      keys.forEach(key => writtenRevisions.delete(key));
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import type { SignInResult } from '@steadykin/domain/account';
+import { api } from './api';
+import { accountStateLoaded, tokenExpired } from './session';
+import type { AppThunk } from './store-types';
+
+const TOKEN_KEY = 'sessionToken';
+
+export function restoreSession(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services, persistence }) => {
+    const user = await persistence.loadDeviceState();
+    // The iOS keychain outlives an uninstall, so a token without a stored user is stale.
+    if (!user) return;
+    const [token, stored] = await Promise.all([
+      services.secureStorage.getItem(TOKEN_KEY),
+      persistence.loadAccountState(user.id),
+    ]);
+    dispatch(accountStateLoaded({ token, user, ...stored }));
+  };
+}
+
+export function startSession({ token, user }: SignInResult): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services, persistence }) => {
+    const stored = await persistence.loadAccountState(user.id);
+    await services.secureStorage.setItem(TOKEN_KEY, token);
+    dispatch(api.util.resetApiState());
+    dispatch(accountStateLoaded({ token, user, ...stored }));
+  };
+}
+
+/** Keeps the account's cache, drafts and outbox for its next sign-in. */
+export function expireSession(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services }) => {
+    dispatch(tokenExpired());
+    await services.secureStorage.removeItem(TOKEN_KEY);
+  };
+}
+
+/** Removes the token and everything that the device stores for the account. */
+export function clearSession(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services, persistence }) => {
+    const { user } = getState().session;
+    dispatch(accountStateLoaded({ token: null, user: null, slices: {}, queries: {} }));
+    dispatch(api.util.resetApiState());
+    await services.secureStorage.removeItem(TOKEN_KEY);
+    if (user) await persistence.deleteAccountState(user.id);
+  };
+}
