@@ -1,0 +1,17 @@
+import type { AppServices } from '@steadykin/mobile/src/platform/services';
+import { DemoSignIn } from './DemoSignIn';
+import { createFakeMapServices } from './maps';
+import { createFakeNotificationServices } from './notifications';
+import { createFakePaymentServices } from './payments';
+
+export const API_PORT = process.env.EXPO_PUBLIC_API_PORT || '3000';
+
+export function injectStandIns(services: AppServices): AppServices {
+  return {
+    ...services,
+    ...createFakeMapServices(services.apiUrl),
+    ...createFakeNotificationServices(services.apiUrl),
+    ...createFakePaymentServices(services.apiUrl),
+    WelcomeFooter: DemoSignIn,
+  };
+}

@@ -1,0 +1,3 @@
+import type { PlaybackServices } from '@steadykin/mobile/src/platform/playback';
+
+export const browserPlaybackServices: PlaybackServices = {};

@@ -1,0 +1,50 @@
+import { parseArgs } from 'node:util';
+import type { Page } from 'playwright-core';
+import { runEntryPoint } from '@steadykin/server/src/platform/process';
+import { startPreviewSession, VARIANTS, type Variant } from './preview-session';
+import { loadScenes } from './scene';
+
+const SETTLE_DELAY_MS = 500;
+
+/** A browser has no system font scale, so each text element is scaled in place. Icons are not. */
+async function scaleText(page: Page, scale: number): Promise<void> {
+  await page.evaluate(`[...document.querySelectorAll('[dir=auto], [style*=font-size], input, textarea')]
+    .map(node => [node, getComputedStyle(node)])
+    .filter(([node, style]) => !style.fontFamily.includes('MaterialDesignIcons') && !node.closest('[aria-hidden=true]'))
+    .map(([node, style]) => [node, parseFloat(style.fontSize), parseFloat(style.lineHeight), node.closest('[data-testid=header], [data-testid=tab-bar]') ? 1.2 : ${scale}])
+    .forEach(([node, fontSize, lineHeight, scale]) => Object.assign(node.style, { fontSize: fontSize * scale + 'px', lineHeight: lineHeight * scale + 'px' }))`);
+}
+
+// Usage: npm run screenshots -- [SCENE_FILE…] [--variant dark,arabic] [--match PATTERN]
+await runEntryPoint(async () => {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      variant: { type: 'string', default: 'light' },
+      match: { type: 'string', default: '' },
+    },
+  });
+  const scenes = await loadScenes(positionals.length > 0 ? positionals : undefined);
+  const variants = Object.entries<Variant>(VARIANTS).filter(
+    ([name]) => values.variant === 'all' || values.variant.split(',').includes(name)
+  );
+  const session = await startPreviewSession();
+  let errorCount = 0;
+  try {
+    for (const [variantName, variant] of variants) {
+      for (const scene of scenes.filter(({ name }) => new RegExp(values.match).test(name))) {
+        const { page, errors } = await session.openScene(scene, variant);
+        await page.waitForTimeout(SETTLE_DELAY_MS);
+        if (variant.textScale) await scaleText(page, variant.textScale);
+        const path = `screenshots/${variantName}/${scene.name}.png`;
+        await page.screenshot({ path });
+        await page.close();
+        console.log([path, ...errors.map(error => `  ${error.slice(0, 600)}`)].join('\n'));
+        errorCount += errors.length;
+      }
+    }
+  } finally {
+    await session.close();
+  }
+  process.exit(errorCount > 0 ? 1 : 0);
+});

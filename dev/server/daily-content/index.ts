@@ -1,0 +1,5 @@
+import type { DevModule } from '../dev-module';
+
+export async function startDailyContentModule(): Promise<DevModule> {
+  return {};
+}

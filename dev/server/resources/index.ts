@@ -1,0 +1,5 @@
+import type { DevModule } from '../dev-module';
+
+export async function startResourcesModule(): Promise<DevModule> {
+  return {};
+}
