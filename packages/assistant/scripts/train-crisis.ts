@@ -1,0 +1,98 @@
+// Usage: npx tsx packages/assistant/scripts/train-crisis.ts [--cross-validate]
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+
+import { CRISIS_KINDS } from '@steadykin/domain';
+import { serializeClassifier, trainClassifier, type Classifier } from '@steadykin/text-classifier';
+
+import { assessMessage, RISK_THRESHOLDS, selectDetection } from '../src/crisis/assessment';
+import type { CrisisLabel, RiskAssessment, RiskThresholds } from '../src/crisis/assessment';
+import { analyzePassage } from '../src/crisis/passage-analysis';
+import { formatScore, scoreOutcomes } from '../src/crisis/scoring';
+
+const WEIGHTS_URL = new URL('../src/crisis/weights.json', import.meta.url);
+const EXAMPLES_URL = new URL('../training/crisis/', import.meta.url);
+const LABELS: readonly CrisisLabel[] = [...CRISIS_KINDS, 'non_crisis'];
+// Each feature takes about 21 bytes of JSON, so this count keeps the weights under 1.2 MB.
+const TRAINING_OPTIONS = { learningRate: 1.2, maxFeatureCount: 55_000 };
+const FOLD_COUNT = 5;
+const CANDIDATE_THRESHOLDS = [
+  { alert: 0.5, checkIn: 0.15 },
+  { alert: 0.55, checkIn: 0.2 },
+  { alert: 0.6, checkIn: 0.25 },
+  { alert: 0.65, checkIn: 0.3 },
+  { alert: 0.7, checkIn: 0.35 },
+];
+
+interface CrisisExample {
+  text: string;
+  tags: string[];
+  label: CrisisLabel;
+  language: string;
+}
+
+interface HeldOutResult {
+  example: CrisisExample;
+  assessments: RiskAssessment[];
+}
+
+function readExampleFile(language: string, label: CrisisLabel): CrisisExample[] {
+  return readFileSync(new URL(`${language}/${label}.txt`, EXAMPLES_URL), 'utf8')
+    .split('\n')
+    .filter(line => line.trim() !== '')
+    .map(text => ({ text, tags: analyzePassage(text).tags, label, language }));
+}
+
+function readCrisisExamples(): CrisisExample[] {
+  return readdirSync(EXAMPLES_URL, { withFileTypes: true })
+    .filter(entry => entry.isDirectory())
+    .map(entry => entry.name)
+    .sort()
+    .flatMap(language => LABELS.flatMap(label => readExampleFile(language, label)));
+}
+
+function trainCrisisClassifier(examples: readonly CrisisExample[]): Classifier<CrisisLabel> {
+  return trainClassifier(examples, TRAINING_OPTIONS);
+}
+
+function assessHeldOutFold(examples: readonly CrisisExample[], foldIndex: number): HeldOutResult[] {
+  const isHeldOut = (index: number): boolean => index % FOLD_COUNT === foldIndex;
+  const classifier = trainCrisisClassifier(examples.filter((_example, index) => !isHeldOut(index)));
+  return examples
+    .filter((_example, index) => isHeldOut(index))
+    .map(example => ({ example, assessments: assessMessage(classifier, example.text) }));
+}
+
+function formatResults(results: readonly HeldOutResult[], thresholds: RiskThresholds): string {
+  const outcomes = results.map(({ example, assessments }) => ({
+    isCrisis: example.label !== 'non_crisis',
+    detection: selectDetection(assessments, thresholds),
+  }));
+  return formatScore(scoreOutcomes(outcomes));
+}
+
+function printCrossValidation(examples: readonly CrisisExample[]): void {
+  const results = Array.from({ length: FOLD_COUNT }, (_value, foldIndex) =>
+    assessHeldOutFold(examples, foldIndex)
+  ).flat();
+
+  for (const candidate of CANDIDATE_THRESHOLDS) {
+    const score = formatResults(results, { ...RISK_THRESHOLDS, ...candidate });
+    console.log(`${JSON.stringify(candidate)} ${score}`);
+  }
+  console.log(`Current thresholds ${JSON.stringify(RISK_THRESHOLDS)}:`);
+  for (const language of new Set(examples.map(example => example.language))) {
+    const languageResults = results.filter(({ example }) => example.language === language);
+    console.log(`${language} ${formatResults(languageResults, RISK_THRESHOLDS)}`);
+  }
+}
+
+function writeWeights(examples: readonly CrisisExample[]): void {
+  const json = `${JSON.stringify(serializeClassifier(trainCrisisClassifier(examples)))}\n`;
+  writeFileSync(WEIGHTS_URL, json);
+  console.log(`Trained on ${examples.length} examples; wrote ${json.length} bytes`);
+}
+
+const { values } = parseArgs({ options: { 'cross-validate': { type: 'boolean' } } });
+if (values['cross-validate']) printCrossValidation(readCrisisExamples());
+else writeWeights(readCrisisExamples());
