@@ -1,4 +1,10 @@
+import { observeStore } from '../../sync/observe-store';
+import { selectIsSignedIn } from '../../sync/session';
+import type { AppStore, ThunkExtra } from '../../sync/store-types';
 import type { AppFeature } from '../../ui/feature';
+import { NotificationEffects } from './NotificationEffects';
+import { NotificationSettingsScreen } from './NotificationSettingsScreen';
+import { NotificationsScreen } from './NotificationsScreen';
 
 declare module '../../ui/navigation' {
   interface RouteParams {
@@ -7,4 +13,22 @@ declare module '../../ui/navigation' {
   }
 }
 
-export const notificationsFeature: AppFeature = {};
+function cancelAlertsOnSignOut(store: AppStore, { services }: ThunkExtra): () => void {
+  let wasSignedIn = false;
+  return observeStore(store, selectIsSignedIn, isSignedIn => {
+    if (wasSignedIn && !isSignedIn) void services.notifier.cancelAllAlerts();
+    wasSignedIn = isSignedIn;
+  });
+}
+
+export const notificationsFeature: AppFeature = {
+  screens: {
+    Notifications: { path: 'notifications', getComponent: () => NotificationsScreen },
+    NotificationSettings: {
+      path: 'notifications/settings',
+      getComponent: () => NotificationSettingsScreen,
+    },
+  },
+  startListeners: cancelAlertsOnSignOut,
+  SessionEffects: NotificationEffects,
+};

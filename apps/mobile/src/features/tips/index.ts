@@ -1,3 +1,14 @@
 import type { AppFeature } from '../../ui/feature';
+import { TipReminders } from './TipReminders';
+import { TipScreen } from './TipScreen';
 
-export const tipsFeature: AppFeature = {};
+declare module '../../ui/navigation' {
+  interface RouteParams {
+    Tip: { id: string };
+  }
+}
+
+export const tipsFeature: AppFeature = {
+  screens: { Tip: { path: 'tips/:id', getComponent: () => TipScreen } },
+  SessionEffects: TipReminders,
+};

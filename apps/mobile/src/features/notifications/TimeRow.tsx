@@ -1,0 +1,75 @@
+import { TIME_STEP_MINUTES, MINUTES_PER_DAY } from '@steadykin/domain/notifications';
+import { DateTime } from 'luxon';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../i18n/language';
+import { Chip } from '../../ui/Chip';
+import { Row, Section } from '../../ui/layout';
+import { ListRow } from '../../ui/ListRow';
+import { Sheet } from '../../ui/Sheet';
+
+const DAY_PERIODS = ['morning', 'afternoon', 'evening', 'night'] as const;
+const PERIOD_MINUTES = MINUTES_PER_DAY / DAY_PERIODS.length;
+const MORNING_START_MINUTE = 6 * 60;
+
+function listPeriodMinutes(periodIndex: number): number[] {
+  const startMinute = (MORNING_START_MINUTE + periodIndex * PERIOD_MINUTES) % MINUTES_PER_DAY;
+  return Array.from(
+    { length: PERIOD_MINUTES / TIME_STEP_MINUTES },
+    (_, stepIndex) => startMinute + stepIndex * TIME_STEP_MINUTES
+  );
+}
+
+interface TimeRowProps {
+  title: string;
+  /** Minutes after midnight. */
+  minute: number;
+  note?: string;
+  onChange(minute: number): void;
+}
+
+/** A row that shows a time of day and opens a choice of half hours. */
+export function TimeRow({ title, minute, note, onChange }: TimeRowProps): ReactElement {
+  const { t } = useTranslation('notifications');
+  const locale = useLanguage();
+  const [isOpen, setIsOpen] = useState(false);
+  const formatMinute = (value: number): string =>
+    DateTime.fromMillis(value * 60_000, { zone: 'utc', locale }).toLocaleString(
+      DateTime.TIME_SIMPLE
+    );
+
+  function selectMinute(value: number): void {
+    setIsOpen(false);
+    onChange(value);
+  }
+
+  return (
+    <>
+      <ListRow
+        title={title}
+        description={note ? `${formatMinute(minute)} · ${note}` : formatMinute(minute)}
+        icon="clock-outline"
+        tone="neutral"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={title} onClose={() => setIsOpen(false)}>
+          {DAY_PERIODS.map((period, periodIndex) => (
+            <Section key={period} title={t(`periods.${period}`)}>
+              <Row wraps gap="xs">
+                {listPeriodMinutes(periodIndex).map(value => (
+                  <Chip
+                    key={value}
+                    label={formatMinute(value)}
+                    isSelected={value === minute}
+                    onPress={() => selectMinute(value)}
+                  />
+                ))}
+              </Row>
+            </Section>
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}
