@@ -1,5 +1,11 @@
 import type { PaymentServices } from '@steadykin/mobile/src/platform/payments';
+import { createElement } from 'react';
+import { BillingPanel } from './BillingPanel';
+import { FakeBilling } from './fake-billing';
+import { FakeCardField } from './FakeCardField';
 
-export function createFakePaymentServices(_apiUrl: string): PaymentServices {
-  return {};
+export function createFakePaymentServices(apiUrl: string): PaymentServices {
+  const billing = new FakeBilling(apiUrl);
+  billing.PaywallFooter = () => createElement(BillingPanel, { billing });
+  return { billing, CardField: FakeCardField };
 }

@@ -4,15 +4,42 @@ import { instantSchema } from '../primitives';
 export const planSchema = z.enum(['monthly', 'yearly']);
 export type Plan = z.infer<typeof planSchema>;
 
+/**
+ * `cancelled` means that the store revoked the purchase. A subscription whose renewal was turned
+ * off stays `active`, with `willRenew` false, until the paid period ends.
+ */
 export const subscriptionStateSchema = z.enum(['active', 'grace', 'expired', 'cancelled']);
 export type SubscriptionState = z.infer<typeof subscriptionStateSchema>;
 
 export const subscriptionSchema = z.object({
   plan: planSchema,
   state: subscriptionStateSchema,
+  /** The end of the paid period or, in `grace`, of the grace period. */
   expiresAt: instantSchema,
 });
 export type Subscription = z.infer<typeof subscriptionSchema>;
+
+/** The subscription's fields are null for an account that has never subscribed. */
+export const premiumStatusSchema = z.object({
+  plan: planSchema.nullable(),
+  state: subscriptionStateSchema.nullable(),
+  expiresAt: instantSchema.nullable(),
+  willRenew: z.boolean(),
+  /** The end of a current staff grant. */
+  grantedUntil: instantSchema.nullable(),
+  isPremium: z.boolean(),
+});
+export type PremiumStatus = z.infer<typeof premiumStatusSchema>;
+
+export const purchaseSchema = z.object({
+  plan: planSchema,
+  receipt: z.string().min(1).max(100_000),
+});
+export type Purchase = z.infer<typeof purchaseSchema>;
+
+/** A null `expiresAt` withdraws the grant. */
+export const premiumGrantRequestSchema = z.object({ expiresAt: instantSchema.nullable() });
+export type PremiumGrantRequest = z.infer<typeof premiumGrantRequestSchema>;
 
 export function isSubscriptionEntitled(
   subscription: Pick<Subscription, 'state' | 'expiresAt'>,

@@ -1,4 +1,6 @@
 import type { AppFeature } from '../../ui/feature';
+import { PaywallScreen } from './PaywallScreen';
+import { PurchaseSync } from './PurchaseSync';
 
 declare module '../../ui/navigation' {
   interface RouteParams {
@@ -6,4 +8,7 @@ declare module '../../ui/navigation' {
   }
 }
 
-export const subscriptionsFeature: AppFeature = {};
+export const subscriptionsFeature: AppFeature = {
+  screens: { Paywall: { path: 'premium', getComponent: () => PaywallScreen } },
+  SessionEffects: PurchaseSync,
+};

@@ -1,15 +1,71 @@
-import { isSubscriptionEntitled } from '@steadykin/domain/subscriptions';
+import { isSubscriptionEntitled, type PremiumStatus } from '@steadykin/domain/subscriptions';
 import { eq } from 'drizzle-orm';
+import { createNotFoundError } from '../../platform/api-error';
 import type { ServerContext } from '../../platform/context';
-import { subscriptions } from './tables';
+import { users } from '../account/tables';
+import { premiumGrants, subscriptions } from './tables';
 
-export async function hasPremiumAccess(
-  { db, getNow }: ServerContext,
+type AccessContext = Pick<ServerContext, 'db' | 'getNow'>;
+
+export async function getPremiumStatus(
+  { db, getNow }: AccessContext,
   userId: string
-): Promise<boolean> {
-  const [subscription] = await db
-    .select()
-    .from(subscriptions)
-    .where(eq(subscriptions.userId, userId));
-  return subscription !== undefined && isSubscriptionEntitled(subscription, getNow());
+): Promise<PremiumStatus> {
+  const { plan, state, expiresAt, willRenew } = subscriptions;
+  const [row] = await db
+    .select({
+      subscription: { plan, state, expiresAt, willRenew },
+      grantExpiresAt: premiumGrants.expiresAt,
+    })
+    .from(users)
+    .leftJoin(subscriptions, eq(subscriptions.userId, users.id))
+    .leftJoin(premiumGrants, eq(premiumGrants.userId, users.id))
+    .where(eq(users.id, userId));
+
+  const now = getNow();
+  const grantedUntil =
+    row?.grantExpiresAt && new Date(row.grantExpiresAt) > now ? row.grantExpiresAt : null;
+  const subscription = row?.subscription;
+  if (!subscription) {
+    return {
+      plan: null,
+      state: null,
+      expiresAt: null,
+      willRenew: false,
+      grantedUntil,
+      isPremium: grantedUntil !== null,
+    };
+  }
+  const isEntitled = isSubscriptionEntitled(subscription, now);
+  return {
+    ...subscription,
+    // The stored state can trail the clock until the refresh job runs.
+    state: isEntitled || subscription.state === 'cancelled' ? subscription.state : 'expired',
+    grantedUntil,
+    isPremium: isEntitled || grantedUntil !== null,
+  };
+}
+
+export async function hasPremiumAccess(context: AccessContext, userId: string): Promise<boolean> {
+  return (await getPremiumStatus(context, userId)).isPremium;
+}
+
+/** Gives premium access until `expiresAt`, or withdraws the grant when it is null. */
+export async function grantPremium(
+  context: AccessContext,
+  userId: string,
+  expiresAt: string | null
+): Promise<PremiumStatus> {
+  const { db } = context;
+  if ((await db.$count(users, eq(users.id, userId))) === 0)
+    throw createNotFoundError('User', userId);
+  if (expiresAt === null) {
+    await db.delete(premiumGrants).where(eq(premiumGrants.userId, userId));
+  } else {
+    await db
+      .insert(premiumGrants)
+      .values({ userId, expiresAt })
+      .onConflictDoUpdate({ target: premiumGrants.userId, set: { expiresAt } });
+  }
+  return getPremiumStatus(context, userId);
 }
