@@ -1,0 +1,9 @@
+import { z } from 'zod';
+
+/** What happens to the account's posts and comments. */
+export const postDispositionSchema = z.enum(['anonymize', 'delete']);
+export type PostDisposition = z.infer<typeof postDispositionSchema>;
+
+export const deleteAccountQuerySchema = z.object({
+  posts: postDispositionSchema.default('anonymize'),
+});
