@@ -1,4 +1,6 @@
 import type { AppFeature } from '../../ui/feature';
+import { stepProgressWrite } from './endpoints';
+import { RbtPathScreen } from './RbtPathScreen';
 
 declare module '../../ui/navigation' {
   interface RouteParams {
@@ -6,4 +8,7 @@ declare module '../../ui/navigation' {
   }
 }
 
-export const rbtPathFeature: AppFeature = {};
+export const rbtPathFeature: AppFeature = {
+  screens: { RbtPath: { path: 'rbt/path', getComponent: () => RbtPathScreen } },
+  getOutboxHandlers: () => [stepProgressWrite],
+};

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useFormatters } from '../../i18n/format';
+import { AppText } from '../../ui/AppText';
+import { Icon, type IconName } from '../../ui/Icon';
+import { Row } from '../../ui/layout';
+import { TONE_COLORS, type Tone } from '../../ui/palette';
+import { useTheme } from '../../ui/theme';
+import { RADIUS, SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+
+const CELL_SIZE = 52;
+
+export interface NumberCell {
+  number: number;
+  /** The accessible name. */
+  label: string;
+  tone?: Tone;
+  /** Repeats the meaning of `tone`, so that color does not carry it alone. */
+  icon?: IconName;
+}
+
+export function NumberGrid({
+  cells,
+  onSelect,
+}: {
+  cells: NumberCell[];
+  onSelect(number: number): void;
+}): ReactElement {
+  const { colors } = useTheme();
+  const { formatNumber } = useFormatters();
+  return (
+    <Row wraps>
+      {cells.map(({ number, label, tone, icon }) => {
+        const content = tone ? TONE_COLORS[tone].content : 'text';
+        const backgroundColor = colors[tone ? TONE_COLORS[tone].container : 'surface'];
+        return (
+          <Touchable
+            key={number}
+            label={label}
+            onPress={() => onSelect(number)}
+            style={{
+              minWidth: CELL_SIZE,
+              minHeight: CELL_SIZE,
+              padding: SPACING.xs,
+              alignItems: 'center',
+              borderRadius: RADIUS.small,
+              borderWidth: 1,
+              borderColor: tone ? backgroundColor : colors.outline,
+              backgroundColor,
+            }}
+          >
+            <AppText variant="label" color={content}>
+              {formatNumber(number)}
+            </AppText>
+            {icon && <Icon name={icon} size={16} color={content} />}
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}

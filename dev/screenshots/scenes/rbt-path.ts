@@ -1,0 +1,12 @@
+import type { Scene } from '../scene';
+
+export const scenes: Scene[] = [
+  {
+    name: 'rbt-path',
+    user: { role: 'rbt_applicant' },
+    path: 'rbt/path',
+    async interact({ press }) {
+      await press('rbt-path:markDone');
+    },
+  },
+];
