@@ -1,0 +1,6 @@
+export { listChoices } from './choices';
+export { advanceDialogue, OPENING_TURN, preloadDialogue, type DialogueTurn } from './dialogue';
+export { createRewordingRequest, isAcceptableRewording, isRewordable } from './rewording';
+export { formatLine, type LineKey } from './script';
+export { classifySituation } from './situation-classifier';
+export { createCallSummary, formatSummaryMarkdown, type CallSummary } from './summary';
