@@ -1,6 +1,7 @@
 import { toApiFailure, type SendRequest } from './http';
 import { observeStore } from './observe-store';
 import {
+  outboxEntryDeferred,
   outboxEntryRejected,
   outboxEntryRemoved,
   type OutboxEntry,
@@ -22,6 +23,10 @@ function selectSendableEntry({ session, connection, outbox }: AppState): OutboxE
   return session.token && connection.isOnline ? outbox.find(entry => !entry.rejection) : undefined;
 }
 
+function selectSendableEntryId(state: AppState): string | undefined {
+  return selectSendableEntry(state)?.id;
+}
+
 /** Sends outbox entries one at a time, in order. Returns a function that stops it. */
 export function startOutboxProcessor({
   store,
@@ -40,7 +45,8 @@ export function startOutboxProcessor({
     const isOwnerActive = (): boolean =>
       !isStopped && store.getState().session.user?.id === ownerId;
     await flushStorage();
-    if (!isOwnerActive()) return true;
+    // During the write the user may have signed out, or discarded the entry or retried an earlier one.
+    if (!isOwnerActive() || selectSendableEntryId(store.getState()) !== entry.id) return true;
     try {
       const handler = getHandlers().find(({ kind }) => kind === entry.kind);
       if (!handler) throw new Error(`No outbox handler has kind ${entry.kind}`);
@@ -49,8 +55,12 @@ export function startOutboxProcessor({
       handler.onSent?.(entry.payload, result, store);
       store.dispatch(outboxEntryRemoved(entry.id));
     } catch (error) {
+      if (!isOwnerActive()) return true;
       const failure = toApiFailure(error);
-      if (failure.isRetryable) return false;
+      if (failure.isRetryable) {
+        store.dispatch(outboxEntryDeferred({ id: entry.id, code: failure.code }));
+        return false;
+      }
       store.dispatch(outboxEntryRejected({ id: entry.id, rejection: failure }));
     }
     return true;
@@ -72,7 +82,7 @@ export function startOutboxProcessor({
     retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   }
 
-  const unsubscribe = observeStore(store, selectSendableEntry, () => void drainOutbox());
+  const unsubscribe = observeStore(store, selectSendableEntryId, () => void drainOutbox());
   return () => {
     isStopped = true;
     clearTimeout(retryTimer);

@@ -1,6 +1,6 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { createId } from '../platform/ids';
-import type { ApiFailure, SendRequest } from './http';
+import { toApiFailure, type ApiFailure, type SendRequest } from './http';
 import type { AppState, AppStore } from './store-types';
 
 export interface OutboxEntry<Payload = unknown> {
@@ -11,6 +11,8 @@ export interface OutboxEntry<Payload = unknown> {
   sequence: number;
   /** Set once the server has refused the write. The entry stays until the user discards it. */
   rejection?: ApiFailure;
+  /** The error code of the latest attempt, while the entry waits for its automatic retry. */
+  deferralCode?: string;
 }
 
 export type OutboxState = OutboxEntry[];
@@ -19,8 +21,19 @@ export const outboxSlice = createSlice({
   name: 'outbox',
   initialState: [] as OutboxState,
   reducers: {
-    outboxEntryAdded(entries, { payload: entry }: PayloadAction<Omit<OutboxEntry, 'sequence'>>) {
-      entries.push({ ...entry, sequence: (entries.at(-1)?.sequence ?? 0) + 1 });
+    outboxEntryAdded: {
+      // The time orders a new entry after a sent one that a crash leaves in storage.
+      prepare: (entry: Omit<OutboxEntry, 'sequence'>) => ({
+        payload: { ...entry, sequence: Date.now() },
+      }),
+      reducer(entries, { payload: entry }: PayloadAction<OutboxEntry>) {
+        const nextSequence = (entries.at(-1)?.sequence ?? 0) + 1;
+        entries.push({ ...entry, sequence: Math.max(entry.sequence, nextSequence) });
+      },
+    },
+    outboxEntryDeferred(entries, { payload }: PayloadAction<{ id: string; code: string }>) {
+      const entry = entries.find(({ id }) => id === payload.id);
+      if (entry) entry.deferralCode = payload.code;
     },
     outboxEntryRemoved: (entries, { payload: id }: PayloadAction<string>) =>
       entries.filter(entry => entry.id !== id),
@@ -37,8 +50,13 @@ export const outboxSlice = createSlice({
   },
 });
 
-export const { outboxEntryAdded, outboxEntryRemoved, outboxEntryRejected, outboxEntryRetried } =
-  outboxSlice.actions;
+export const {
+  outboxEntryAdded,
+  outboxEntryDeferred,
+  outboxEntryRemoved,
+  outboxEntryRejected,
+  outboxEntryRetried,
+} = outboxSlice.actions;
 
 export interface OutboxHandler<Payload = unknown, Result = unknown> {
   /** Persisted with each entry: changing it, or the payload's shape, needs a storage migration. */
@@ -66,4 +84,10 @@ export function defineOutboxWrite<Payload, Result = void>(
       entries => entries.filter(entry => entry.kind === handler.kind) as OutboxEntry<Payload>[]
     ),
   };
+}
+
+/** A `catch` handler for a write that has nothing left to do once its record is gone. */
+export function ignoreNotFound(error: unknown): undefined {
+  if (toApiFailure(error).code !== 'not_found') throw error;
+  return undefined;
 }

@@ -1,4 +1,6 @@
 import type { AppFeature } from '../../ui/feature';
+import { BlockedUsersScreen } from './BlockedUsersScreen';
+import { reportWrite } from './report-write';
 
 declare module '../../ui/navigation' {
   interface RouteParams {
@@ -6,4 +8,7 @@ declare module '../../ui/navigation' {
   }
 }
 
-export const moderationFeature: AppFeature = {};
+export const moderationFeature: AppFeature = {
+  screens: { BlockedUsers: { path: 'blocked-users', getComponent: () => BlockedUsersScreen } },
+  getOutboxHandlers: () => [reportWrite],
+};

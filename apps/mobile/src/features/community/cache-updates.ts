@@ -1,0 +1,134 @@
+import type { Page } from '@steadykin/domain';
+import type { Comment, Post, PostFilters } from '@steadykin/domain/community';
+import type { AppState, AppStore } from '../../sync/store-types';
+import { communityApi } from './endpoints';
+
+const FEED_ENDPOINTS = ['listPosts', 'searchPosts'] as const;
+const READ_ENDPOINTS: (string | undefined)[] = [...FEED_ENDPOINTS, 'getPost', 'listComments'];
+
+/** `AppState` is typed without the tags that features add. */
+type CommunityState = Parameters<ReturnType<typeof communityApi.endpoints.getPost.select>>[0];
+
+/** Search runs only on the server, so no post matches a filter that has `q`. */
+export function matchesFilters(post: Post, { q, topic, role, language }: PostFilters): boolean {
+  return (
+    !q &&
+    (!topic || post.topic === topic) &&
+    (!role || post.authorRole === role) &&
+    (!language || post.language === language)
+  );
+}
+
+function findItem<Item extends { id: string }>(pages: Page<Item>[], id: string): Item | undefined {
+  return pages.flatMap(page => page.items).find(item => item.id === id);
+}
+
+function removeItem(pages: Page<{ id: string }>[], id: string): void {
+  for (const page of pages) {
+    if (page.items.some(item => item.id === id))
+      page.items = page.items.filter(item => item.id !== id);
+  }
+}
+
+function updateFeeds(
+  store: AppStore,
+  updatePages: (pages: Page<Post>[], filters: PostFilters) => void
+): void {
+  for (const endpoint of FEED_ENDPOINTS) {
+    for (const filters of communityApi.util.selectCachedArgsForQuery(store.getState(), endpoint)) {
+      store.dispatch(
+        communityApi.util.updateQueryData(endpoint, filters, ({ pages }) => {
+          updatePages(pages, filters);
+        })
+      );
+    }
+  }
+}
+
+/** Finds a post that the user has seen in any feed, so that it opens at once and offline. */
+export function selectFeedPost(state: AppState, id: string): Post | undefined {
+  for (const endpoint of FEED_ENDPOINTS) {
+    for (const filters of communityApi.util.selectCachedArgsForQuery(state, endpoint)) {
+      const { data } = communityApi.endpoints[endpoint].select(filters)(state as CommunityState);
+      const post = findItem(data?.pages ?? [], id);
+      if (post) return post;
+    }
+  }
+  return undefined;
+}
+
+export function updateFeedPost(store: AppStore, id: string, changes: Partial<Post>): void {
+  updateFeeds(store, pages => Object.assign(findItem(pages, id) ?? {}, changes));
+}
+
+export function updateCachedPost(store: AppStore, id: string, changes: Partial<Post>): void {
+  updateFeedPost(store, id, changes);
+  store.dispatch(
+    communityApi.util.updateQueryData('getPost', id, post => void Object.assign(post, changes))
+  );
+}
+
+export function addCachedPost(store: AppStore, post: Post): void {
+  updateFeeds(store, (pages, filters) => {
+    if (matchesFilters(post, filters) && !findItem(pages, post.id)) pages[0]?.items.unshift(post);
+  });
+  store.dispatch(
+    communityApi.util.upsertQueryEntries([{ endpointName: 'getPost', arg: post.id, value: post }])
+  );
+}
+
+export function removeCachedPost(store: AppStore, id: string): void {
+  updateFeeds(store, pages => removeItem(pages, id));
+  updateCachedPost(store, id, { status: 'deleted', body: '', imageUrl: null });
+}
+
+export function addCachedComment(store: AppStore, comment: Comment): void {
+  const { postId } = comment;
+  const hasCachedComments = communityApi.endpoints.listComments.select(postId)(
+    store.getState() as CommunityState
+  ).data;
+  if (!hasCachedComments) {
+    const value = { pages: [{ items: [comment], nextCursor: null }], pageParams: [null] };
+    store.dispatch(
+      communityApi.util.upsertQueryEntries([{ endpointName: 'listComments', arg: postId, value }])
+    );
+    return;
+  }
+  store.dispatch(
+    communityApi.util.updateQueryData('listComments', postId, ({ pages }) => {
+      if (!findItem(pages, comment.id)) pages.at(-1)?.items.push(comment);
+    })
+  );
+}
+
+export function removeCachedComment(store: AppStore, postId: string, id: string): void {
+  store.dispatch(
+    communityApi.util.updateQueryData('listComments', postId, ({ pages }) => removeItem(pages, id))
+  );
+}
+
+function selectPendingRequestIds(state: AppState): (string | undefined)[] {
+  return Object.values(state.api.queries)
+    .filter(query => query?.status === 'pending' && READ_ENDPOINTS.includes(query.endpointName))
+    .map(query => query?.requestId);
+}
+
+/**
+ * Runs an idempotent update now, and again as each read in flight settles: its response may
+ * predate the write, and would otherwise undo it.
+ */
+export function applyCacheUpdate(store: AppStore, updateCache: () => void): void {
+  const ownerId = store.getState().session.user?.id;
+  let staleRequestIds = selectPendingRequestIds(store.getState());
+  updateCache();
+  if (staleRequestIds.length === 0) return;
+
+  const unsubscribe = store.subscribe(() => {
+    const state = store.getState();
+    const remainingIds = selectPendingRequestIds(state).filter(id => staleRequestIds.includes(id));
+    if (remainingIds.length === staleRequestIds.length) return;
+    staleRequestIds = remainingIds;
+    if (remainingIds.length === 0) unsubscribe();
+    if (state.session.user?.id === ownerId) updateCache();
+  });
+}

@@ -1,0 +1,46 @@
+import type { RestrictedUser } from '@steadykin/domain/moderation';
+import { desc, eq } from 'drizzle-orm';
+import { ApiError, createNotFoundError } from '../../platform/api-error';
+import type { ServerContext } from '../../platform/context';
+import type { Database } from '../../platform/database/connection';
+import { users } from '../account/tables';
+import { raiseModerationNotice } from './notices';
+import { suspensions } from './tables';
+
+export async function isUserSuspended(db: Database, userId: string): Promise<boolean> {
+  return (await db.$count(suspensions, eq(suspensions.userId, userId))) > 0;
+}
+
+export async function assertNotSuspended(db: Database, userId: string): Promise<void> {
+  if (await isUserSuspended(db, userId))
+    throw new ApiError(403, 'suspended', `User ${userId} is suspended from the community`);
+}
+
+/** A suspended user can read and delete, and keeps every feature outside the community. */
+export function setUserSuspended(
+  context: ServerContext,
+  userId: string,
+  isSuspended: boolean
+): Promise<void> {
+  return context.db.transaction(async transaction => {
+    if ((await transaction.$count(users, eq(users.id, userId))) === 0)
+      throw createNotFoundError('User', userId);
+    const [changedRow] = isSuspended
+      ? await transaction.insert(suspensions).values({ userId }).onConflictDoNothing().returning()
+      : await transaction.delete(suspensions).where(eq(suspensions.userId, userId)).returning();
+    if (!changedRow) return;
+    await raiseModerationNotice(context, transaction, {
+      userId,
+      subject: isSuspended ? 'suspended' : 'reinstated',
+      dedupeKey: changedRow.createdAt,
+    });
+  });
+}
+
+export function listSuspendedUsers(db: Database): Promise<RestrictedUser[]> {
+  return db
+    .select({ id: users.id, displayName: users.displayName, createdAt: suspensions.createdAt })
+    .from(suspensions)
+    .innerJoin(users, eq(users.id, suspensions.userId))
+    .orderBy(desc(suspensions.createdAt));
+}
