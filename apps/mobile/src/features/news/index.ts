@@ -1,4 +1,6 @@
 import type { AppFeature } from '../../ui/feature';
+import { NewsItemScreen } from './NewsItemScreen';
+import { NewsScreen } from './NewsScreen';
 
 declare module '../../ui/navigation' {
   interface RouteParams {
@@ -7,4 +9,9 @@ declare module '../../ui/navigation' {
   }
 }
 
-export const newsFeature: AppFeature = {};
+export const newsFeature: AppFeature = {
+  screens: {
+    News: { path: 'news', getComponent: () => NewsScreen },
+    NewsItem: { path: 'news/:id', getComponent: () => NewsItemScreen },
+  },
+};

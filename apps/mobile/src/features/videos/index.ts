@@ -1,4 +1,7 @@
 import type { AppFeature } from '../../ui/feature';
+import { playerSettingsSlice } from './player-settings-slice';
+import { VideoScreen } from './VideoScreen';
+import { VideosScreen } from './VideosScreen';
 
 declare module '../../ui/navigation' {
   interface RouteParams {
@@ -7,4 +10,10 @@ declare module '../../ui/navigation' {
   }
 }
 
-export const videosFeature: AppFeature = {};
+export const videosFeature: AppFeature = {
+  screens: {
+    Videos: { path: 'videos', getComponent: () => VideosScreen },
+    Video: { path: 'videos/:id', getComponent: () => VideoScreen },
+  },
+  persistedSlices: [playerSettingsSlice],
+};

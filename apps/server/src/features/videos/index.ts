@@ -1,6 +1,11 @@
 import type { ServerContext } from '../../platform/context';
 import type { ServerFeature } from '../../platform/feature';
+import { createVideoRoutes } from './routes';
+import { seedVideos } from './seed-videos';
 
-export function createVideosFeature(_context: ServerContext): ServerFeature {
-  return {};
+export function createVideosFeature(context: ServerContext): ServerFeature {
+  return {
+    routes: createVideoRoutes(context),
+    seedContent: transaction => seedVideos(transaction, context.media),
+  };
 }

@@ -1,0 +1,43 @@
+import type { VideoCategory } from '@steadykin/domain/videos';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../ui/EmptyState';
+import { List } from '../../ui/List';
+import { QueryView } from '../../ui/QueryView';
+import { Screen } from '../../ui/Screen';
+import { SPACING } from '../../ui/tokens';
+import { CategoryTabs } from './CategoryTabs';
+import { useListVideosInfiniteQuery } from './endpoints';
+import { VideoRow } from './VideoRow';
+
+export function VideosScreen(): ReactElement {
+  const { t } = useTranslation('videos');
+  const [category, setCategory] = useState<VideoCategory>('communication');
+  const query = useListVideosInfiniteQuery(category);
+  return (
+    <Screen title={t('title')} isScrollable={false}>
+      <CategoryTabs value={category} onChange={setCategory} />
+      <List
+        key={category}
+        data={query.currentData?.pages.flatMap(page => page.items) ?? []}
+        keyExtractor={video => video.id}
+        renderItem={({ item }) => <VideoRow video={item} />}
+        pagination={query}
+        onRefresh={query.refetch}
+        contentContainerStyle={{ paddingTop: SPACING.md }}
+        ListEmptyComponent={
+          <QueryView query={query}>
+            {() => (
+              <EmptyState
+                icon="play-circle-outline"
+                title={t('empty.title')}
+                text={t('empty.text')}
+                action={{ label: t('empty.action'), onPress: () => void query.refetch() }}
+              />
+            )}
+          </QueryView>
+        }
+      />
+    </Screen>
+  );
+}
