@@ -1,5 +1,9 @@
 import type { MapServices } from '@steadykin/mobile/src/platform/maps';
+import { hasGoogleMapsKey } from '@steadykin/mobile/src/platform/maps/api-key';
+import { createElement } from 'react';
+import { SvgMapView } from './SvgMapView';
 
+/** A phone with a Google Maps key keeps the release map. */
 export function createFakeMapServices(_apiUrl: string): MapServices {
-  return {};
+  return hasGoogleMapsKey() ? {} : { MapView: props => createElement(SvgMapView, props) };
 }

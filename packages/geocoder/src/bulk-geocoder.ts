@@ -8,15 +8,18 @@ import {
   type LocationIndex,
 } from './location-index';
 import { normalizeName } from './normalize-name';
+import { parseAddress } from './parse-address';
 import { findPostcodeMatch, parsePostcode } from './postcodes';
 import { rankCandidates, scoreCandidate } from './ranking';
 import { parseRegion } from './regions';
 
-/** Synchronous lookups for imports. Neither returns a location outside `country`. */
+/** Synchronous lookups for imports. None returns a location outside `country`. */
 export interface BulkGeocoder {
   findPostcode(postcode: string, country: string): GeocodeMatch | undefined;
   /** `region` is a state or province, by name or abbreviation. An ambiguous town has no match. */
   findTown(town: string, region: string | undefined, country: string): GeocodeMatch | undefined;
+  /** Locates a one-line postal address by its postcode, or else by its town. */
+  findAddress(address: string, country: string): GeocodeMatch | undefined;
 }
 
 type Indexes = Record<IndexName, LocationIndex>;
@@ -72,7 +75,7 @@ export async function loadBulkGeocoder(): Promise<BulkGeocoder> {
     return match;
   }
 
-  return {
+  const geocoder: BulkGeocoder = {
     findPostcode(postcode, country) {
       const countryCode = normalizeCountry(country);
       const text = countryCode === 'US' ? restoreLeadingZeros(postcode.trim()) : postcode;
@@ -88,5 +91,15 @@ export async function loadBulkGeocoder(): Promise<BulkGeocoder> {
         findTownMatch({ postcodes, cities }, town, region, normalizeCountry(country))
       );
     },
+
+    findAddress(address, country) {
+      const { postcode, region, townCandidates } = parseAddress(address, normalizeCountry(country));
+      const postcodeMatch = postcode ? geocoder.findPostcode(postcode, country) : undefined;
+      return (
+        postcodeMatch ??
+        townCandidates.map(town => geocoder.findTown(town, region, country)).find(Boolean)
+      );
+    },
   };
+  return geocoder;
 }

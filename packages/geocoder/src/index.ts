@@ -1,5 +1,7 @@
 export { loadBulkGeocoder, type BulkGeocoder } from './bulk-geocoder';
 export { geocodeQuery } from './geocode-query';
 export type { GeocodeMatch } from './geocode-match';
-export { listLargestCities, type City } from './largest-cities';
+export { isCountryName } from './countries';
+export { listCities, type City } from './list-cities';
+export { normalizeName } from './normalize-name';
 export { preloadGeocoder } from './load-index';
