@@ -1,6 +1,7 @@
 import type { ServerContext } from '../../platform/context';
 import type { ServerFeature } from '../../platform/feature';
+import { createQuestionnaireRoutes } from './routes';
 
-export function createQuestionnaireFeature(_context: ServerContext): ServerFeature {
-  return {};
+export function createQuestionnaireFeature(context: ServerContext): ServerFeature {
+  return { routes: createQuestionnaireRoutes(context) };
 }

@@ -1,0 +1,68 @@
+import { MAX_CHILD_AGE_MONTHS, MIN_CHILD_AGE_MONTHS } from '@steadykin/domain/questionnaire';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { useNavigator } from '../../ui/navigation';
+import { Notice } from '../../ui/Notice';
+import { SPACING } from '../../ui/tokens';
+import { TextField } from '../../ui/TextField';
+
+type AgeProblem = 'invalid' | 'tooYoung' | 'tooOld';
+
+/** Accepts the Arabic-Indic and full-width digits that some keyboards type. */
+function parseMonths(text: string): number | undefined {
+  const digits = text
+    .trim()
+    .normalize('NFKC')
+    .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, digit => String(digit.charCodeAt(0) % 16));
+  return /^\d+$/.test(digits) ? Number(digits) : undefined;
+}
+
+export function AgeForm({ onStart }: { onStart(childAgeMonths: number): void }): ReactElement {
+  const { t } = useTranslation(['questionnaire', 'resources']);
+  const { navigate } = useNavigator();
+  const [text, setText] = useState('');
+  const [problem, setProblem] = useState<AgeProblem>();
+
+  function submitAge(): void {
+    const months = parseMonths(text);
+    if (months === undefined) return setProblem('invalid');
+    Keyboard.dismiss();
+    if (months < MIN_CHILD_AGE_MONTHS) setProblem('tooYoung');
+    else if (months > MAX_CHILD_AGE_MONTHS) setProblem('tooOld');
+    else onStart(months);
+  }
+
+  return (
+    <Card style={{ gap: SPACING.md }}>
+      <TextField
+        label={t('age.label')}
+        hint={t('age.hint')}
+        errorText={problem === 'invalid' ? t('age.invalid') : undefined}
+        value={text}
+        onChangeText={value => {
+          setText(value);
+          setProblem(undefined);
+        }}
+        onSubmitEditing={submitAge}
+        keyboardType="number-pad"
+        returnKeyType="done"
+        maxLength={3}
+      />
+      {problem && problem !== 'invalid' ? (
+        <Notice tone="pending" text={t(`age.${problem}`)}>
+          <Button label={t('resources:findHelp')} onPress={() => navigate('Resources')} />
+          <Button
+            label={t('actions.programmes')}
+            variant="outlined"
+            onPress={() => navigate('Programmes')}
+          />
+        </Notice>
+      ) : (
+        <Button label={t('intro.start')} onPress={submitAge} />
+      )}
+    </Card>
+  );
+}
