@@ -1,9 +1,17 @@
 import type { AppFeature } from '../../ui/feature';
+import { DataControlsScreen } from './DataControlsScreen';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
 
 declare module '../../ui/navigation' {
   interface RouteParams {
     DataControls: undefined;
+    DeleteAccount: undefined;
   }
 }
 
-export const privacyFeature: AppFeature = {};
+export const privacyFeature: AppFeature = {
+  screens: {
+    DataControls: { path: 'profile/data', getComponent: () => DataControlsScreen },
+    DeleteAccount: { path: 'profile/delete', getComponent: () => DeleteAccountScreen },
+  },
+};

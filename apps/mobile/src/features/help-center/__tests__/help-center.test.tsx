@@ -1,0 +1,30 @@
+import { screen } from '@testing-library/react-native';
+import { press, renderScreen, typeText } from '../../../../../../test/app/component';
+
+test('search keeps only the questions whose text matches', async () => {
+  await renderScreen('help-center');
+  await typeText('Search for help', 'PASSWORD');
+  expect(screen.getByText(/I lost my phone/)).toBeOnTheScreen();
+  expect(screen.queryByText('How do I cancel Premium?')).toBeNull();
+});
+
+test('a line break in the subject is explained, and the message is kept', async () => {
+  await renderScreen('contact');
+  await typeText('Subject', 'One\nTwo');
+  await typeText('How can we help?', 'My order is late');
+  await press('Send message');
+  await screen.findByText('Keep this on one line.');
+  expect(screen.getByLabelText('How can we help?')).toHaveDisplayValue('My order is late');
+});
+
+test('feedback that is retried after a failure keeps its id', async () => {
+  const { api } = await renderScreen('feedback');
+  await press('4 out of 5');
+  await press('Send feedback');
+  await screen.findByText(/We can't reach Steadykin/);
+  api.routes['POST /feedback'] = {};
+  await press('Send feedback');
+  await screen.findByText('Thank you');
+  const [first, second] = api.requests.filter(request => request.route === 'POST /feedback');
+  expect(second.body).toEqual({ id: first.body.id, kind: 'suggestion', rating: 4, text: '' });
+});

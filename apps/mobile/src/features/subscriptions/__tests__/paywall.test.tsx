@@ -1,0 +1,32 @@
+import { screen } from '@testing-library/react-native';
+import { press, renderScreen } from '../../../../../../test/app/component';
+
+function createBilling(status: string) {
+  return {
+    getPlans: async () => [{ plan: 'monthly', priceMinor: 799, currency: 'USD' }],
+    purchasePlan: async () => ({ status }),
+    getStatus: async () => undefined,
+  };
+}
+
+test('without billing the Paywall says that plans are not on sale', async () => {
+  await renderScreen('premium');
+  await screen.findByText(/Plans are not on sale/);
+  expect(screen.queryByLabelText('Subscribe')).toBeNull();
+});
+
+test.each([
+  ['declined', /turned down the payment/],
+  ['timed_out', /took too long/],
+])('a purchase that is %s shows an error and sends no receipt', async (status, message) => {
+  const { api } = await renderScreen('premium', { services: { billing: createBilling(status) } });
+  await press('Subscribe');
+  await screen.findByText(message);
+  expect(api.requests.map(request => request.route)).not.toContain('POST /subscription');
+});
+
+test('the message limit is explained beside a way to urgent help', async () => {
+  await renderScreen('premium?reason=message_limit');
+  await screen.findByText("You've used today's 20 free messages");
+  expect(screen.getByLabelText('Get urgent help')).toBeOnTheScreen();
+});
