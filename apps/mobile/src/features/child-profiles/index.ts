@@ -1,4 +1,7 @@
 import type { AppFeature } from '../../ui/feature';
+import { ChildProfileEditorScreen } from './ChildProfileEditorScreen';
+import { ChildProfilesScreen } from './ChildProfilesScreen';
+import { ChildProfilesSync, childProfileWriter } from './endpoints';
 
 declare module '../../ui/navigation' {
   interface RouteParams {
@@ -7,4 +10,14 @@ declare module '../../ui/navigation' {
   }
 }
 
-export const childProfilesFeature: AppFeature = {};
+export const childProfilesFeature: AppFeature = {
+  screens: {
+    ChildProfiles: { path: 'children', getComponent: () => ChildProfilesScreen },
+    ChildProfileEditor: {
+      path: 'children/edit/:id?',
+      getComponent: () => ChildProfileEditorScreen,
+    },
+  },
+  getOutboxHandlers: () => [childProfileWriter.handler],
+  SessionEffects: ChildProfilesSync,
+};

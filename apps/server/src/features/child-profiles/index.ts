@@ -1,6 +1,7 @@
 import type { ServerContext } from '../../platform/context';
 import type { ServerFeature } from '../../platform/feature';
+import { createChildProfileRoutes } from './routes';
 
-export function createChildProfilesFeature(_context: ServerContext): ServerFeature {
-  return {};
+export function createChildProfilesFeature(context: ServerContext): ServerFeature {
+  return { routes: createChildProfileRoutes(context) };
 }

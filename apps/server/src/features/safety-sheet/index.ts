@@ -1,6 +1,7 @@
 import type { ServerContext } from '../../platform/context';
 import type { ServerFeature } from '../../platform/feature';
+import { createSafetySheetRoutes } from './routes';
 
-export function createSafetySheetFeature(_context: ServerContext): ServerFeature {
-  return {};
+export function createSafetySheetFeature(context: ServerContext): ServerFeature {
+  return { routes: createSafetySheetRoutes(context) };
 }

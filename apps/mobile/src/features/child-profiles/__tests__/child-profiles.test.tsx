@@ -1,0 +1,33 @@
+import { childProfileInputSchema } from '@steadykin/domain/child-profiles';
+import { screen, waitFor } from '@testing-library/react-native';
+import { press, renderScreen } from '../../../../../../test/app/component';
+
+const PROFILE = { id: 'child', ...childProfileInputSchema.parse({ nickname: 'Mia' }) };
+
+function openProfiles() {
+  return renderScreen('children', {
+    routes: {
+      'GET /child-profiles': { items: [PROFILE], nextCursor: null },
+      'PUT /child-profiles/child': {},
+    },
+  });
+}
+
+test('switching the assistant off saves the flag', async () => {
+  const { api } = await openProfiles();
+  await press(/^Let the assistant use this profile/);
+  await waitFor(() =>
+    expect(api.requests.find(({ route }) => route === 'PUT /child-profiles/child')?.body).toEqual({
+      ...PROFILE,
+      isSharedWithAssistant: false,
+    })
+  );
+});
+
+test('a deleted profile disappears before the server is reached', async () => {
+  await openProfiles();
+  await press('Edit Mia');
+  await press('Delete this profile');
+  await press('Delete');
+  expect(await screen.findByText('Tell us about your child')).toBeOnTheScreen();
+});

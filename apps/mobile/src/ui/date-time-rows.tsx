@@ -1,0 +1,99 @@
+import { DateTime } from 'luxon';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ar,
+  DatePickerModal,
+  en,
+  es,
+  fr,
+  pt,
+  registerTranslation,
+  TimePickerModal,
+  zh,
+} from 'react-native-paper-dates';
+import { useFormatters } from '../i18n/format';
+import { useLanguage } from '../i18n/language';
+import { ListRow } from './ListRow';
+
+for (const [language, translation] of Object.entries({ en, es, pt, fr, ar, zh }))
+  registerTranslation(language, translation);
+
+const FIRST_SELECTABLE_YEAR = 2000;
+
+interface PickerRowProps {
+  title: string;
+  value: string;
+  onChange(value: string): void;
+}
+
+/** Shows a YYYY-MM-DD date and opens a calendar. */
+export function DateRow({ title, value, onChange }: PickerRowProps): ReactElement {
+  const { t } = useTranslation();
+  const locale = useLanguage();
+  const { formatDate } = useFormatters();
+  // State keeps the Date's identity stable; the calendar resets its selection when that changes.
+  const [openedDate, setOpenedDate] = useState<Date>();
+  return (
+    <>
+      <ListRow
+        icon="calendar-outline"
+        title={title}
+        description={formatDate(value)}
+        onPress={() => setOpenedDate(DateTime.fromISO(value).toJSDate())}
+      />
+      {openedDate && (
+        <DatePickerModal
+          visible
+          mode="single"
+          locale={locale}
+          label={title}
+          saveLabel={t('done')}
+          date={openedDate}
+          startYear={FIRST_SELECTABLE_YEAR}
+          onDismiss={() => setOpenedDate(undefined)}
+          onConfirm={({ date }) => {
+            setOpenedDate(undefined);
+            onChange((date && DateTime.fromJSDate(date).toISODate()) ?? value);
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+/** Shows an HH:mm:ss wall-clock time and opens a clock. */
+export function TimeRow({ title, value, onChange }: PickerRowProps): ReactElement {
+  const { t } = useTranslation();
+  const locale = useLanguage();
+  const [isOpen, setIsOpen] = useState(false);
+  const time = DateTime.fromISO(value, { zone: 'utc', locale });
+  return (
+    <>
+      <ListRow
+        icon="clock-outline"
+        title={title}
+        description={time.toLocaleString(DateTime.TIME_SIMPLE)}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <TimePickerModal
+          visible
+          locale={locale}
+          label={title}
+          cancelLabel={t('cancel')}
+          confirmLabel={t('done')}
+          hours={time.hour}
+          minutes={time.minute}
+          onDismiss={() => setIsOpen(false)}
+          onConfirm={({ hours, minutes }) => {
+            setIsOpen(false);
+            onChange(
+              `${[hours % 24, minutes].map(part => String(part).padStart(2, '0')).join(':')}:00`
+            );
+          }}
+        />
+      )}
+    </>
+  );
+}
