@@ -3,10 +3,13 @@ import { DateTime } from 'luxon';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/language';
-import { Chip } from '../../ui/Chip';
+import { AppText } from '../../ui/AppText';
 import { Row, Section } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
+import { createStyles } from '../../ui/theme';
+import { RADIUS, SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
 
 const DAY_PERIODS = ['morning', 'afternoon', 'evening', 'night'] as const;
 const PERIOD_MINUTES = MINUTES_PER_DAY / DAY_PERIODS.length;
@@ -31,6 +34,7 @@ interface TimeRowProps {
 /** A row that shows a time of day and opens a choice of half hours. */
 export function TimeRow({ title, minute, note, onChange }: TimeRowProps): ReactElement {
   const { t } = useTranslation('notifications');
+  const styles = useStyles();
   const locale = useLanguage();
   const [isOpen, setIsOpen] = useState(false);
   const formatMinute = (value: number): string =>
@@ -58,12 +62,22 @@ export function TimeRow({ title, minute, note, onChange }: TimeRowProps): ReactE
             <Section key={period} title={t(`periods.${period}`)}>
               <Row wraps gap="xs">
                 {listPeriodMinutes(periodIndex).map(value => (
-                  <Chip
+                  <Touchable
                     key={value}
+                    role="radio"
                     label={formatMinute(value)}
-                    isSelected={value === minute}
+                    aria-checked={value === minute}
                     onPress={() => selectMinute(value)}
-                  />
+                    style={[styles.option, value === minute && styles.selectedOption]}
+                  >
+                    <AppText
+                      variant="label"
+                      color={value === minute ? 'onPrimary' : 'text'}
+                      isCentered
+                    >
+                      {formatMinute(value)}
+                    </AppText>
+                  </Touchable>
                 ))}
               </Row>
             </Section>
@@ -73,3 +87,16 @@ export function TimeRow({ title, minute, note, onChange }: TimeRowProps): ReactE
     </>
   );
 }
+
+const useStyles = createStyles(colors => ({
+  option: {
+    flexGrow: 1,
+    minWidth: '23%',
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADIUS.small,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
+  selectedOption: { backgroundColor: colors.primary, borderColor: colors.primary },
+}));

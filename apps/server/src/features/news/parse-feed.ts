@@ -9,6 +9,7 @@ const MAX_ENTRY_COUNT = 200;
 const MAX_MARKUP_LENGTH = 20_000;
 // RSS requires English month names, but publishers often use their own language's.
 const MONTH_NAME_LOCALES = ['en', 'es', 'pt', 'fr'];
+const LONE_SURROGATE = /\p{Cs}/gu;
 const LEADING_WEEKDAY = /^\p{L}+\.?,\s*/u;
 
 export interface FeedEntry {
@@ -39,7 +40,7 @@ function toPlainText(markup: string | undefined, maxLength: number): string {
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
   const truncated = text.length > maxLength ? `${text.slice(0, maxLength - 1).trimEnd()}…` : text;
-  return truncated.toWellFormed();
+  return truncated.replace(LONE_SURROGATE, '');
 }
 
 function parseEntryDate(text: string | undefined): Date | undefined {

@@ -2,23 +2,35 @@ import type { FeedErrorCode } from '@steadykin/domain/news';
 import { sql } from 'drizzle-orm';
 import { boolean, index, pgTable, text } from 'drizzle-orm/pg-core';
 import { createIdColumn, createTimestampColumn, instant } from '../../platform/database/columns';
+import { createTitleIndexes } from '../../platform/database/title-indexes';
 
-export const newsFeeds = pgTable('news_feeds', {
-  id: createIdColumn(),
-  name: text().notNull(),
-  url: text().notNull().unique(),
-  keywords: text().array().notNull().default([]),
-  isEnabled: boolean().notNull().default(true),
-  etag: text(),
-  lastModified: text(),
-  /** The hash of the `url` and `keywords` for which `etag` and `lastModified` hold. */
-  settingsHash: text(),
-  lastFetchedAt: instant(),
-  /** Null after a successful fetch. */
-  lastErrorCode: text().$type<FeedErrorCode>(),
-  lastError: text(),
-  createdAt: createTimestampColumn(),
-});
+export const NEWS_FEED_TITLE = sql<string>`name`;
+
+export const NEWS_ITEM_TITLE = sql<string>`title`;
+
+export const newsFeeds = pgTable(
+  'news_feeds',
+  {
+    id: createIdColumn(),
+    name: text().notNull(),
+    url: text().notNull().unique(),
+    keywords: text().array().notNull().default([]),
+    isEnabled: boolean().notNull().default(true),
+    etag: text(),
+    lastModified: text(),
+    /** The hash of the `url` and `keywords` for which `etag` and `lastModified` hold. */
+    settingsHash: text(),
+    lastFetchedAt: instant(),
+    /** Null after a successful fetch. */
+    lastErrorCode: text().$type<FeedErrorCode>(),
+    lastError: text(),
+    createdAt: createTimestampColumn(),
+  },
+  table => [
+    index().on(table.createdAt, table.id),
+    ...createTitleIndexes('news_feeds', NEWS_FEED_TITLE),
+  ]
+);
 
 export const newsItems = pgTable(
   'news_items',
@@ -38,6 +50,8 @@ export const newsItems = pgTable(
     index('news_items_unannounced_index')
       .on(table.publishedAt)
       .where(sql`not ${table.isAnnounced}`),
+    index().on(table.createdAt, table.id),
+    ...createTitleIndexes('news_items', NEWS_ITEM_TITLE),
   ]
 );
 

@@ -1,5 +1,6 @@
 import type { Localized } from '@steadykin/domain';
 import type { VideoCategory } from '@steadykin/domain/videos';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -11,7 +12,10 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { createIdColumn, createTimestampColumn } from '../../platform/database/columns';
+import { createTitleIndexes } from '../../platform/database/title-indexes';
 import { createOwnerColumn } from '../account/tables';
+
+export const VIDEO_TITLE = sql<string>`title ->> 'en'`;
 
 export const videos = pgTable(
   'videos',
@@ -34,6 +38,8 @@ export const videos = pgTable(
   table => [
     index().on(table.publishedAt, table.id),
     index().on(table.category, table.publishedAt, table.id),
+    index().on(table.createdAt, table.id),
+    ...createTitleIndexes('videos', VIDEO_TITLE),
   ]
 );
 

@@ -1,0 +1,60 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { press, renderScreen } from '../../../../../../test/app/component';
+
+const VIDEO = {
+  id: 'lesson',
+  title: 'Waiting',
+  summary: null,
+  category: 'communication',
+  durationSec: 70,
+  url: 'http://127.0.0.1/media/lesson.mp4?signature=first',
+  posterUrl: null,
+  presenterName: null,
+  presenterCredentials: null,
+  isModelWritten: true,
+  premium: false,
+  locked: false,
+  positionSec: 0,
+  completed: false,
+  publishedAt: '2027-01-01T00:00:00.000Z',
+  captionLanguage: 'en',
+  cues: [
+    { startSec: 0, endSec: 5, text: 'Say it once.' },
+    { startSec: 5, endSec: 70, text: 'Then wait.' },
+  ],
+};
+
+const getPlayerProps = () => screen.getByTestId('native-video').props;
+
+async function renderPlayer() {
+  const result = await renderScreen('videos/lesson', { routes: { 'GET /videos/lesson': VIDEO } });
+  await screen.findByTestId('native-video');
+  return result;
+}
+
+test('synthetic narration is silent until the user turns it on', async () => {
+  await renderPlayer();
+  expect(getPlayerProps().muted).toBe(true);
+  await press('Voice');
+  expect(getPlayerProps().muted).toBe(false);
+});
+
+test('the caption follows playback', async () => {
+  await renderPlayer();
+  await press('Play');
+  await act(async () => getPlayerProps().onProgress({ currentTime: 6 }));
+  expect(screen.getByTestId('caption')).toHaveTextContent('Then wait.');
+});
+
+test('a failed video keeps its transcript, and Retry loads a new URL', async () => {
+  const { api } = await renderPlayer();
+  await act(async () => getPlayerProps().onError());
+  expect(screen.getByText('Then wait.')).toBeOnTheScreen();
+
+  const url = VIDEO.url.replace('first', 'second');
+  api.routes['GET /videos/lesson'] = { ...VIDEO, url };
+  await press('Retry');
+  await waitFor(() =>
+    expect(getPlayerProps()).toMatchObject({ source: { uri: url }, paused: false })
+  );
+});
