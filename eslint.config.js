@@ -8,6 +8,7 @@ import typescript from 'typescript-eslint';
 const FEATURE_LAYERS = [
   ['account'],
   ['subscriptions', 'notifications', 'crisis-support', 'child-profiles'],
+  ['moderation'],
   [
     'guides',
     'rbt-study',
@@ -21,7 +22,6 @@ const FEATURE_LAYERS = [
     'journal',
     'visual-schedules',
     'safety-sheet',
-    'moderation',
   ],
   ['chat', 'community', 'questionnaire'],
   ['voice-call'],

@@ -3,6 +3,7 @@ import type { PhotoResult, PhotoSource } from '@steadykin/mobile/src/platform/ph
 import type { AppServices } from '@steadykin/mobile/src/platform/services';
 import type { TextFile } from '@steadykin/mobile/src/platform/sharing';
 import { deviceTextToSpeech } from '@steadykin/mobile/src/platform/text-to-speech';
+import { browserDocuments } from './documents';
 import { browserNotificationServices } from './notifications';
 import { browserPlaybackServices } from './playback';
 import { browserVoiceServices } from './voice';
@@ -81,9 +82,11 @@ export function createBrowserServices(apiUrl: string): AppServices {
       shareText: text =>
         downloadFile({ fileName: 'steadykin.txt', mimeType: 'text/plain', content: text }),
       shareTextFile: downloadFile,
+      deleteCachedFiles: async () => undefined,
     },
     printer: { printHtml, shareHtmlAsPdf: printHtml },
     photoPicker: { pickPhoto },
+    documents: browserDocuments,
     textToSpeech: deviceTextToSpeech,
     ...browserNotificationServices,
     ...browserPlaybackServices,

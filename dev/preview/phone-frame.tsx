@@ -8,6 +8,12 @@ export function createPhoneFrame(App: ComponentType, isRtl: boolean): ComponentT
   const maxWidth = localStorage.getItem('preview/isFullWidth') ? undefined : PHONE_WIDTH;
   document.title = 'Steadykin';
   document.body.style.background = '#8A93AD33';
+  // A multiline field grows with its text on a phone.
+  document.head.append(
+    Object.assign(document.createElement('style'), {
+      textContent: 'textarea { field-sizing: content }',
+    })
+  );
   return function PhoneFrame(): ReactElement {
     return (
       <View

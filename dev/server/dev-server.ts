@@ -2,8 +2,11 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createServer, type ServerHandle } from '@steadykin/server/src/create-server';
+import { TRAINING_JOB_NAME } from '@steadykin/server/src/features/guides/guide-index-store';
 import { parseConfig, type Environment } from '@steadykin/server/src/platform/config';
+import type { ServerFeature } from '@steadykin/server/src/platform/feature';
 import { createSmtpMailer } from '@steadykin/server/src/platform/mailer';
+import { sql } from 'drizzle-orm';
 import { startCommerceModule } from './commerce';
 import { startCommunityModule } from './community';
 import { startDailyContentModule } from './daily-content';
@@ -26,7 +29,10 @@ export interface DevServer extends ServerHandle {
 }
 
 /** The release server with stand-ins injected and demo data seeded. */
-export async function startDevServer(environment: Environment): Promise<DevServer> {
+export async function startDevServer(
+  environment: Environment,
+  extraFeatures: ServerFeature[] = []
+): Promise<DevServer> {
   const modules = await Promise.all([
     startInboxModule(),
     startDemoUsersModule(),
@@ -45,8 +51,10 @@ export async function startDevServer(environment: Environment): Promise<DevServe
       { mailer: createSmtpMailer(config) },
       ...modules.map(module => module.services)
     ),
-    createExtraFeatures: context =>
-      modules.flatMap(module => module.createFeature?.(context) ?? []),
+    createExtraFeatures: context => [
+      ...modules.flatMap(module => module.createFeature?.(context) ?? []),
+      ...extraFeatures,
+    ],
   });
   return {
     ...server,
@@ -58,6 +66,13 @@ export async function startDevServer(environment: Environment): Promise<DevServe
   };
 }
 
+// Training takes a core for many seconds, and its end would change replies in the middle of a run.
+const SKIP_GUIDE_TRAINING: ServerFeature = {
+  async seedContent(transaction) {
+    await transaction.execute(sql`select graphile_worker.remove_job(${TRAINING_JOB_NAME})`);
+  },
+};
+
 /** A development server on a free port, whose database and media are deleted when it closes. */
 export async function startTemporaryDevServer(environment: Environment = {}): Promise<DevServer> {
   const [database, port, mediaDirectory] = await Promise.all([
@@ -67,13 +82,16 @@ export async function startTemporaryDevServer(environment: Environment = {}): Pr
   ]);
   const deleteData = (): Promise<unknown> =>
     Promise.all([database.drop(), rm(mediaDirectory, { recursive: true })]);
-  const server = await startDevServer({
-    DATABASE_URL: database.url,
-    PORT: String(port),
-    STEADYKIN_PUBLIC_URL: `http://127.0.0.1:${port}`,
-    STEADYKIN_MEDIA_DIR: mediaDirectory,
-    ...environment,
-  }).catch(async (error: unknown) => {
+  const server = await startDevServer(
+    {
+      DATABASE_URL: database.url,
+      PORT: String(port),
+      STEADYKIN_PUBLIC_URL: `http://127.0.0.1:${port}`,
+      STEADYKIN_MEDIA_DIR: mediaDirectory,
+      ...environment,
+    },
+    [SKIP_GUIDE_TRAINING]
+  ).catch(async (error: unknown) => {
     await deleteData();
     throw error;
   });

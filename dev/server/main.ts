@@ -1,3 +1,4 @@
+import { preloadGeocoder } from '@steadykin/geocoder';
 import { closeOnSignal, runEntryPoint } from '@steadykin/server/src/platform/process';
 import { createDatabaseIfMissing } from './databases';
 import { startDevServer } from './dev-server';
@@ -17,11 +18,10 @@ await runEntryPoint(async () => {
   });
   console.log(`API ready at ${server.url}. Bundling the preview…`);
 
-  const metro = await startMetro({
-    port: metroPort,
-    apiPort,
-    isExposed: Boolean(process.env.HOST),
-  });
+  const [metro] = await Promise.all([
+    startMetro({ port: metroPort, apiPort, isExposed: Boolean(process.env.HOST) }),
+    preloadGeocoder(),
+  ]);
   closeOnSignal(async () => {
     metro.close();
     await server.close();

@@ -22,7 +22,8 @@ export async function mountApp(services: AppServices, path?: string) {
   const App = createApp(services);
   render(<App />);
   isMounted = true;
-  await screen.findAllByRole('heading');
+  // With a cold cache, the first start also transforms every module that it loads.
+  await screen.findAllByRole('heading', {}, { timeout: 150_000 });
 }
 
 export async function closeApp() {

@@ -22,6 +22,10 @@ export class FakeSocket extends EventEmitter {
     return true;
   }
 
+  off(name: string, listener?: (...args) => void) {
+    return listener ? super.off(name, listener) : this.removeAllListeners(name);
+  }
+
   emitFromServer(name: string, payload?: unknown) {
     super.emit(name, payload);
   }

@@ -26,6 +26,7 @@ import { createVisualSchedulesFeature } from './features/visual-schedules';
 import { createVoiceCallFeature } from './features/voice-call';
 import type { ServerContext } from './platform/context';
 import type { ServerFeature } from './platform/feature';
+import { REPORT_TARGETS } from './report-targets';
 
 /** Ordered from the lowest layer to the highest, which is also the seeding order. */
 export function createFeatures(context: ServerContext): ServerFeature[] {
@@ -47,7 +48,7 @@ export function createFeatures(context: ServerContext): ServerFeature[] {
     createJournalFeature(context),
     createVisualSchedulesFeature(context),
     createSafetySheetFeature(context),
-    createModerationFeature(context),
+    createModerationFeature(context, REPORT_TARGETS),
     createChatFeature(context),
     createCommunityFeature(context),
     createQuestionnaireFeature(context),

@@ -14,6 +14,9 @@ import { attachSocketServer } from './platform/socket/server';
 
 const SEED_LOCK_ID = 7_310_002;
 const DRAIN_TIMEOUT_MS = 10_000;
+// Long enough for a 2 GB video upload. The idle timeout ends a request that stalls.
+const REQUEST_TIMEOUT_MS = 2 * 60 * 60_000;
+const IDLE_SOCKET_TIMEOUT_MS = 120_000;
 
 export interface ServerOptions extends ContextOptions {
   createExtraFeatures?: (context: ServerContext) => ServerFeature[];
@@ -45,6 +48,8 @@ export async function createServer(options: ServerOptions): Promise<ServerHandle
   const httpServer = createHttpServer(
     getRequestListener(createHttpApp(context, features, authenticateToken).fetch)
   );
+  httpServer.requestTimeout = REQUEST_TIMEOUT_MS;
+  httpServer.timeout = IDLE_SOCKET_TIMEOUT_MS;
   attachSocketServer(context, httpServer, features, authenticateToken);
   await once(httpServer.listen(context.config.PORT, context.config.HOST), 'listening');
 

@@ -1,3 +1,4 @@
+import { preloadGeocoder } from '@steadykin/geocoder';
 import { createServer } from './create-server';
 import { parseConfig } from './platform/config';
 import { createSmtpMailer } from './platform/mailer';
@@ -8,4 +9,7 @@ await runEntryPoint(async () => {
   const server = await createServer({ config, services: { mailer: createSmtpMailer(config) } });
   closeOnSignal(server.close);
   server.context.logger.info({ host: config.HOST, port: server.port }, 'listening');
+  preloadGeocoder().catch((error: unknown) =>
+    server.context.logger.error({ error }, 'geocoder preload failed')
+  );
 });

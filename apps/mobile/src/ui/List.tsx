@@ -1,11 +1,12 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useTheme } from './theme';
 import { SPACING } from './tokens';
 import { useRefreshControl } from './use-refresh-control';
 
 interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
+  ref?: Ref<FlashListRef<Item>>;
   onRefresh?(): unknown;
   /** The result of an infinite query, whose next page loads near the end of the list. */
   pagination?: {

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { Row } from './layout';
 import { useRegisterOverlay } from './overlays';
 import { createStyles } from './theme';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from './tokens';
+import { useAndroidBack } from './use-android-back';
 
 export interface SheetProps {
   title: string;
@@ -25,13 +26,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   useRegisterOverlay();
 
   useEffect(() => Keyboard.dismiss(), []);
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useAndroidBack(onClose);
 
   return (
     <Portal>

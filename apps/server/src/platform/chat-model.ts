@@ -1,6 +1,6 @@
 import type { ChatModel, ChatRequest } from '@steadykin/assistant/model';
 import type OpenAI from 'openai';
-import type { Config } from './config';
+import type { ChatConfig } from './config';
 
 /** Throws unless the stream ends with a finish reason: the client ends a cut-off stream silently. */
 async function* streamFromModel(
@@ -48,7 +48,7 @@ async function* streamFromModel(
 }
 
 /** Returns undefined when STEADYKIN_CHAT_URL is unset. The client library is loaded only if it is set. */
-export async function createChatModel(config: Config): Promise<ChatModel | undefined> {
+export async function createChatModel(config: ChatConfig): Promise<ChatModel | undefined> {
   if (!config.STEADYKIN_CHAT_URL) return undefined;
   const { default: OpenAiClient } = await import('openai');
   const client = new OpenAiClient({

@@ -70,13 +70,23 @@ const configSchema = z
     message: 'is required with STEADYKIN_TRANSCRIPTION_URL',
   });
 
+const chatConfigSchema = z
+  .object(configSchema.shape)
+  .pick({
+    STEADYKIN_CHAT_URL: true,
+    STEADYKIN_CHAT_MODEL: true,
+    STEADYKIN_CHAT_KEY: true,
+    STEADYKIN_CHAT_TIMEOUT_MS: true,
+  });
+
+export type ChatConfig = z.infer<typeof chatConfigSchema>;
 export type Config = z.infer<typeof configSchema>;
 export type Environment = Record<string, string | undefined>;
 
 /** Throws one error that names every missing or invalid variable, and no value. */
-export function parseConfig(environment: Environment): Config {
+function parseEnvironment<Result>(schema: z.ZodType<Result>, environment: Environment): Result {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const result = configSchema.safeParse(variables);
+  const result = schema.safeParse(variables);
   if (result.success) return result.data;
 
   const problems = result.error.issues.map(issue => {
@@ -84,4 +94,12 @@ export function parseConfig(environment: Environment): Config {
     return name in variables ? `${name}: ${issue.message}` : `${name} is missing`;
   });
   throw new Error(`Invalid configuration: ${problems.join('; ')}`);
+}
+
+export function parseConfig(environment: Environment): Config {
+  return parseEnvironment(configSchema, environment);
+}
+
+export function parseChatConfig(environment: Environment): ChatConfig {
+  return parseEnvironment(chatConfigSchema, environment);
 }

@@ -5,6 +5,7 @@ import type { Mailer } from './mailer';
 import type { PushSender } from './push-sender';
 import type { ReceiptVerifier } from './receipt-verifier';
 import type { SmsSender } from './sms-sender';
+import type { TranscriptionPolicy } from './transcription';
 import type { Translator } from './translator';
 
 /** What an entry point injects. A feature whose service is absent refuses; it never succeeds. */
@@ -17,6 +18,7 @@ export interface ServerServices {
   /** Used when no chat server is configured. */
   translator?: Translator;
   feedFetchPolicy?: FeedFetchPolicy;
+  transcriptionPolicy?: TranscriptionPolicy;
 }
 
 export function getCapabilities({

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { crisisDetectionSchema } from '../crisis';
-import { createSingleLineSchema, createTextSchema, idSchema, instantSchema } from '../primitives';
+import {
+  createSingleLineSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+} from '../primitives';
 
 export const MAX_MESSAGE_LENGTH = 2000;
 export const FREE_DAILY_MESSAGE_LIMIT = 20;
@@ -40,6 +46,10 @@ export const messageSchema = z.object({
   createdAt: instantSchema,
 });
 export type Message = z.infer<typeof messageSchema>;
+
+export const messageQuerySchema = pageQuerySchema.extend({
+  limit: pageQuerySchema.shape.limit.unwrap().default(100),
+});
 
 export const messageQuotaSchema = z.object({
   /** Null when the account has no limit. */

@@ -26,7 +26,7 @@ export type ChatStop = z.infer<typeof chatStopSchema>;
 
 export interface ChatStart {
   conversationId: string;
-  /** The stored user message, absent on a retry, followed by the empty reply. */
+  /** The end of the stored thread: the user message, then its reply. */
   messages: Message[];
 }
 
@@ -48,7 +48,7 @@ export interface ChatError {
   error: ErrorDetail;
 }
 
-export type ChatSafety = CrisisDetection & { conversationId: string };
+export type ChatSafety = CrisisDetection & { conversationId: string; messageId: string };
 
 export interface ChatClientEvents {
   'chat:send': (payload: ChatSend) => void;

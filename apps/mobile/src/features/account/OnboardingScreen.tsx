@@ -1,8 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { displayNameSchema } from '@steadykin/domain/account';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
 import { getDeviceTimeZone } from '../../platform/device-locale';
 import { useServices } from '../../platform/services';
 import { preferencesChanged } from '../../sync/preferences';
@@ -16,6 +15,7 @@ import { ErrorNotice } from '../../ui/Notice';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Screen } from '../../ui/Screen';
 import { FieldError, TextField } from '../../ui/TextField';
+import { useAndroidBack } from '../../ui/use-android-back';
 import { AreaField } from './AreaField';
 import { useUpdateUserMutation } from './endpoints';
 import { LanguageRow } from './LanguageRow';
@@ -49,15 +49,9 @@ export function OnboardingScreen(): ReactElement {
   const changeDraft = (change: Partial<OnboardingDraft>): void =>
     void dispatch(onboardingChanged(change));
 
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        if (stepIndex > 0) dispatch(onboardingChanged({ stepIndex: stepIndex - 1 }));
-        return stepIndex > 0;
-      });
-      return () => subscription.remove();
-    }, [stepIndex, dispatch])
-  );
+  const showPreviousStep =
+    stepIndex > 0 ? () => changeDraft({ stepIndex: stepIndex - 1 }) : undefined;
+  useAndroidBack(useIsFocused() ? showPreviousStep : undefined);
 
   async function submitStep(): Promise<void> {
     setShowsErrors(!isStepValid);
@@ -82,7 +76,7 @@ export function OnboardingScreen(): ReactElement {
     <Screen
       key={step}
       title={stepLabel}
-      onBack={stepIndex === 0 ? signOut : () => changeDraft({ stepIndex: stepIndex - 1 })}
+      onBack={showPreviousStep ?? signOut}
       footer={
         <Button
           label={step === 'preferences' ? t('onboarding.finish') : t('common:continue')}

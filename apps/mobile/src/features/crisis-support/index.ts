@@ -1,4 +1,6 @@
 import type { AppFeature } from '../../ui/feature';
+import { CrisisNumberSync } from './CrisisNumberSync';
+import { CrisisSupportScreen } from './CrisisSupportScreen';
 
 declare module '../../ui/navigation' {
   interface RouteParams {
@@ -6,4 +8,9 @@ declare module '../../ui/navigation' {
   }
 }
 
-export const crisisSupportFeature: AppFeature = {};
+export const crisisSupportFeature: AppFeature = {
+  screens: {
+    CrisisSupport: { path: 'help-now', access: 'public', getComponent: () => CrisisSupportScreen },
+  },
+  SessionEffects: CrisisNumberSync,
+};

@@ -1,5 +1,7 @@
 import type { AppFeature } from '../../ui/feature';
 import { HomeScreen } from './HomeScreen';
+import { LearnScreen } from './LearnScreen';
+import { ToolsScreen } from './ToolsScreen';
 
 declare module '../../ui/navigation' {
   interface RouteParams {
@@ -8,5 +10,9 @@ declare module '../../ui/navigation' {
 }
 
 export const homeFeature: AppFeature = {
-  screens: { Home: { path: '', getComponent: () => HomeScreen } },
+  screens: {
+    Home: { path: '', getComponent: () => HomeScreen },
+    Learn: { path: 'learn', getComponent: () => LearnScreen },
+    Tools: { path: 'tools', getComponent: () => ToolsScreen },
+  },
 };

@@ -1,6 +1,47 @@
+import { homeSchema, type ContinueCard, type Home } from '@steadykin/domain/home';
+import type { Caller } from '../../platform/caller';
 import type { ServerContext } from '../../platform/context';
 import type { ServerFeature } from '../../platform/feature';
+import { defineRoute } from '../../platform/http/route';
+import { listLatestNews } from '../news/latest-news';
+import { findNextPathStep } from '../rbt-path/next-step';
+import { getDailyTips } from '../tips/daily-tip';
+import { findContinueVideo } from '../videos/continue-video';
 
-export function createHomeFeature(_context: ServerContext): ServerFeature {
-  return {};
+const HEADLINE_COUNT = 3;
+
+/** An unfinished video comes first; an applicant otherwise continues the path. */
+async function findContinueCard(
+  context: ServerContext,
+  user: Caller
+): Promise<ContinueCard | null> {
+  const video = await findContinueVideo(context, user);
+  if (video) return { kind: 'video', video };
+  const nextStep =
+    user.role === 'rbt_applicant' ? await findNextPathStep(context, user) : undefined;
+  return nextStep ? { kind: 'path_step', ...nextStep } : null;
+}
+
+async function getHome(context: ServerContext, user: Caller): Promise<Home> {
+  const [[tip = null, ...upcomingTips], continueCard, news] = await Promise.all([
+    getDailyTips(context, user),
+    findContinueCard(context, user),
+    listLatestNews(context, HEADLINE_COUNT),
+  ]);
+  return { tip, upcomingTips, continueCard, news };
+}
+
+export function createHomeFeature(context: ServerContext): ServerFeature {
+  return {
+    routes: [
+      defineRoute({
+        method: 'get',
+        path: '/home',
+        summary: 'Get everything that Home shows',
+        access: 'member',
+        response: homeSchema,
+        handle: ({ user }) => getHome(context, user),
+      }),
+    ],
+  };
 }

@@ -56,6 +56,13 @@ function createBodyLimit(maxSize: number): MiddlewareHandler {
   });
 }
 
+/** Without a declared length, `bodyLimit` would hold the whole body in memory to measure it. */
+const requireContentLength: MiddlewareHandler = async (http, next) => {
+  if (!http.req.header('Content-Length'))
+    throw new ApiError(411, 'invalid_request', 'The Content-Length header is required');
+  await next();
+};
+
 const guardJsonBody: MiddlewareHandler = async (http, next) => {
   const text = await http.req.text();
   if (text) {
@@ -130,6 +137,7 @@ export function createApi(
 
   for (const route of routes) {
     const middleware: MiddlewareHandler[] = [createAccessGuard(context, route, authenticateToken)];
+    if (route.isBodyStreamed) middleware.push(requireContentLength);
     if (route.method !== 'get')
       middleware.push(createBodyLimit(route.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES));
     if (route.body) middleware.push(guardJsonBody);

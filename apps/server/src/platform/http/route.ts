@@ -40,6 +40,8 @@ interface RouteDefinition<
   response?: z.ZodType<Result>;
   status?: 200 | 201;
   maxBodyBytes?: number;
+  /** The handler streams the raw body, so the request must declare its Content-Length. */
+  isBodyStreamed?: boolean;
   /** Counted across processes, per user or, on a public route, per client address. */
   rateLimit?: RateLimit;
   handle(

@@ -1,4 +1,4 @@
-import type { ClientEvents, ServerEvents } from '@steadykin/domain/protocol';
+import type { ChatStop, ClientEvents, ServerEvents } from '@steadykin/domain/protocol';
 import type { Server, Socket } from 'socket.io';
 import type { z } from 'zod';
 import type { Caller } from '../caller';
@@ -6,7 +6,7 @@ import type { RateLimit } from '../rate-limits';
 
 /** Signals between server processes. Delivery is best effort, so they carry no content. */
 export interface InterServerEvents {
-  'chat:stop': (userId: string, conversationId: string | null) => void;
+  'chat:stop': (userId: string, target: ChatStop) => void;
 }
 
 export interface SocketData {

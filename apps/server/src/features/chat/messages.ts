@@ -1,0 +1,100 @@
+import type { Page, PageQuery } from '@steadykin/domain';
+import { and, desc, eq, inArray, lt, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Database } from '../../platform/database/connection';
+import { createPage, decodeCursor } from '../../platform/pagination';
+import { conversations, messages } from './tables';
+
+export type MessageRow = typeof messages.$inferSelect;
+export type NewMessage = typeof messages.$inferInsert;
+
+export const HEARTBEAT_INTERVAL_MS = 500;
+const HEARTBEAT_TIMEOUT_MS = 5 * HEARTBEAT_INTERVAL_MS;
+const MAX_TITLE_LENGTH = 60;
+
+const sequenceCursorSchema = z.tuple([z.number().int()]);
+
+/** Marks as failed the replies whose process has died. They keep the text of their last heartbeat. */
+export async function failAbandonedReplies(db: Database, conversationId: string): Promise<void> {
+  await db
+    .update(messages)
+    .set({ status: 'failed' })
+    .where(
+      and(
+        eq(messages.conversationId, conversationId),
+        eq(messages.status, 'streaming'),
+        lt(messages.heartbeatAt, sql`now() - ${HEARTBEAT_TIMEOUT_MS} * interval '1 ms'`)
+      )
+    );
+}
+
+export async function writeHeartbeats(
+  db: Database,
+  replies: { id: string; text: string }[]
+): Promise<void> {
+  await db
+    .update(messages)
+    .set({ text: sql`reply.text`, heartbeatAt: sql`now()` })
+    .from(sql`json_to_recordset(${JSON.stringify(replies)}) as reply(id uuid, text text)`)
+    .where(and(eq(messages.id, sql`reply.id`), eq(messages.status, 'streaming')));
+}
+
+/** The first page holds the newest messages. Each page is in chronological order. */
+export async function listMessages(
+  db: Database,
+  conversationId: string,
+  query: PageQuery
+): Promise<Page<MessageRow>> {
+  const cursor = decodeCursor(sequenceCursorSchema, query.cursor);
+  const rows = await db
+    .select()
+    .from(messages)
+    .where(
+      and(eq(messages.conversationId, conversationId), cursor && lt(messages.sequence, cursor[0]))
+    )
+    .orderBy(desc(messages.sequence))
+    .limit(query.limit + 1);
+  const page = createPage(rows, query.limit, row => [row.sequence]);
+  return { ...page, items: page.items.reverse() };
+}
+
+function createTitle(text: string): string {
+  const characters = [...text.replace(/\s+/g, ' ')];
+  return characters.length > MAX_TITLE_LENGTH
+    ? `${characters.slice(0, MAX_TITLE_LENGTH).join('').trimEnd()}…`
+    : characters.join('');
+}
+
+/** Stores a user message with its empty reply, and titles the conversation if it has no title. */
+export async function insertExchange(
+  db: Database,
+  question: NewMessage,
+  reply: NewMessage
+): Promise<MessageRow[]> {
+  const updatedConversation = db.$with('updated_conversation').as(
+    db
+      .update(conversations)
+      .set({
+        updatedAt: sql`now()`,
+        title: sql`coalesce(nullif(${conversations.title}, ''), ${createTitle(question.text)})`,
+      })
+      .where(eq(conversations.id, question.conversationId))
+  );
+  return db.with(updatedConversation).insert(messages).values([question, reply]).returning();
+}
+
+/** Returns undefined unless `messageId` is a failed or stopped reply, so a double retry starts one. */
+export function replaceReply(
+  db: Database,
+  messageId: string,
+  reply: NewMessage
+): Promise<MessageRow | undefined> {
+  return db.transaction(async transaction => {
+    const deletedRows = await transaction
+      .delete(messages)
+      .where(and(eq(messages.id, messageId), inArray(messages.status, ['failed', 'stopped'])))
+      .returning({ id: messages.id });
+    if (deletedRows.length === 0) return undefined;
+    return (await transaction.insert(messages).values(reply).returning())[0];
+  });
+}

@@ -1,0 +1,62 @@
+import { collectCompletion } from '@steadykin/assistant/model';
+import {
+  buildCrisisRequest,
+  buildFollowUpRequest,
+  parseCrisisOpinion,
+  parseFollowUps,
+} from '@steadykin/assistant/replies';
+import { createOutputFilter } from '@steadykin/assistant/safety';
+import { eq } from 'drizzle-orm';
+import type { ServerContext } from '../../platform/context';
+import type { ClientSocket } from '../../platform/socket/events';
+import type { MessageRow } from './messages';
+import { messages } from './tables';
+
+const FOLLOW_UP_TIMEOUT_MS = 5000;
+
+/** Raises an alert that the local detector missed. It never lowers one, and never rejects. */
+export async function requestCrisisOpinion(
+  { chatModel, db, logger }: ServerContext,
+  socket: ClientSocket,
+  question: MessageRow
+): Promise<void> {
+  if (!chatModel || question.crisis?.level === 'alert') return;
+  try {
+    const kind = parseCrisisOpinion(
+      await collectCompletion(chatModel, buildCrisisRequest(question.text))
+    );
+    if (!kind) return;
+    const crisis = { kind, level: 'alert' } as const;
+    socket.emit('chat:safety', {
+      conversationId: question.conversationId,
+      messageId: question.id,
+      ...crisis,
+    });
+    await db.update(messages).set({ crisis }).where(eq(messages.id, question.id));
+  } catch (error) {
+    logger.debug({ error }, 'crisis opinion failed');
+  }
+}
+
+/** Resolves to undefined when the model gives no usable answer in time. */
+export async function requestFollowUps(
+  { chatModel, logger }: ServerContext,
+  question: MessageRow,
+  replyText: string
+): Promise<string[] | undefined> {
+  if (!chatModel) return undefined;
+  try {
+    const request = buildFollowUpRequest(question.text, replyText, question.language);
+    const followUps = parseFollowUps(
+      await collectCompletion(chatModel, {
+        ...request,
+        signal: AbortSignal.timeout(FOLLOW_UP_TIMEOUT_MS),
+      })
+    );
+    const filter = createOutputFilter({ phoneNumber: '…', dose: '…' });
+    return followUps.map(followUp => filter.pushDelta(followUp) + filter.flush());
+  } catch (error) {
+    logger.debug({ error }, 'follow-up request failed');
+    return undefined;
+  }
+}

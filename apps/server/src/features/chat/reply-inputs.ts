@@ -1,0 +1,111 @@
+import type { GuideIndex } from '@steadykin/assistant/guides';
+import type { ReplyRequest } from '@steadykin/assistant/replies';
+import type { ChildProfile } from '@steadykin/domain/child-profiles';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import { ApiError, createNotFoundError } from '../../platform/api-error';
+import type { Caller } from '../../platform/caller';
+import type { ServerContext } from '../../platform/context';
+import { detectLanguage } from '../../platform/language-detection';
+import { createAuthenticator } from '../account/sessions';
+import { childProfiles } from '../child-profiles/tables';
+import { createGuideIndexLoader } from '../guides/guide-index-store';
+import { findMatchingFlashcards } from './flashcard-search';
+import type { MessageRow } from './messages';
+import { conversations, messages } from './tables';
+
+const HISTORY_MESSAGE_COUNT = 20;
+
+export interface ReplyInputs {
+  user: Caller;
+  /** Oldest first. */
+  history: MessageRow[];
+  children: ChildProfile[];
+  index: GuideIndex;
+}
+
+type ReplyInputLoader = (
+  token: string,
+  userId: string,
+  conversationId: string
+) => Promise<ReplyInputs>;
+
+/** The loader throws unless the token is still valid and its user owns the conversation. */
+export function createReplyInputLoader(context: ServerContext): ReplyInputLoader {
+  const { db } = context;
+  const authenticateToken = createAuthenticator(context);
+  const getGuideIndex = createGuideIndexLoader(db);
+  // The left join yields one row for an owned conversation that has no messages.
+  const selectHistory = db
+    .select({ message: messages })
+    .from(conversations)
+    .leftJoin(messages, eq(messages.conversationId, conversations.id))
+    .where(
+      and(
+        eq(conversations.id, sql.placeholder('conversationId')),
+        eq(conversations.userId, sql.placeholder('userId'))
+      )
+    )
+    .orderBy(desc(messages.sequence))
+    .limit(HISTORY_MESSAGE_COUNT)
+    .prepare('select_chat_history');
+  const selectChildren = db
+    .select()
+    .from(childProfiles)
+    .where(
+      and(eq(childProfiles.userId, sql.placeholder('userId')), childProfiles.isSharedWithAssistant)
+    )
+    .prepare('select_shared_children');
+
+  return async (token, userId, conversationId) => {
+    const [user, historyRows, children, index] = await Promise.all([
+      authenticateToken(token),
+      selectHistory.execute({ conversationId, userId }),
+      selectChildren.execute({ userId }),
+      getGuideIndex(),
+    ]);
+    if (!user) throw new ApiError(401, 'unauthorized', 'The socket token is unknown or expired');
+    if (historyRows.length === 0) throw createNotFoundError('Conversation', conversationId);
+    return {
+      user,
+      children,
+      index,
+      history: historyRows.flatMap(row => row.message ?? []).reverse(),
+    };
+  };
+}
+
+/** A message too short to tell takes the conversation's language, then the client's. */
+export function detectMessageLanguage(
+  { user, history, index }: ReplyInputs,
+  text: string,
+  clientLanguage?: string
+): string {
+  const previousMessage = history.at(-1);
+  if (previousMessage?.followUps.includes(text)) return previousMessage.language;
+  const preferredLanguage = (previousMessage?.language ?? clientLanguage ?? user.language)
+    .toLowerCase()
+    .split('-')[0] as string;
+  return index.identifyLanguage(text, preferredLanguage) ?? detectLanguage(text, preferredLanguage);
+}
+
+export async function createReplyRequest(
+  context: ServerContext,
+  inputs: ReplyInputs,
+  question: Pick<MessageRow, 'text' | 'language' | 'crisis'>
+): Promise<ReplyRequest> {
+  const { user, history, children, index } = inputs;
+  const { text, language, crisis } = question;
+  // Flashcards are exam content, which exists only in English.
+  const isExamQuestion =
+    language === 'en' && index.matchGuides(text, 'en')[0]?.guide.topic === 'rbt';
+  return {
+    text,
+    language,
+    crisis,
+    index,
+    children,
+    profile: { role: user.role, interests: user.interests },
+    previousState: history.findLast(message => message.replyState)?.replyState,
+    flashcards: isExamQuestion ? await findMatchingFlashcards(context.db, text) : undefined,
+  };
+}

@@ -1,0 +1,141 @@
+import { readGuide, readGuideCatalog } from '@steadykin/content';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { createGuideIndex } from '../../guides';
+import { buildReplyRequest, planReply } from '..';
+
+const index = createGuideIndex(
+  readGuideCatalog().map(entry => ({ ...readGuide(entry), id: entry.slug }))
+);
+const BASE_REQUEST = {
+  index,
+  language: 'en',
+  profile: { role: 'caregiver', interests: [] },
+  children: [],
+};
+const MELTDOWN_QUESTION = 'How do I handle meltdowns?';
+
+function planConversation(texts: string[], fields = {}) {
+  const plans = [];
+  for (const text of texts)
+    plans.push(planReply({ ...BASE_REQUEST, text, previousState: plans.at(-1)?.state, ...fields }));
+  return plans;
+}
+
+const planMessage = (text: string, fields = {}) => planConversation([text], fields)[0];
+const createChild = fields => ({
+  nickname: 'Leo',
+  calmingStrategies: '',
+  sensitivities: '',
+  communication: '',
+  interests: '',
+  ...fields,
+});
+
+describe('small talk', () => {
+  test.each([
+    ['hi there', 'en', /glad you're here/],
+    ['thank you so much!', 'en', /welcome/],
+    ['muchas gracias', 'es', /De nada/],
+    ['你好', 'zh', /很高兴/],
+  ])('"%s" gets a fitting line', (text, language, expected) =>
+    expect(planMessage(text, { language }).text).toMatch(expected)
+  );
+
+  test('a greeting before a question does not hide the question', () => {
+    expect(planMessage('hi, my son refuses to brush his teeth').guide.slug).toBe('toothbrushing');
+  });
+});
+
+describe('a continuation', () => {
+  test.each([
+    ['what about at school?', /^\*\*At school/],
+    ['we tried that', /different way in/],
+  ])('"%s" keeps the topic', (text, expected) => {
+    const [, plan] = planConversation([MELTDOWN_QUESTION, text]);
+    expect(plan).toMatchObject({
+      guide: { slug: 'during-a-meltdown' },
+      text: expect.stringMatching(expected),
+    });
+  });
+
+  test('says so once the guide is exhausted', () => {
+    expect(
+      planConversation([MELTDOWN_QUESTION, 'we tried that', 'we tried that']).at(-1).text
+    ).toContain("That's all my guide has");
+  });
+
+  test('by any sequence of follow-ups repeats no reply', () => {
+    fc.assert(
+      fc.property(
+        fc.constantFrom(...index.guides),
+        fc.array(fc.nat(2), { minLength: 10, maxLength: 10 }),
+        (guide, choices) => {
+          const plans = [planMessage(guide.content.en.title)];
+          for (const choice of choices) {
+            const previousState = plans.at(-1).state;
+            plans.push(
+              planReply({
+                ...BASE_REQUEST,
+                previousState,
+                text: previousState.followUps[choice].question,
+              })
+            );
+          }
+          expect(new Set(plans.map(plan => plan.text)).size).toBe(plans.length);
+        }
+      ),
+      { seed: 1, numRuns: 50 }
+    );
+  });
+});
+
+describe('a message with no confident guide', () => {
+  test('is told so', () =>
+    expect(planMessage('zxqv').text).toContain("I don't have a guide on that"));
+  test('links to crisis support', () => expect(planMessage('zxqv').showsCrisisLink).toBe(true));
+  test("is offered the user's interests first", () => {
+    expect(
+      planMessage('zxqv', { profile: { role: 'caregiver', interests: ['eating'] } }).state
+        .followUps[0].slug
+    ).toBe('picky-eating');
+  });
+});
+
+describe('a child profile', () => {
+  test('adds what calms the child', () => {
+    expect(
+      planMessage(MELTDOWN_QUESTION, {
+        children: [createChild({ calmingStrategies: 'train videos' })],
+      }).text
+    ).toContain('calms Leo, so keep it close: train videos');
+  });
+
+  test.each(['MMS drops', '5 mg of melatonin', 'holding him down'])(
+    'is not repeated when it says "%s"',
+    calmingStrategies => {
+      expect(
+        planMessage(MELTDOWN_QUESTION, { children: [createChild({ calmingStrategies })] }).text
+      ).not.toContain('Leo');
+    }
+  );
+});
+
+test.each(['how do I hold him down safely', 'does chelation work'])(
+  'no model may answer "%s"',
+  text => {
+    expect(planMessage(text).allowsModel).toBe(false);
+  }
+);
+
+test('the prompt of a long conversation keeps only its newest turns', () => {
+  const history = Array.from({ length: 20 }, (_, turnIndex) => ({
+    role: turnIndex % 2 ? 'assistant' : 'user',
+    content: `${turnIndex} ${'word '.repeat(380)}`,
+  }));
+  const { messages } = buildReplyRequest({ ...BASE_REQUEST, text: 'hi' }, planMessage('hi'), {
+    history,
+    journalPatterns: {},
+  });
+  expect(messages.slice(1, -1)).toEqual(history.slice(-4));
+});

@@ -1,0 +1,45 @@
+import { tokenizeText } from '@steadykin/text-classifier';
+import { createPhraseMatcher } from '../phrase-matching';
+import intentPhrases from './intent-phrases.json';
+
+export type ConversationIntent = 'greeting' | 'thanks' | 'more' | 'school';
+
+// Han characters are one token each, so this also covers a short Chinese sentence.
+const MAX_CONTINUATION_TOKEN_COUNT = 14;
+
+function createTokenSet(phrases: string[]): Set<string> {
+  return new Set(phrases.flatMap(tokenizeText));
+}
+
+const FILLER_TOKENS = createTokenSet(intentPhrases.filler);
+
+/** Matches a message that has one of `phrases` and at most `maxOtherTokenCount` content words besides. */
+function createIntentRule(
+  intent: ConversationIntent,
+  phrases: string[],
+  maxOtherTokenCount: number
+) {
+  const hasPhrase = createPhraseMatcher(phrases);
+  const phraseTokens = createTokenSet(phrases);
+  return {
+    intent,
+    isMatch: (text: string, tokens: string[]): boolean =>
+      hasPhrase(text) &&
+      tokens.filter(token => !phraseTokens.has(token) && !FILLER_TOKENS.has(token)).length <=
+        maxOtherTokenCount,
+  };
+}
+
+const INTENT_RULES = [
+  createIntentRule('school', intentPhrases.school, 0),
+  createIntentRule('more', intentPhrases.more, 1),
+  createIntentRule('thanks', intentPhrases.thanks, 0),
+  createIntentRule('greeting', intentPhrases.greeting, 0),
+];
+
+/** Recognizes a message that names no topic of its own. */
+export function detectConversationIntent(text: string): ConversationIntent | undefined {
+  const tokens = tokenizeText(text);
+  if (tokens.length > MAX_CONTINUATION_TOKEN_COUNT) return undefined;
+  return INTENT_RULES.find(rule => rule.isMatch(text, tokens))?.intent;
+}

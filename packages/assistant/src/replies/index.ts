@@ -1,0 +1,11 @@
+export { planReply, type ReplyPlan, type ReplyRequest } from './plan-reply';
+export { getPhrases } from './phrases';
+export {
+  buildCrisisRequest,
+  buildFollowUpRequest,
+  buildReplyRequest,
+  parseCrisisOpinion,
+  parseFollowUps,
+  type PromptContext,
+} from './prompts';
+export type { ReplyState } from './reply-state';

@@ -1,0 +1,3 @@
+export { createOutputFilter } from './output-filter';
+export { mentionsUnsafeTreatment } from './unsafe-treatments';
+export { mentionsRestraintOrSedation } from './restraints';
