@@ -1,12 +1,17 @@
 // Renders data/lessons/en.json into data/lessons/media. Needs flite, ffmpeg and Chromium.
-// Usage: npx tsx packages/content/scripts/render-lessons.ts
+// Usage: npx tsx packages/content/scripts/render-lessons.ts [KEY...]
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { chromium, type Page } from 'playwright-core';
 import { getContentPath, readContentFile } from '../src';
-import { lessonFileSchema, type Lesson, type LessonTiming } from '@steadykin/domain/videos/lessons';
+import {
+  lessonFileSchema,
+  lessonTimingFileSchema,
+  type Lesson,
+  type LessonTiming,
+} from '@steadykin/domain/videos/lessons';
 import { createSlideDocument, drawLesson, SLIDE_SIZE } from './lesson-slides';
 
 const VOICE = 'rms';
@@ -94,6 +99,7 @@ async function renderLesson(
   return timing;
 }
 
+const selectedKeys = process.argv.slice(2);
 const lessons = readContentFile('lessons/en.json', lessonFileSchema);
 const workDirectory = mkdtempSync(join(tmpdir(), 'steadykin-lessons-'));
 const browser = await chromium.launch({
@@ -104,8 +110,12 @@ try {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   const page = await browser.newPage({ viewport: SLIDE_SIZE });
   await page.setContent(createSlideDocument());
-  const timings: Record<string, LessonTiming> = {};
+  const timings =
+    selectedKeys.length > 0
+      ? readContentFile('lessons/media/timings.json', lessonTimingFileSchema)
+      : {};
   for (const [index, lesson] of lessons.entries()) {
+    if (selectedKeys.length > 0 && !selectedKeys.includes(lesson.key)) continue;
     const timing = await renderLesson(page, lesson, index, workDirectory);
     timings[lesson.key] = timing;
     console.log(`${lesson.key}: ${timing.durationSec} s`);
