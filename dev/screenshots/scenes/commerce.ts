@@ -62,6 +62,7 @@ export const scenes: Scene[] = [
         recipientName: 'Sam Lee',
         line1: '12 Oak Street',
         city: 'Raleigh',
+        region: 'NC',
         postalCode: '27601',
       };
       for (const [field, value] of Object.entries(address)) {

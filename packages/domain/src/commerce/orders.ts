@@ -28,15 +28,26 @@ export const closeReasonSchema = z.enum([
 ]);
 export type CloseReason = z.infer<typeof closeReasonSchema>;
 
-export const shippingAddressSchema = z.object({
-  recipientName: createSingleLineSchema(1, 80),
-  line1: createSingleLineSchema(1, 120),
-  line2: createSingleLineSchema(0, 120).optional(),
-  city: createSingleLineSchema(1, 80),
-  region: createSingleLineSchema(0, 80).optional(),
-  postalCode: createSingleLineSchema(1, 20),
-  country: countrySchema,
-});
+const COUNTRIES_WITH_POSTAL_REGIONS = ['AU', 'BR', 'CA', 'CN', 'MX', 'US'];
+
+export const shippingAddressSchema = z
+  .object({
+    recipientName: createSingleLineSchema(1, 80),
+    line1: createSingleLineSchema(1, 120),
+    line2: createSingleLineSchema(0, 120).optional(),
+    city: createSingleLineSchema(1, 80),
+    region: createSingleLineSchema(0, 80).optional(),
+    postalCode: createSingleLineSchema(1, 20),
+    country: countrySchema,
+  })
+  .refine(
+    ({ region, country }) => Boolean(region) || !COUNTRIES_WITH_POSTAL_REGIONS.includes(country),
+    {
+      path: ['region'],
+      message: 'is required for this country',
+      params: { code: 'region_required' },
+    }
+  );
 export type ShippingAddress = z.infer<typeof shippingAddressSchema>;
 
 const cartLineSchema = z.object({

@@ -88,7 +88,8 @@ function CheckoutForm({ cart, shippingCountries, CardField }: CheckoutFormProps)
 
   async function payForOrder(address: ShippingAddress): Promise<void> {
     const order = cardField.current && (await submitOrder(address, cardField.current));
-    if (order) openPlacedOrder(navigation, order.id);
+    // The user may have opened another screen, such as Help now, while the bank was answering.
+    if (order && navigation.isFocused()) openPlacedOrder(navigation, order.id);
   }
 
   return (

@@ -21,7 +21,7 @@ import { ProductImage } from './ProductImage';
 
 const MIN_COLUMN_WIDTH = 155;
 
-function ProductTile({ product }: { product: Product }): ReactElement {
+export function ProductTile({ product }: { product: Product }): ReactElement {
   const { t } = useTranslation('commerce');
   const { navigate } = useNavigator();
   const { formatPrice } = useFormatters();

@@ -14,8 +14,8 @@ const APP_NAME = 'Steadykin';
 const CREDITS = [
   { id: 'places', name: 'GeoNames', url: 'https://www.geonames.org' },
   { id: 'milestones', name: 'CDC', url: 'https://www.cdc.gov' },
-  { id: 'typeface', name: 'Atkinson Hyperlegible Next', url: 'https://www.brailleinstitute.org' },
-  { id: 'icons', name: 'Material Design Icons', url: 'https://pictogrammers.com' },
+  { id: 'typeface', name: 'Atkinson Hyperlegible Next', url: null },
+  { id: 'icons', name: 'Material Design Icons', url: null },
 ] as const;
 
 export function AboutScreen(): ReactElement {
@@ -37,8 +37,8 @@ export function AboutScreen(): ReactElement {
               key={id}
               title={name}
               description={t(`credits.${id}`)}
-              trailing={<Icon name="open-in-new" size={20} color="muted" />}
-              onPress={() => openUrl(url)}
+              trailing={url && <Icon name="open-in-new" size={20} color="muted" />}
+              onPress={url ? () => openUrl(url) : undefined}
             />
           ))}
         </RowGroup>

@@ -128,7 +128,8 @@ async function chargeOrder(
       context.logger.warn({ error, orderId: order.id }, 'charge outcome is unknown');
       return undefined;
     });
-  return payment ? applyPayment(context, payment) : order;
+  // The checkout screen shows an immediate decline itself.
+  return payment ? applyPayment(context, payment, { notifiesDecline: false }) : order;
 }
 
 /** Only the request that inserts the order charges the card. A replay returns the stored order. */

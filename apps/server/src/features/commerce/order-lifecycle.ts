@@ -112,7 +112,11 @@ async function applySuccessfulPayment(
 }
 
 /** The only way that an order becomes paid. Safe for a payment reported late, twice or out of order. */
-export function applyPayment(context: ServerContext, payment: Payment): Promise<OrderRow> {
+export function applyPayment(
+  context: ServerContext,
+  payment: Payment,
+  { notifiesDecline = true } = {}
+): Promise<OrderRow> {
   return transactOnOrder(context, payment.orderId, async (transaction, order) => {
     const isSettled = order.paymentState !== 'unconfirmed' && order.paymentState !== 'declined';
     if (isSettled || payment.status === 'pending') return order;
@@ -126,7 +130,7 @@ export function applyPayment(context: ServerContext, payment: Payment): Promise<
       transaction,
       order,
       { state: 'failed', paymentState: 'declined', closeReason: 'card_declined' },
-      'failed'
+      notifiesDecline ? 'failed' : undefined
     );
   });
 }

@@ -9,7 +9,10 @@ import type {
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createIdColumn, createTimestampColumn, instant } from '../../platform/database/columns';
+import { createTitleIndexes } from '../../platform/database/title-indexes';
 import { users } from '../account/tables';
+
+export const PRODUCT_TITLE = sql<string>`name ->> 'en'`;
 
 export const products = pgTable(
   'products',
@@ -29,6 +32,7 @@ export const products = pgTable(
     index().on(table.createdAt, table.id),
     index().on(table.category, table.createdAt, table.id),
     check('products_stock_not_negative', sql`${table.stock} >= 0`),
+    ...createTitleIndexes('products', PRODUCT_TITLE),
   ]
 );
 
@@ -56,6 +60,7 @@ export const orders = pgTable(
   },
   table => [
     index().on(table.userId, table.createdAt, table.id),
+    index().on(table.orderNumber),
     index().on(table.state, table.createdAt, table.id),
     index().on(table.createdAt, table.id),
   ]

@@ -79,6 +79,16 @@ describe('with a card processor', () => {
     expect(await getStock(server.db, product.id)).toBe(5);
   });
 
+  test('a US address without a state is refused at that field', async () => {
+    const { api } = await server.createUser();
+    const request = createOrderRequest([await createProduct(server.db)], {
+      shippingAddress: { ...ADDRESS, region: '' },
+    });
+    expect(Object.keys((await api.post('/orders', request)).data.error.fields)).toEqual([
+      'shippingAddress.region',
+    ]);
+  });
+
   test.each<[string, string, Partial<ProductRow>, (product: ProductRow) => object]>([
     [
       'a quantity of 0',

@@ -11,6 +11,7 @@ export const ADDRESS = {
   recipientName: 'Sam Lee',
   line1: '12 Oak Street',
   city: 'Raleigh',
+  region: 'NC',
   postalCode: '27601',
   country: 'US',
 };
