@@ -18,6 +18,7 @@ const TRANSFORMED_PACKAGES = [
   'internmap',
   'supercluster',
   'kdbush',
+  'color',
 ];
 
 function createProject(platform, name, options) {
@@ -26,6 +27,7 @@ function createProject(platform, name, options) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/apps/mobile/src', '<rootDir>/test'],
     resolver: 'react-native-worklets/jest/resolver.js',
+    transform: { '\\.mjs$': 'babel-jest' },
     setupFilesAfterEnv: ['<rootDir>/test/app/setup.ts'],
     transformIgnorePatterns: [
       `/node_modules/(?!.*/node_modules/)(?!${TRANSFORMED_PACKAGES.join('|')})`,

@@ -1,4 +1,5 @@
 import { devicePrinter } from './document-printer';
+import { deviceDocuments } from './documents';
 import { deviceLayoutDirection } from './layout-direction';
 import { deviceLocation } from './location';
 import { deviceMapServices } from './maps/device';
@@ -20,6 +21,7 @@ export function createDeviceServices(apiUrl: string): AppServices {
     sharing: deviceSharing,
     printer: devicePrinter,
     photoPicker: devicePhotoPicker,
+    documents: deviceDocuments,
     textToSpeech: deviceTextToSpeech,
     ...deviceMapServices,
     ...deviceNotificationServices,

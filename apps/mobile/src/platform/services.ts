@@ -3,6 +3,7 @@ import type { AxiosAdapter } from 'axios';
 import { createContext, useContext, type ComponentType } from 'react';
 import type { Socket } from 'socket.io-client';
 import type { DocumentPrinter } from './document-printer';
+import type { Documents } from './documents';
 import type { LayoutDirection } from './layout-direction';
 import type { LocationProvider } from './location';
 import type { MapServices } from './maps';
@@ -27,6 +28,7 @@ export interface AppServices
   sharing: Sharing;
   printer: DocumentPrinter;
   photoPicker: PhotoPicker;
+  documents: Documents;
   textToSpeech: TextToSpeech;
   /** Replaces axios's network transport. */
   httpAdapter?: AxiosAdapter;

@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import Share from 'react-native-share';
 
 export interface TextFile {
@@ -11,6 +12,8 @@ export interface TextFile {
 export interface Sharing {
   shareText(text: string): Promise<void>;
   shareTextFile(file: TextFile): Promise<void>;
+  /** Deletes the exports and PDFs that sharing left in the cache directory, and cached photos. */
+  deleteCachedFiles(): Promise<void>;
 }
 
 export async function shareLocalFile(uri: string, mimeType: string): Promise<void> {
@@ -25,5 +28,11 @@ export const deviceSharing: Sharing = {
     const file = new File(Paths.cache, fileName);
     file.write(content);
     await shareLocalFile(file.uri, mimeType);
+  },
+  async deleteCachedFiles() {
+    for (const entry of Paths.cache.list()) {
+      if (entry.name === 'Print' || /\.(json|csv|pdf)$/.test(entry.name)) entry.delete();
+    }
+    await Image.clearDiskCache();
   },
 };

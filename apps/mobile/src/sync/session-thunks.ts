@@ -43,5 +43,7 @@ export function clearSession(): AppThunk<Promise<void>> {
     dispatch(api.util.resetApiState());
     await services.secureStorage.removeItem(TOKEN_KEY);
     if (user) await persistence.deleteAccountState(user.id);
+    // A locked cache file must not fail the sign-out.
+    await services.sharing.deleteCachedFiles().catch(() => undefined);
   };
 }

@@ -37,10 +37,9 @@ export function createOutputFilter(replacements: Replacements): OutputFilter {
   return {
     pushDelta(delta) {
       pendingText += delta;
-      const openIndexes = [OPEN_NUMBER, OPEN_URL].map(
-        pattern => pattern.exec(pendingText)?.index ?? pendingText.length
-      );
-      return releaseText(Math.min(...openIndexes));
+      const numberIndex = OPEN_NUMBER.exec(pendingText)?.index ?? pendingText.length;
+      // The open number may itself be the end of a URL.
+      return releaseText(OPEN_URL.exec(pendingText.slice(0, numberIndex))?.index ?? numberIndex);
     },
     flush: () => releaseText(pendingText.length),
   };

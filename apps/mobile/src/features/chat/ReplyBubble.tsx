@@ -51,10 +51,11 @@ export const ReplyBubble = memo(function ReplyBubble({
 }): ReactElement {
   const { t } = useTranslation('chat');
   const styles = useStyles();
-  const text = useAppSelector(state => state.liveChat.streamedText[message.id]) ?? message.text;
+  const streamedText = useAppSelector(state => state.liveChat.streamedText[message.id]);
   useCompletionAnnouncement(message);
   const { status } = message;
   const isStreaming = status === 'streaming';
+  const text = status === 'complete' ? message.text : (streamedText ?? message.text);
 
   return (
     <Column gap="none">

@@ -78,6 +78,8 @@ export function attachSocketServer(
   });
 
   context.io.on('connection', socket => {
+    // Engine.IO retains the upgrade request for the life of the connection.
+    Object.assign(socket.conn, { request: null });
     void socket.join([
       getUserRoom(socket.data.user.id),
       getSessionRoom(socket.data.user.sessionId),
@@ -92,8 +94,4 @@ export function attachSocketServer(
   });
 
   context.io.attach(httpServer);
-  // Engine.IO retains the upgrade request for the life of the connection.
-  context.io.engine.on('connection', (connection: { request: unknown }) => {
-    connection.request = null;
-  });
 }
