@@ -1,0 +1,27 @@
+const ARABIC_INDIC_ZERO = 0x660;
+
+/** Accepts a comma as the decimal mark, and Arabic-Indic digits. Returns null for no text and NaN for other text. */
+export function parseDecimal(text: string): number | null {
+  const normalized = text
+    .trim()
+    .replace(/[٠-٩]/g, digit => String(digit.charCodeAt(0) - ARABIC_INDIC_ZERO))
+    .replace(/[,٫]/, '.');
+  if (normalized === '') return null;
+  return /^-?(\d+\.?\d*|\.\d+)$/.test(normalized) ? Number(normalized) : NaN;
+}
+
+export function getCurrencyDigitCount(currency: string): number {
+  if (!/^[a-z]{3}$/i.test(currency)) return 2;
+  return (
+    new Intl.NumberFormat('en', { style: 'currency', currency }).resolvedOptions()
+      .maximumFractionDigits ?? 2
+  );
+}
+
+/** Returns NaN when `text` has more decimals than the currency, as "1,250" has for dollars. */
+export function parsePriceMinor(text: string, digitCount: number): number | null {
+  const amount = parseDecimal(text);
+  if (amount === null) return null;
+  const decimalCount = text.trim().split(/[.,٫]/)[1]?.length ?? 0;
+  return decimalCount > digitCount ? NaN : Math.round(amount * 10 ** digitCount);
+}

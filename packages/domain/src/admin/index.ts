@@ -1,0 +1,5 @@
+export * from './merge';
+export * from './operations';
+export * from './records';
+export * from './sheets';
+export * from './uploads';
