@@ -89,13 +89,13 @@ export function SvgMapView({
       <Column gap="sm" style={styles.zoomButtons}>
         <IconButton
           icon="plus"
-          variant="tonal"
+          variant="filled"
           label="Zoom in"
           onPress={() => setViewport(zoomViewport(viewport, ZOOM_STEP))}
         />
         <IconButton
           icon="minus"
-          variant="tonal"
+          variant="filled"
           label="Zoom out"
           onPress={() => setViewport(zoomViewport(viewport, 1 / ZOOM_STEP))}
         />

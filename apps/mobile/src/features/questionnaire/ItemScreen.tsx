@@ -9,7 +9,7 @@ import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
-import { Row } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { ChoiceRow } from '../../ui/ListRow';
 import { useNavigator } from '../../ui/navigation';
 import { ErrorNotice } from '../../ui/Notice';
@@ -37,21 +37,24 @@ function ItemView({
         {t('item.example')}
       </AppText>
       <AppText variant="bodyLarge">{item.example}</AppText>
-      {[true, false].map(value => (
-        <Card key={String(value)} isFlush tone={value === answer ? 'primary' : undefined}>
-          <ChoiceRow
-            role="radio"
-            title={t(value ? 'common:yes' : 'common:no')}
-            isChecked={value === answer}
-            onChange={() =>
-              dispatch(itemAnswered({ itemId: item.id, answer: value, resultId: createId() }))
-            }
-          />
-        </Card>
-      ))}
-      <AppText variant="caption" color="muted">
-        {t('item.hint')}
-      </AppText>
+      {/* At the bottom, the answers stay under the thumb whatever the question's length. */}
+      <Column style={{ marginTop: 'auto' }}>
+        <AppText variant="caption" color="muted">
+          {t('item.hint')}
+        </AppText>
+        {[true, false].map(value => (
+          <Card key={String(value)} isFlush tone={value === answer ? 'primary' : undefined}>
+            <ChoiceRow
+              role="radio"
+              title={t(value ? 'common:yes' : 'common:no')}
+              isChecked={value === answer}
+              onChange={() =>
+                dispatch(itemAnswered({ itemId: item.id, answer: value, resultId: createId() }))
+              }
+            />
+          </Card>
+        ))}
+      </Column>
     </>
   );
 }

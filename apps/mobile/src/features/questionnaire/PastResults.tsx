@@ -8,7 +8,7 @@ import { ListRow, RowGroup } from '../../ui/ListRow';
 import { useNavigator } from '../../ui/navigation';
 import { QueryView } from '../../ui/QueryView';
 import { useListQuestionnaireResultsInfiniteQuery } from './endpoints';
-import { getHeadline, getScoreText } from './result-text';
+import { getHeadline } from './result-text';
 
 export function PastResults(): ReactElement {
   const { t } = useTranslation('questionnaire');
@@ -28,7 +28,7 @@ export function PastResults(): ReactElement {
                 <ListRow
                   key={result.id}
                   title={getHeadline(result, t)}
-                  description={`${formatDate(result.createdAt)}\n${getScoreText(result, t)}`}
+                  description={`${formatDate(result.createdAt)} · ${t('history.age', { months: result.childAgeMonths })}`}
                   icon="clipboard-text-outline"
                   onPress={() => navigate('QuestionnaireResult', { id: result.id })}
                 />

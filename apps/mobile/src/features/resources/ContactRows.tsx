@@ -4,7 +4,7 @@ import { ListRow, RowGroup } from '../../ui/ListRow';
 import { useOpenUrl } from '../../ui/use-open-url';
 import { createPhoneUrl, getDisplayUrl } from './links';
 
-/** Keeps the groups of a phone number in order within right-to-left text. */
+/** Keeps the parts of a phone number or domain in order within right-to-left text. */
 function isolateLeftToRight(text: string): string {
   return `\u2066${text}\u2069`;
 }
@@ -31,7 +31,7 @@ export function ContactRows({ phone, website, children }: ContactRowsProps): Rea
       {website ? (
         <ListRow
           title={t('website')}
-          description={getDisplayUrl(website)}
+          description={isolateLeftToRight(getDisplayUrl(website))}
           icon="web"
           onPress={() => openUrl(website)}
         />

@@ -29,7 +29,6 @@ export function ProgrammeRows({
           key={id}
           title={name}
           description={summary}
-          icon={RESOURCE_TYPE_ICONS[type]}
           onPress={() => navigate('Programme', country ? { id, country } : { id })}
         />
       ))}

@@ -14,7 +14,7 @@ import { useSearchCountry } from './use-search-area';
 
 const SECTION_FIELDS = ['eligibility', 'howToApply'] as const;
 
-function ProgrammeDetails({ programme }: { programme: Programme }): ReactElement {
+export function ProgrammeDetails({ programme }: { programme: Programme }): ReactElement {
   const { t } = useTranslation('resources');
   const direction = getTextDirection(programme.summary);
   return (

@@ -13,7 +13,12 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { createIdColumn, createTimestampColumn } from '../../platform/database/columns';
+import { createTitleIndexes } from '../../platform/database/title-indexes';
 import { createOwnerColumn } from '../account/tables';
+
+export const PROGRAMME_TITLE = sql<string>`name ->> 'en'`;
+
+export const RESOURCE_TITLE = sql<string>`name`;
 
 export const resources = pgTable(
   'resources',
@@ -33,6 +38,7 @@ export const resources = pgTable(
   table => [
     index('resources_location_index').using('gist', sql`point(${table.lng}, ${table.lat})`),
     index().on(table.createdAt, table.id),
+    ...createTitleIndexes('resources', RESOURCE_TITLE),
   ]
 );
 
@@ -48,17 +54,24 @@ export const savedResources = pgTable(
   table => [primaryKey({ columns: [table.userId, table.resourceId] }), index().on(table.resourceId)]
 );
 
-export const programmes = pgTable('programmes', {
-  id: createIdColumn(),
-  type: text().$type<ProgrammeType>().notNull(),
-  /** Null shows the record in every country. */
-  country: text(),
-  sortOrder: integer().notNull().default(0),
-  name: jsonb().$type<Localized<string>>().notNull(),
-  summary: jsonb().$type<Localized<string>>().notNull(),
-  eligibility: jsonb().$type<Localized<string>>().notNull(),
-  howToApply: jsonb().$type<Localized<string>>().notNull(),
-  website: text().notNull(),
-  phone: text(),
-  createdAt: createTimestampColumn(),
-});
+export const programmes = pgTable(
+  'programmes',
+  {
+    id: createIdColumn(),
+    type: text().$type<ProgrammeType>().notNull(),
+    /** Null shows the record in every country. */
+    country: text(),
+    sortOrder: integer().notNull().default(0),
+    name: jsonb().$type<Localized<string>>().notNull(),
+    summary: jsonb().$type<Localized<string>>().notNull(),
+    eligibility: jsonb().$type<Localized<string>>().notNull(),
+    howToApply: jsonb().$type<Localized<string>>().notNull(),
+    website: text().notNull(),
+    phone: text(),
+    createdAt: createTimestampColumn(),
+  },
+  table => [
+    index().on(table.createdAt, table.id),
+    ...createTitleIndexes('programmes', PROGRAMME_TITLE),
+  ]
+);

@@ -22,7 +22,7 @@ export function matchColumns<Column extends string>(
   for (const column of Object.keys(aliases) as Column[]) {
     const usedIndexes = [...indexes.values()];
     const index = [...aliases[column], column]
-      .map(alias => headers.indexOf(normalizeHeader(alias)))
+      .flatMap(alias => [headerCells.indexOf(alias), headers.indexOf(normalizeHeader(alias))])
       .find(candidate => candidate >= 0 && !usedIndexes.includes(candidate));
     if (index !== undefined) indexes.set(column, index);
   }

@@ -12,7 +12,7 @@ const MAX_QUOTED_HEADER_LENGTH = 200;
 
 export interface TableLayout<Column extends string> {
   aliases: ColumnAliases<Column>;
-  /** The header is the first row that names all of these. */
+  /** The header must name all of these. */
   requiredColumns: NoInfer<Column>[];
   /** Columns whose value is the target of an XLSX hyperlink, where the cell has one. */
   urlColumns?: NoInfer<Column>[];
@@ -34,6 +34,17 @@ interface Header<Column extends string> {
 
 function countFilledCells(row: SheetRow): number {
   return row.cells.filter(cell => cell.trim()).length;
+}
+
+function isBetterHeader<Column extends string>(
+  next: Header<Column>,
+  current: Header<Column>
+): boolean {
+  if (next.indexes.size !== current.indexes.size) return next.indexes.size > current.indexes.size;
+  return (
+    countFilledCells(next.row) > countFilledCells(current.row) &&
+    countFilledCells(current.row) === 1
+  );
 }
 
 function isRepeatedHeader<Column extends string>(row: SheetRow, header: Header<Column>): boolean {
@@ -73,15 +84,15 @@ function toRecord<Column extends string>(
 }
 
 function createMissingHeaderError<Column extends string>(
-  widestRow: SheetRow | undefined,
+  likeliestRow: SheetRow | undefined,
   { aliases, requiredColumns }: TableLayout<Column>
 ): Error {
-  if (!widestRow) return createSpreadsheetError('The file is empty');
-  const indexes = matchColumns(widestRow.cells, aliases);
+  if (!likeliestRow) return createSpreadsheetError('The file is empty');
+  const indexes = matchColumns(likeliestRow.cells, aliases);
   const missingColumns = requiredColumns.filter(column => !indexes.has(column));
-  const headerText = cleanCell(widestRow.cells.join(', ')).slice(0, MAX_QUOTED_HEADER_LENGTH);
+  const headerText = cleanCell(likeliestRow.cells.join(', ')).slice(0, MAX_QUOTED_HEADER_LENGTH);
   return createSpreadsheetError(
-    `The file has no ${missingColumns.join(' or ')} column; row ${widestRow.rowNumber} reads "${headerText}"`
+    `The file has no ${missingColumns.join(' or ')} column; row ${likeliestRow.rowNumber} reads "${headerText}"`
   );
 }
 
@@ -94,25 +105,31 @@ export async function* readTable<Column extends string>(
   layout: TableLayout<Column>
 ): AsyncGenerator<TableRecord<Column>> {
   let header: Header<Column> | undefined;
-  let widestRow: SheetRow | undefined;
+  // The row of the current sheet that names the most columns so far, whether or not it has the required ones.
+  let candidate: Header<Column> | undefined;
 
   for await (const row of readRows(source)) {
-    const filledCellCount = countFilledCells(row);
-    if (filledCellCount === 0) continue;
+    if (countFilledCells(row) === 0) continue;
     const sheetHeader = header?.row.sheetName === row.sheetName ? header : undefined;
-    // A title such as "Providers" can pass for a one-column header until the real one follows.
-    const isHeaderSettled = sheetHeader && countFilledCells(sheetHeader.row) > 1;
+    // A title such as "Provider" can pass for a one-column header until the real one follows.
+    const isHeaderSettled = sheetHeader && sheetHeader.indexes.size > 1;
 
     if (!isHeaderSettled && row.rowNumber <= MAX_HEADER_ROW_NUMBER) {
-      if (!widestRow || filledCellCount > countFilledCells(widestRow)) widestRow = row;
-      const indexes = matchColumns(row.cells, layout.aliases);
-      if (layout.requiredColumns.every(column => indexes.has(column))) {
-        header = { row, indexes };
-        continue;
+      const next = { row, indexes: matchColumns(row.cells, layout.aliases) };
+      if (
+        !candidate ||
+        candidate.row.sheetName !== row.sheetName ||
+        isBetterHeader(next, candidate)
+      ) {
+        candidate = next;
+        if (layout.requiredColumns.every(column => next.indexes.has(column))) {
+          header = next;
+          continue;
+        }
       }
     }
     if (sheetHeader && !isRepeatedHeader(row, sheetHeader))
       yield toRecord(row, sheetHeader, layout);
   }
-  if (!header) throw createMissingHeaderError(widestRow, layout);
+  if (!header) throw createMissingHeaderError(candidate?.row, layout);
 }

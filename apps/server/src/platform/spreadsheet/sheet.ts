@@ -23,6 +23,7 @@ export function cleanCell(text: string): string {
     .replace(/\r\n?/g, '\n')
     .replace(/[^\S\n]/g, ' ')
     .replace(/(?!\n)\p{Cc}|[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060]/gu, '')
+    .replace(/[０-９]/g, digit => digit.normalize('NFKC'))
     .trim()
     .replace(/^="(.*)"$/, '$1')
     .normalize('NFC');

@@ -5,8 +5,10 @@ import {
   type ResourceType,
 } from '@steadykin/domain/resources';
 import { normalizeName, type BulkGeocoder } from '@steadykin/geocoder';
+import { htmlToText } from 'html-to-text';
 import { v5 as createNameBasedId } from 'uuid';
 import { createValidationError } from '../../../platform/api-error';
+import { cleanCell } from '../../../platform/spreadsheet';
 import { locateRecord } from './locate-record';
 import { parseCountry, parsePhone, parseType, parseWebsite } from './parse-fields';
 import { RowError, type SourceValues } from './source-record';
@@ -22,7 +24,10 @@ export type ImportedResource = ResourceInput & { id: string };
 
 /** Changing this, or `createResourceId`, makes the next import duplicate every resource. */
 const RESOURCE_ID_NAMESPACE = '6f1d5c0e-8a47-4b6b-9c53-2e7a41d90b18';
-const EMPTY_VALUE_PATTERN = /^(#?n\/a|none|null|unknown|tbd|[-–—?†.]+)$/i;
+const EMPTY_VALUE_PATTERN = /^(#?n\/a|#[a-z/0]+[!?]|nan|none|null|unknown|tbd|[-–—?†.]+)$/i;
+const TOTAL_ROW_PATTERN = /^(grand |sub-?)?totals?:?$/i;
+/** Exports from websites leave tags and entities in their text. */
+const HTML_PATTERN = /<\/?(a|b|br|div|em|i|li|p|span|strong|ul)\b[^>]*>|&(amp|nbsp|quot|#\d+);/i;
 const ADDRESS_ABBREVIATIONS = new Map(
   Object.entries({
     street: 'st',
@@ -39,16 +44,19 @@ const ADDRESS_ABBREVIATIONS = new Map(
   })
 );
 
+function normalizeValue(column: string, rawText: string): string {
+  const text = HTML_PATTERN.test(rawText)
+    ? cleanCell(htmlToText(rawText, { wordwrap: false }))
+    : rawText;
+  if (column === 'description') return text;
+  return text.replace(/,?\s*\n\s*/g, column === 'name' ? ' ' : ', ').replace(/ +/g, ' ');
+}
+
 function normalizeValues(values: SourceValues): SourceValues {
   const entries = Object.entries(values)
-    .filter(([, text]) => text && !EMPTY_VALUE_PATTERN.test(text))
-    .map(([column, text]) => [
-      column,
-      column === 'description'
-        ? text
-        : text.replace(/,?\s*\n\s*/g, column === 'name' ? ' ' : ', ').replace(/ +/g, ' '),
-    ]);
-  return Object.fromEntries(entries) as SourceValues;
+    .map(([column, text]) => [column, normalizeValue(column, text ?? '')] as const)
+    .filter(([, text]) => text && !EMPTY_VALUE_PATTERN.test(text));
+  return Object.fromEntries(entries);
 }
 
 function resolveCountry(
@@ -101,6 +109,7 @@ export function convertRecord(
 ): { resource: ImportedResource; warnings: string[] } {
   const values = normalizeValues(sourceValues);
   if (!values.name) throw new RowError('name is empty');
+  if (TOTAL_ROW_PATTERN.test(values.name)) throw new RowError('the row is a total, not a provider');
   const country = values.ncesSchoolId ? 'US' : resolveCountry(values.country, defaults.country);
   const defaultType = values.ncesSchoolId ? 'school' : (defaults.type ?? 'service');
   const addressText = formatAddress(values, country);

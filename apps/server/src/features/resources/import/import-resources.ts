@@ -5,7 +5,7 @@ import type { Database } from '../../../platform/database/connection';
 import type { SpreadsheetSource } from '../../../platform/spreadsheet';
 import { convertRecord, type ImportDefaults, type ImportedResource } from './convert-record';
 import { readSourceRecords } from './read-source';
-import { RowError, type SourceRecord } from './source-record';
+import { RowError, type ColumnHeaders, type SourceRecord } from './source-record';
 import { upsertResources } from './upsert-resources';
 
 const BATCH_SIZE = 500;
@@ -13,6 +13,8 @@ const PROGRESS_INTERVAL_ROWS = 50_000;
 const IMPORT_LOCK_ID = 7_310_020;
 
 export interface ImportOptions extends ImportDefaults {
+  /** Replaces the recognition of column names. Columns that it does not list are not read. */
+  columns?: ColumnHeaders;
   /** Produces the same report and saves nothing. */
   isDryRun?: boolean;
   onProgress?(rowCount: number): void;
@@ -62,7 +64,7 @@ async function writeRecords(
     batch.clear();
   }
 
-  for await (const record of readSourceRecords(source, countFilteredRow)) {
+  for await (const record of readSourceRecords(source, options.columns, countFilteredRow)) {
     countRow();
     const resource = convertOrSkip(record);
     if (!resource) continue;

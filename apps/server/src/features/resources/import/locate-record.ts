@@ -7,9 +7,17 @@ const MAX_POSTCODE_DISTANCE_KM = 1000;
 const COORDINATE_PATTERN = /^([+-]?\d+(?:[.,]\d+)?(?:e[+-]?\d+)?)\s*°?\s*([NSEW])?$/i;
 const COORDINATE_LIMITS = { latitude: 90, longitude: 180 };
 
+/** Rewrites the ways that spreadsheets show a negative number: '-7, −7, (7) and 7-. */
+function normalizeSign(text: string): string {
+  return text
+    .replace(/^'/, '')
+    .replace(/[−–]/, '-')
+    .replace(/^\((.+)\)$/, '-$1')
+    .replace(/^(.+)-$/, '-$1');
+}
+
 function parseCoordinate(text: string, axis: keyof typeof COORDINATE_LIMITS): number {
-  const [, digits, hemisphere = ''] =
-    COORDINATE_PATTERN.exec(text.replace(/^'/, '').replace(/[−–]/, '-')) ?? [];
+  const [, digits, hemisphere = ''] = COORDINATE_PATTERN.exec(normalizeSign(text)) ?? [];
   const value = Number(digits?.replace(',', '.'));
   const limit = COORDINATE_LIMITS[axis];
   if (!(Math.abs(value) <= limit))

@@ -18,9 +18,11 @@ export function parseType(text: string): ResourceType | undefined {
   return RESOURCE_TYPES.find(type => TYPE_ALIASES[type].includes(key));
 }
 
+const UK_NATION_PATTERN = /^(england|scotland|wales|northern ireland)$/i;
+
 /** Returns the ISO 3166-1 alpha-2 code that `text` is or names. */
 export function parseCountry(text: string): string | undefined {
-  const code = text.toUpperCase();
+  const code = UK_NATION_PATTERN.test(text) ? 'GB' : text.toUpperCase();
   return isSupportedCountry(code)
     ? code
     : getCountries().find(country => isCountryName(text, country));

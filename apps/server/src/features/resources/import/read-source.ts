@@ -3,10 +3,16 @@ import {
   readHead,
   readRows,
   readTable,
+  type ColumnAliases,
   type SpreadsheetSource,
 } from '../../../platform/spreadsheet';
 import { isNppesHeader, readNppesRecords } from './read-nppes';
-import { COLUMN_ALIASES, type SourceRecord } from './source-record';
+import {
+  RESOURCE_COLUMN_ALIASES,
+  type ColumnHeaders,
+  type SourceColumn,
+  type SourceRecord,
+} from './source-record';
 
 /** The NCES public school file has no header. A row starts with the school's and the district's ids. */
 const NCES_ROW_PATTERN = /^\uFEFF?\d{12}\|\d{7}\|/;
@@ -20,9 +26,17 @@ async function* readNcesRecords(source: SpreadsheetSource): AsyncGenerator<Sourc
   }
 }
 
+function createAliases(columns: ColumnHeaders | undefined): ColumnAliases<SourceColumn> {
+  if (!columns) return RESOURCE_COLUMN_ALIASES;
+  return Object.fromEntries(
+    Object.entries(columns).map(([column, header]) => [column, [header]])
+  ) as Record<SourceColumn, string[]>;
+}
+
 /** Recognises the file's format from its content and yields its rows. */
 export async function* readSourceRecords(
   source: SpreadsheetSource,
+  columns: ColumnHeaders | undefined,
   onFilteredRow: () => void
 ): AsyncGenerator<SourceRecord> {
   const [firstLine = ''] = (await readHead(source)).toString().split(/[\r\n]/, 1);
@@ -30,7 +44,7 @@ export async function* readSourceRecords(
   else if (NCES_ROW_PATTERN.test(firstLine)) yield* readNcesRecords(source);
   else
     yield* readTable(source, {
-      aliases: COLUMN_ALIASES,
+      aliases: createAliases(columns),
       requiredColumns: ['name'],
       urlColumns: ['website'],
     });

@@ -1,7 +1,7 @@
 import type { ColumnAliases, TableRecord } from '../../../platform/spreadsheet';
 
 /** Includes the headers of Open Referral (HSDS) locations and of the NCES school files. */
-export const COLUMN_ALIASES = {
+export const RESOURCE_COLUMN_ALIASES = {
   name: [
     'name',
     'organization name',
@@ -30,7 +30,6 @@ export const COLUMN_ALIASES = {
     'facility',
     'school',
     'resource',
-    'title',
     'nombre',
     'nome',
     'nom',
@@ -38,8 +37,8 @@ export const COLUMN_ALIASES = {
     '名称',
   ],
   type: ['type', 'resource type', 'provider type', 'service type', 'category', 'tipo'],
-  lat: ['latitude', 'lat', 'latitud', 'y'],
-  lng: ['longitude', 'lng', 'lon', 'long', 'longitud', 'x'],
+  lat: ['latitude', 'lat', 'latitud'],
+  lng: ['longitude', 'lng', 'lon', 'long', 'longitud'],
   coordinates: ['lat long', 'lat lng', 'lat lon', 'gps'],
   address: [
     'physical address',
@@ -139,7 +138,10 @@ export const COLUMN_ALIASES = {
   ncesSchoolId: ['ncessch', 'ppin'],
 } as const satisfies ColumnAliases<string>;
 
-export type SourceColumn = keyof typeof COLUMN_ALIASES;
+export type SourceColumn = keyof typeof RESOURCE_COLUMN_ALIASES;
+
+/** The header text of each column to read. */
+export type ColumnHeaders = Partial<Record<SourceColumn, string>>;
 
 /** One row of any supported file, as text. */
 export type SourceRecord = TableRecord<SourceColumn>;

@@ -1,0 +1,13 @@
+import { screen } from '@testing-library/react-native';
+import { press, renderScreen, typeText } from '../../../../../../test/app/component';
+
+test.each([
+  ['15', /^These questions start at 16 months.*Ask your child's doctor/],
+  ['49', /^These questions stop at 48 months.*Ask your child's doctor/],
+  ['2.5', 'Enter a whole number of months, like 24.'],
+])('the age %s is explained instead of starting', async (ageText, expectedText) => {
+  await renderScreen('questionnaire');
+  await typeText("Your child's age in months", ageText);
+  await press('Start');
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
