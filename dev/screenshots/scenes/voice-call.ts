@@ -48,7 +48,7 @@ export const scenes: Scene[] = [
     user: {},
     path: 'call',
     async interact(tools) {
-      await pressReplies(tools, 'safe');
+      await pressReplies(tools, 'safe', 'ready', 'meltdown_car');
       await tools.press('voice-call:transcript');
     },
   },

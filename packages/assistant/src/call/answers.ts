@@ -108,6 +108,14 @@ const INTERPRETERS: Partial<
   recovery: interpretRecovery,
 };
 
+/** True when `text` holds nothing but answer phrases, such as "I think so". */
+export function isBareAnswer(text: string, language: Language): boolean {
+  const matches = findPhrases(ANSWER_LEXICONS[language], text);
+  return tokenizeText(text).every((_token, index) =>
+    matches.some(({ startIndex, endIndex }) => startIndex <= index && index < endIndex)
+  );
+}
+
 /** Reads the caller's words as an answer to the question of `phase`. Danger counts in any phase. */
 export function interpretAnswer(
   text: string,

@@ -7,8 +7,8 @@ import {
   type Situation,
 } from '@steadykin/domain/voice-call';
 import { tokenizeText } from '@steadykin/text-classifier';
-import { detectCrisis } from '../crisis';
 import { interpretAnswer } from './answers';
+import { detectCallCrisis, isCaregiverRisk } from './call-crisis';
 import { listChoices } from './choices';
 import type { LineKey } from './script';
 import { classifySituation } from './situation-classifier';
@@ -74,7 +74,7 @@ function continueGuide(
   if (!state.situation) return createTurn({ ...state, phase: 'situation' }, context, leadIn);
   // A driver must stop before any other question, and a parent at their limit needs relief first.
   const skipsPainQuestion =
-    state.situation === 'parent_limit' ||
+    state.situation === 'parent_overwhelmed' ||
     (state.situation === 'meltdown_car' && state.givenStepCount === 0);
   if (state.isPainSuspected === null && !skipsPainQuestion)
     return createTurn({ ...state, phase: 'pain' }, context, leadIn);
@@ -91,8 +91,13 @@ function changeSituation(state: DialogueState, situation: Situation | null): Dia
 function startEmergency(
   state: DialogueState,
   context: DialogueContext,
-  crisis: CrisisDetection | null
+  detection: CrisisDetection | null
 ): DialogueTurn {
+  // The kind of a check-in is a weak guess, so it selects the guidance only for an overwhelmed caregiver.
+  const isKindReliable =
+    detection?.level === 'alert' ||
+    (detection !== null && isCaregiverRisk(detection) && state.situation === 'parent_overwhelmed');
+  const crisis: CrisisDetection | null = isKindReliable ? { ...detection, level: 'alert' } : null;
   return createTurn({ ...state, phase: 'emergency', crisis, hadSafetyConcern: true }, context);
 }
 
@@ -164,9 +169,9 @@ function applyText(
   context: DialogueContext,
   source: CallerInput['source']
 ): DialogueTurn {
-  const crisis = detectCrisis(text);
   const answer = interpretAnswer(text, previousState.phase, context.language);
   const situation = classifySituation(text, context.language);
+  const crisis = detectCallCrisis(text, context.language, situation);
   // A description can arrive in any turn, and the caller should not have to repeat it.
   const isNewSituation =
     situation !== undefined &&
@@ -178,7 +183,13 @@ function applyText(
   if (crisis?.level === 'alert' || answer === 'unsafe')
     return startEmergency(state, context, crisis ?? state.crisis);
   if (state.phase === 'emergency' && (crisis || !answer)) return askAgain(state, context, source);
-  if (crisis) return createTurn({ ...state, phase: 'safety', crisis }, context, 'checkIn');
+  if (crisis) {
+    const leadIn =
+      isCaregiverRisk(crisis) && situation === 'parent_overwhelmed'
+        ? 'caregiverCheckIn'
+        : 'checkIn';
+    return createTurn({ ...state, phase: 'safety', crisis }, context, leadIn);
+  }
   if (answer) return applyChoice(state, answer, context, source);
   if (!isNewSituation) return askAgain(state, context, source);
   if (state.phase === 'safety') return createTurn(state, context, 'oneStepAtATime');

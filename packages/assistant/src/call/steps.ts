@@ -9,7 +9,7 @@ const STEPS: Record<Situation, LineKey[]> = {
   self_injury: ['step.cushion', 'step.lowerInput', 'step.calmingAid', 'step.safePressure'],
   shutdown: ['step.stopAsking', 'step.lowerInput', 'step.calmingAid', 'step.wordlessAnswer'],
   refusal: ['step.pauseDemand', 'step.twoChoices', 'step.calmingAid', 'step.firstThen'],
-  parent_limit: ['step.stepAway', 'step.coolWater', 'step.callSomeone', 'step.oneThing'],
+  parent_overwhelmed: ['step.stepAway', 'step.coolWater', 'step.callSomeone', 'step.oneThing'],
   other: ['step.fewWords', 'step.lowerInput', 'step.calmingAid', 'step.stayNear'],
 };
 

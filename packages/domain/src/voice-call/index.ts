@@ -18,7 +18,7 @@ export const SITUATIONS = [
   'self_injury',
   'shutdown',
   'refusal',
-  'parent_limit',
+  'parent_overwhelmed',
   'other',
 ] as const;
 export const situationSchema = z.enum(SITUATIONS);

@@ -9,10 +9,8 @@ import { formatClock } from '../../i18n/format';
 import { AppText } from '../../ui/AppText';
 import { Button, IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Column } from '../../ui/layout';
 import { PermissionNotice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { Sheet } from '../../ui/Sheet';
 import { SPACING } from '../../ui/tokens';
 import { useAndroidBack } from '../../ui/use-android-back';
 import { CrisisAlertCard } from '../crisis-support/CrisisAlertCard';
@@ -76,15 +74,16 @@ export function ActiveCall({ call, snapshot, childPicker }: ActiveCallProps): Re
   const [breathingChoice, setBreathingChoice] = useState<{ phase: string; isOn: boolean }>();
   const isBreathing =
     breathingChoice?.phase === state.phase ? breathingChoice.isOn : state.phase === 'steady';
-  const latestExchange = exchanges.at(-1);
-  const needsRoom = state.phase === 'situation' || state.phase === 'emergency';
+  const visibleExchanges = isTranscriptOpen ? exchanges : exchanges.slice(-1);
+  const needsRoom = isTranscriptOpen || state.phase === 'situation' || state.phase === 'emergency';
   const freeHeight = needsRoom && !isBreathing ? 0 : height - CONTENT_HEIGHT * fontScale;
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useAndroidBack(isFocused ? () => call.endCall() : undefined);
   useEffect(() => {
-    scrollView.current?.scrollTo({ y: 0, animated: false });
-  }, [exchanges.length]);
+    if (isTranscriptOpen) scrollView.current?.scrollToEnd({ animated: false });
+    else scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [exchanges.length, isTranscriptOpen]);
 
   function toggleBreathing(): void {
     setBreathingChoice({ phase: state.phase, isOn: !isBreathing });
@@ -103,7 +102,9 @@ export function ActiveCall({ call, snapshot, childPicker }: ActiveCallProps): Re
           <IconButton
             icon="text-long"
             label={t('transcript')}
-            onPress={() => setIsTranscriptOpen(true)}
+            isSelected={isTranscriptOpen}
+            variant={isTranscriptOpen ? 'tonal' : 'text'}
+            onPress={() => setIsTranscriptOpen(!isTranscriptOpen)}
           />
         </>
       }
@@ -136,28 +137,19 @@ export function ActiveCall({ call, snapshot, childPicker }: ActiveCallProps): Re
           <Button icon="play" label={t('resume')} onPress={() => call.resumeCall()} />
         )}
         <Card>
-          {latestExchange && <ExchangeLines exchange={latestExchange} />}
+          {visibleExchanges.map((exchange, index) => (
+            <ExchangeLines key={index} exchange={exchange} />
+          ))}
           {partialText ? <CallerLine text={partialText} /> : null}
         </Card>
-        {state.crisis?.level === 'alert' && <CrisisAlertCard detection={state.crisis} />}
         <ReplyButtons
           choices={listChoices(state)}
           onSelect={choice => call.submitInput({ source: 'tap', choice })}
         />
-        {state.crisis?.level === 'check_in' && <CrisisAlertCard detection={state.crisis} />}
+        {state.crisis && <CrisisAlertCard detection={state.crisis} />}
         {(state.phase === 'pain' || state.phase === 'step') && childPicker}
         <SpeechProblemNotice call={call} snapshot={snapshot} />
       </ScrollView>
-      {isTranscriptOpen && (
-        <Sheet title={t('transcript')} onClose={() => setIsTranscriptOpen(false)}>
-          <Column gap="lg">
-            {exchanges.map((exchange, index) => (
-              <ExchangeLines key={index} exchange={exchange} />
-            ))}
-          </Column>
-          <EmergencyCallButton />
-        </Sheet>
-      )}
     </Screen>
   );
 }

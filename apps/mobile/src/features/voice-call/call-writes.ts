@@ -1,5 +1,6 @@
 import type { SaveCallRequest, SavedCall } from '@steadykin/domain/voice-call';
 import { defineOutboxWrite } from '../../sync/outbox';
+import { chatApi } from '../chat/endpoints';
 import type { CallController } from './call-controller';
 
 type CallRecord = SaveCallRequest & { id: string };
@@ -8,6 +9,9 @@ type CallRecord = SaveCallRequest & { id: string };
 export const saveCallWrite = defineOutboxWrite<CallRecord, SavedCall>({
   kind: 'voiceCall/saveCall',
   send: ({ id, ...data }, sendRequest) => sendRequest({ method: 'put', url: `/calls/${id}`, data }),
+  onSent(_record, { conversationId }, store) {
+    if (conversationId) store.dispatch(chatApi.util.invalidateTags(['Conversations']));
+  },
 });
 
 export function createCallRecord({ id, startedAtMs, durationSec }: CallController): CallRecord {
