@@ -5,7 +5,7 @@ export const MAX_SAFETY_CONTACT_COUNT = 3;
 export const SAFETY_PHOTO_EDGE_PX = 600;
 export const MAX_SAFETY_PHOTO_LENGTH = 800_000;
 
-// The length limits keep the printed sheet on one page.
+// The length limits are sized for a printed sheet of one page.
 const detailSchema = createTextSchema(0, 300).default('');
 
 export const safetyContactSchema = z.object({

@@ -36,10 +36,11 @@ export const childProfileWriter = defineRecordWriter<ChildProfile>({
   kind: 'child-profiles/write',
   getUrl: profile => `/child-profiles/${profile.id}`,
   updateCache(write, { dispatch, getState }) {
-    const { updateQueryData, invalidateTags } = childProfilesApi.util;
-    dispatch(updateQueryData('listChildProfiles', undefined, list => applyWrites(list, [write])));
-    if (isRefetchNeeded(selectProfilesQuery(getState())))
-      dispatch(invalidateTags(['ChildProfiles']));
+    const { upsertQueryEntries, invalidateTags } = childProfilesApi.util;
+    const query = selectProfilesQuery(getState());
+    const value = applyWrites(query.data ?? [], [write]);
+    dispatch(upsertQueryEntries([{ endpointName: 'listChildProfiles', arg: undefined, value }]));
+    if (isRefetchNeeded(query)) dispatch(invalidateTags(['ChildProfiles']));
   },
 });
 

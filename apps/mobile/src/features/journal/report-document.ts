@@ -23,9 +23,10 @@ const STYLES = `
   .charts { display: flex; flex-wrap: wrap; gap: 8pt 4%; }
   .chart { width: 48%; break-inside: avoid; font-size: 10pt; }
   section { break-inside: avoid; }
-  .columns { display: flex; align-items: flex-end; gap: 1pt; height: 70pt; margin-bottom: 14pt; border-bottom: 1px solid ${LIGHT_PALETTE.outline}; font-size: 7pt; text-align: center; }
+  .columns { display: flex; align-items: flex-end; gap: 1pt; height: 70pt; margin-bottom: 14pt; padding: 0 8pt; border-bottom: 1px solid ${LIGHT_PALETTE.outline}; font-size: 7pt; text-align: center; }
   .column { position: relative; flex: 1; min-width: 0; }
-  .axis-label { position: absolute; top: 100%; inset-inline-start: 0; white-space: nowrap; }
+  .axis-label { position: absolute; top: 100%; left: 50%; transform: translateX(-50%); white-space: nowrap; }
+  .column .bar { max-width: 26pt; margin: 0 auto; }
   .bar { background: ${LIGHT_PALETTE.primary}; }
   .rows td { padding: 1pt 4pt; border: 0; vertical-align: middle; font-size: 9pt; }
   .entries { font-size: 10pt; }

@@ -49,7 +49,7 @@ export function createSheetContent(
 }
 
 const STYLES = `
-  body { font-size: 12pt; line-height: 1.3; overflow-wrap: anywhere; }
+  body { padding: 0 1pt; font-size: 12pt; line-height: 1.3; overflow-wrap: anywhere; }
   .banner { padding: 6pt 12pt; border-radius: 6pt; background: ${LIGHT_PALETTE.primary}; color: ${LIGHT_PALETTE.onPrimary}; font-size: 15pt; font-weight: 700; }
   header { display: flex; gap: 14pt; margin: 12pt 0; }
   header img { width: 52mm; height: 58mm; flex: none; object-fit: contain; }
@@ -59,6 +59,14 @@ const STYLES = `
   .contacts h2 { color: ${LIGHT_PALETTE.urgent}; }
   .sections { display: flex; flex-wrap: wrap; gap: 8pt; margin: 8pt 0; }
   section { flex: 1 1 45%; padding: 6pt 10pt; border: 1px solid ${LIGHT_PALETTE.outline}; border-radius: 6pt; font-size: 11pt; }
+`;
+
+// Above this much text the sheet needs smaller type to stay on one page.
+const MAX_FULL_SIZE_TEXT_LENGTH = 900;
+const COMPACT_STYLES = `
+  body, section { font-size: 9.5pt; line-height: 1.25; }
+  h1 { font-size: 16pt; }
+  h2, .contacts { font-size: 10.5pt; }
 `;
 
 export function createSheetDocument(
@@ -93,5 +101,7 @@ export function createSheetDocument(
       )}
     </div>
     <p class="notice"><b>${t('searchAdvice')}</b></p>`;
-  return createPrintDocument({ title: `${t('title')}: ${name}`, body, language, styles: STYLES });
+  const textLength = [...summaryLines, ...sections.map(({ text }) => text)].join('').length;
+  const styles = textLength > MAX_FULL_SIZE_TEXT_LENGTH ? STYLES + COMPACT_STYLES : STYLES;
+  return createPrintDocument({ title: `${t('title')}: ${name}`, body, language, styles });
 }

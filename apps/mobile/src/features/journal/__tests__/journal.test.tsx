@@ -19,8 +19,10 @@ test('a double tap logs one entry, without waiting for the server', async () => 
   await openJournal('journal');
   await screen.findByText('No moments yet');
   const tile = screen.getByLabelText('Log: Meltdown');
+  const frozenClock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
   fireEvent.press(tile);
   fireEvent.press(tile);
+  frozenClock.mockRestore();
   expect(screen.getAllByLabelText(/^Meltdown, Today/)).toHaveLength(1);
 });
 
