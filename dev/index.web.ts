@@ -1,11 +1,9 @@
 import '@expo/metro-runtime';
-import { createApp } from '@steadykin/mobile/src/shell/create-app';
 import { registerRootComponent } from 'expo';
 import { API_PORT, injectStandIns } from './app/stand-ins';
 import { createBrowserServices } from './preview/browser-services';
 import { createPhoneFrame } from './preview/phone-frame';
 
 const apiUrl = localStorage.getItem('preview/apiUrl') ?? `http://${location.hostname}:${API_PORT}`;
-const services = injectStandIns(createBrowserServices(apiUrl));
 
-registerRootComponent(createPhoneFrame(createApp(services), services.layoutDirection.isRtl()));
+registerRootComponent(createPhoneFrame(() => injectStandIns(createBrowserServices(apiUrl))));

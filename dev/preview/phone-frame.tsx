@@ -1,27 +1,39 @@
-import type { ComponentType, ReactElement } from 'react';
+import type { AppServices } from '@steadykin/mobile/src/platform/services';
+import { createApp } from '@steadykin/mobile/src/shell/create-app';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 const PHONE_WIDTH = 430;
+// A multiline field grows with its text on a phone.
+const PAGE_STYLE = 'body { background: #8A93AD33 } textarea { field-sizing: content }';
 
-/** Centers the app at phone width. React Native for Web takes the direction from `dir`. */
-export function createPhoneFrame(App: ComponentType, isRtl: boolean): ComponentType {
+function renderNewApp(createServices: () => AppServices): ReactElement {
+  const services = createServices();
+  const App = createApp(services);
   const maxWidth = localStorage.getItem('preview/isFullWidth') ? undefined : PHONE_WIDTH;
-  document.title = 'Steadykin';
-  document.body.style.background = '#8A93AD33';
-  // A multiline field grows with its text on a phone.
-  document.head.append(
-    Object.assign(document.createElement('style'), {
-      textContent: 'textarea { field-sizing: content }',
-    })
+  // React Native for Web takes the layout direction from `dir`.
+  const direction = { dir: services.layoutDirection.isRtl() ? 'rtl' : 'ltr' };
+  return (
+    <View
+      {...direction}
+      style={{ flex: 1, width: '100%', maxWidth, marginHorizontal: 'auto', overflow: 'hidden' }}
+    >
+      <style>{PAGE_STYLE}</style>
+      <App />
+    </View>
   );
-  return function PhoneFrame(): ReactElement {
-    return (
-      <View
-        {...{ dir: isRtl ? 'rtl' : 'ltr' }}
-        style={{ flex: 1, width: '100%', maxWidth, marginHorizontal: 'auto', overflow: 'hidden' }}
-      >
-        <App />
-      </View>
-    );
+}
+
+/** Centers the app at phone width. Screenshot scenes restart it with two window events. */
+export function createPhoneFrame(createServices: () => AppServices): () => ReactElement | null {
+  return function PhoneFrame() {
+    const [app, setApp] = useState<ReactElement | null>(() => renderNewApp(createServices));
+    useEffect(() => {
+      const listeners = new AbortController();
+      addEventListener('preview:stop', () => setApp(null), listeners);
+      addEventListener('preview:start', () => setApp(renderNewApp(createServices)), listeners);
+      return () => listeners.abort();
+    }, []);
+    return app;
   };
 }

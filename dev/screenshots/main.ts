@@ -1,10 +1,11 @@
 import { parseArgs } from 'node:util';
 import type { Page } from 'playwright-core';
 import { runEntryPoint } from '@steadykin/server/src/platform/process';
-import { startPreviewSession, VARIANTS, type Variant } from './preview-session';
+import { startPreviewSession } from './preview-session';
 import { loadScenes } from './scene';
+import { VARIANTS, type Variant } from './variants';
 
-const SETTLE_DELAY_MS = 500;
+const SETTLE_DELAY_MS = 300;
 
 /** A browser has no system font scale, so each text element is scaled in place. Icons are not. */
 async function scaleText(page: Page, scale: number): Promise<void> {
@@ -33,12 +34,12 @@ await runEntryPoint(async () => {
   try {
     for (const [variantName, variant] of variants) {
       for (const scene of scenes.filter(({ name }) => new RegExp(values.match).test(name))) {
+        if (variant.apiFault && scene.interact) continue;
         const { page, errors } = await session.openScene(scene, variant);
         await page.waitForTimeout(SETTLE_DELAY_MS);
         if (variant.textScale) await scaleText(page, variant.textScale);
         const path = `screenshots/${variantName}/${scene.name}.png`;
         await page.screenshot({ path });
-        await page.close();
         console.log([path, ...errors.map(error => `  ${error.slice(0, 600)}`)].join('\n'));
         errorCount += errors.length;
       }

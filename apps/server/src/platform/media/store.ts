@@ -7,6 +7,7 @@ import { pipeline } from 'node:stream/promises';
 import type { Config } from '../config';
 
 const URL_EXPIRY_STEP_SEC = 6 * 60 * 60;
+const MAX_CACHED_SIGNATURE_COUNT = 2000;
 
 /** Files in the media directory. Records store a file's key in a column whose name ends in `Key`. */
 export interface MediaStore {
@@ -29,6 +30,16 @@ export async function createMediaStore(config: Config, getNow: () => Date): Prom
   const signKey = (key: string, expiresAtSec: number): Buffer =>
     createHmac('sha256', config.STEADYKIN_SECRET).update(`media:${key}:${expiresAtSec}`).digest();
 
+  // A list signs the same few dozen keys for every request.
+  const signatures = new Map<string, string>();
+  function getSignature(key: string, expiresAtSec: number): string {
+    const cacheKey = `${expiresAtSec}:${key}`;
+    const signature = signatures.get(cacheKey) ?? signKey(key, expiresAtSec).toString('base64url');
+    if (signatures.size >= MAX_CACHED_SIGNATURE_COUNT) signatures.clear();
+    signatures.set(cacheKey, signature);
+    return signature;
+  }
+
   return {
     directory,
     getFilePath,
@@ -46,7 +57,7 @@ export async function createMediaStore(config: Config, getNow: () => Date): Prom
     createSignedUrl(key) {
       const stepIndex = Math.floor(getNow().getTime() / 1000 / URL_EXPIRY_STEP_SEC);
       const expiresAtSec = (stepIndex + 2) * URL_EXPIRY_STEP_SEC;
-      const signature = signKey(key, expiresAtSec).toString('base64url');
+      const signature = getSignature(key, expiresAtSec);
       return `${config.STEADYKIN_PUBLIC_URL.replace(/\/$/, '')}/media/${key}?expires=${expiresAtSec}&signature=${signature}`;
     },
     isSignatureValid(key, expiresAtSec, signature) {
