@@ -6,8 +6,12 @@ import { createTextSearch, type TextSearch } from './text-search';
 import { OUT_OF_SCOPE_LABEL } from './training';
 import { createLanguageIdentifier, type LanguageIdentifier } from './vocabulary-language';
 
-// Both signals are added as log-odds and normalized. The weights come from cross-validation on the examples.
-export const W = { classifier: 0.8, search: 0.1, searchOnly: 0.4, none: 9 };
+// Both signals are added as log-odds and normalized. The weights come from held-out examples.
+const CLASSIFIER_WEIGHT = 0.8;
+const SEARCH_WEIGHT = 0.1;
+const SEARCH_ONLY_WEIGHT = 0.4;
+// The search score that a guide must beat to be likelier than no guide.
+const OUT_OF_SCOPE_SEARCH_SCORE = 9;
 /** At or above this probability the best guide answers. */
 export const CONFIDENT_MATCH_PROBABILITY = 0.6;
 /** At or above this probability the reply asks which of the best guides was meant. */
@@ -53,10 +57,9 @@ export function createGuideIndex(guides: GuideRecord[], classifier?: Classifier)
     const searchScores = (searchByLanguage[language] ??= createTextSearch(guides, language))(text);
     const searchProbabilities = convertToProbabilities(
       new Map(
-        [...searchScores, [OUT_OF_SCOPE_LABEL, W.none] as const].map(([label, score]) => [
-          label,
-          W.searchOnly * score,
-        ])
+        [...searchScores, [OUT_OF_SCOPE_LABEL, OUT_OF_SCOPE_SEARCH_SCORE] as const].map(
+          ([label, score]) => [label, SEARCH_ONLY_WEIGHT * score]
+        )
       )
     );
     if (!classifier) return searchProbabilities;
@@ -65,10 +68,13 @@ export function createGuideIndex(guides: GuideRecord[], classifier?: Classifier)
       new Map(
         rankLabels(classifier, { text }).map(({ label, probability }) => {
           const searchScore =
-            label === OUT_OF_SCOPE_LABEL ? W.none : (searchScores.get(label) ?? 0);
+            label === OUT_OF_SCOPE_LABEL
+              ? OUT_OF_SCOPE_SEARCH_SCORE
+              : (searchScores.get(label) ?? 0);
           return [
             label,
-            W.classifier * Math.log(probability + MIN_PROBABILITY) + W.search * searchScore,
+            CLASSIFIER_WEIGHT * Math.log(probability + MIN_PROBABILITY) +
+              SEARCH_WEIGHT * searchScore,
           ];
         })
       )
