@@ -4,7 +4,7 @@ import type {
   ReportResolution,
   ReportTargetReference,
 } from '@steadykin/domain/moderation';
-import { countDistinct, eq, sql } from 'drizzle-orm';
+import { and, countDistinct, eq, sql } from 'drizzle-orm';
 import { createNotFoundError } from '../../platform/api-error';
 import type { ServerContext } from '../../platform/context';
 import { getSingleRow, type Database } from '../../platform/database/connection';
@@ -55,14 +55,26 @@ export async function listReportQueue(
   { cursor, limit }: PageQuery
 ): Promise<Page<ReportQueueItem>> {
   const after = decodeCursor(instantCursorSchema, cursor);
-  const firstReportedAt = sql`min(${reports.createdAt})`.mapWith(reports.createdAt);
+  // Unlike grouping by target, this reads only as many reports as the page needs.
+  const isFirstOpenReport = sql`${reports.state} = 'open' and ${reports.id} = (
+    select id from ${reports} as siblings
+    where siblings.state = 'open' and siblings.target_id = ${reports.targetId}
+      and siblings.target_type = ${reports.targetType}
+    order by siblings.created_at, siblings.id limit 1)`;
   const groups = await context.db
-    .select({ targetType: reports.targetType, targetId: reports.targetId, firstReportedAt })
+    .select({
+      targetType: reports.targetType,
+      targetId: reports.targetId,
+      firstReportedAt: reports.createdAt,
+    })
     .from(reports)
-    .where(eq(reports.state, 'open'))
-    .groupBy(reports.targetId, reports.targetType)
-    .having(after && sql`(${firstReportedAt}, ${reports.targetId}) > (${after[0]}, ${after[1]})`)
-    .orderBy(firstReportedAt, reports.targetId)
+    .where(
+      and(
+        isFirstOpenReport,
+        after && sql`(${reports.createdAt}, ${reports.targetId}) > (${after[0]}, ${after[1]})`
+      )
+    )
+    .orderBy(reports.createdAt, reports.targetId)
     .limit(limit + 1);
   const page = createPage(groups, limit, group => [group.firstReportedAt, group.targetId]);
   const items = await Promise.all(page.items.map(group => loadQueueItem(context, targets, group)));

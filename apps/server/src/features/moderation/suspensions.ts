@@ -1,5 +1,4 @@
-import type { RestrictedUser } from '@steadykin/domain/moderation';
-import { desc, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { ApiError, createNotFoundError } from '../../platform/api-error';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/connection';
@@ -35,12 +34,4 @@ export function setUserSuspended(
       dedupeKey: changedRow.createdAt,
     });
   });
-}
-
-export function listSuspendedUsers(db: Database): Promise<RestrictedUser[]> {
-  return db
-    .select({ id: users.id, displayName: users.displayName, createdAt: suspensions.createdAt })
-    .from(suspensions)
-    .innerJoin(users, eq(users.id, suspensions.userId))
-    .orderBy(desc(suspensions.createdAt));
 }

@@ -24,6 +24,9 @@ export const reports = pgTable(
     index('reports_open_index')
       .on(table.targetId, table.targetType, table.createdAt)
       .where(sql`state = 'open'`),
+    index('reports_queue_index')
+      .on(table.createdAt, table.targetId)
+      .where(sql`state = 'open'`),
   ]
 );
 

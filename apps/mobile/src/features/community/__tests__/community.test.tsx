@@ -1,0 +1,155 @@
+import type { Post } from '@steadykin/domain/community';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  FakeApiError,
+  press,
+  renderScreen,
+  reportNetworkState,
+  TEST_USER,
+  typeText,
+} from '../../../../../../test/app/component';
+
+function createPost(fields: Partial<Post> = {}): Post {
+  return {
+    id: '22222222-2222-4222-8222-222222222222',
+    authorId: '33333333-3333-4333-8333-333333333333',
+    authorName: 'Maya',
+    authorRole: 'caregiver',
+    topic: 'sleep',
+    body: 'She slept all night',
+    language: 'en',
+    imageUrl: null,
+    likeCount: 0,
+    isLiked: false,
+    commentCount: 0,
+    status: 'visible',
+    createdAt: '2027-01-01T00:00:00.000Z',
+    ...fields,
+  };
+}
+
+const createPage = (...items: Post[]) => ({ items, nextCursor: null });
+const SPANISH_POST = createPost({ body: 'Durmió toda la noche', language: 'es' });
+
+async function publishPost(body: string): Promise<void> {
+  await press('New post');
+  await press('I agree');
+  await typeText('Your post', body);
+  await press('Publish');
+}
+
+test('each text takes its own direction', async () => {
+  const arabicPost = createPost({ id: 'arabic', body: 'نام الليل كله', language: 'ar' });
+  await renderScreen('community', {
+    routes: { 'GET /posts': createPage(arabicPost, createPost()) },
+  });
+  expect(await screen.findByText(arabicPost.body)).toHaveStyle({ writingDirection: 'rtl' });
+  expect(screen.getByText('She slept all night')).toHaveStyle({ writingDirection: 'ltr' });
+});
+
+test('a translation is marked and can be switched back', async () => {
+  await renderScreen('community', {
+    routes: {
+      'GET /posts': createPage(SPANISH_POST),
+      [`POST /posts/${SPANISH_POST.id}/translations`]: { language: 'en', text: 'He slept' },
+    },
+  });
+  await press('Translate');
+  await screen.findByText('He slept');
+  expect(screen.getByText('Machine translation')).toBeOnTheScreen();
+  await press('Show original');
+  expect(screen.getByText(SPANISH_POST.body)).toBeOnTheScreen();
+});
+
+test('a failed translation shows the original and a toast', async () => {
+  await renderScreen('community', { routes: { 'GET /posts': createPage(SPANISH_POST) } });
+  await press('Translate');
+  await screen.findByText(/couldn't translate/);
+  expect(screen.getByText(SPANISH_POST.body)).toBeOnTheScreen();
+});
+
+test('over-long text gets a message and stays in the field', async () => {
+  const body = 'a'.repeat(5001);
+  await renderScreen('community', { routes: { 'GET /posts': createPage() } });
+  await publishPost(body);
+  await screen.findByText('Use at most 5000 characters.');
+  expect(screen.getByDisplayValue(body)).toBeOnTheScreen();
+});
+
+test('a rejected post says why and can be edited', async () => {
+  const rejectPost = () => {
+    throw new FakeApiError(400, 'invalid_photo');
+  };
+  await renderScreen('community', {
+    routes: { 'GET /posts': createPage(), 'POST /posts': rejectPost },
+  });
+  await publishPost('Look at this');
+  await screen.findByText(/^Not sent\. We can't open that file/);
+  await press('Edit');
+  expect(await screen.findByDisplayValue('Look at this')).toBeOnTheScreen();
+});
+
+test('posting too fast keeps the post queued with a message', async () => {
+  const deferPost = () => {
+    throw new FakeApiError(429, 'rate_limited');
+  };
+  await renderScreen('community', {
+    routes: { 'GET /posts': createPage(), 'POST /posts': deferPost },
+  });
+  await publishPost('One more thing');
+  await screen.findByText(/posting very fast/);
+  expect(screen.getByText('One more thing')).toBeOnTheScreen();
+});
+
+test('a post that sounds like a crisis is sent, and its author sees the crisis card', async () => {
+  const { api } = await renderScreen('community', { routes: { 'GET /posts': createPage() } });
+  await publishPost('My son is missing and I cannot find him anywhere');
+  expect(await screen.findByLabelText(/^Call /)).toBeOnTheScreen();
+  await waitFor(() => expect(api.requests.map(({ route }) => route)).toContain('POST /posts'));
+});
+
+test('a feed response that predates a deletion does not restore the post', async () => {
+  const post = createPost({ authorId: TEST_USER.id });
+  const { api } = await renderScreen('community', {
+    routes: { 'GET /posts': createPage(post), [`DELETE /posts/${post.id}`]: {} },
+  });
+  await screen.findByText(post.body);
+  await reportNetworkState(false);
+  await press('Post options');
+  await press('Delete');
+  await press('Delete');
+
+  let sendStaleFeed: (page: object) => void;
+  api.routes['GET /posts'] = () => new Promise(resolve => (sendStaleFeed = resolve));
+  await reportNetworkState(true);
+  await waitFor(() =>
+    expect(api.requests.map(({ route }) => route)).toContain(`DELETE /posts/${post.id}`)
+  );
+  await act(async () => sendStaleFeed(createPage(post, { ...SPANISH_POST, id: 'other' })));
+  await screen.findByText(SPANISH_POST.body);
+  expect(screen.queryByText(post.body)).not.toBeOnTheScreen();
+});
+
+test('scrolling 2,000 posts keeps the number of mounted rows level', async () => {
+  const posts = Array.from({ length: 2000 }, (_, index) =>
+    createPost({ id: String(index), body: `Post ${index}` })
+  );
+  await renderScreen('community', { routes: { 'GET /posts': createPage(...posts) } });
+  await screen.findByText('Post 0');
+
+  const mountedRowCounts: number[] = [];
+  for (let offsetY = 0; !screen.queryByText('Post 1999'); offsetY += 40_000) {
+    expect(mountedRowCounts.length).toBeLessThan(20);
+    await act(async () =>
+      fireEvent.scroll(screen.getByTestId('feed'), {
+        nativeEvent: {
+          contentOffset: { x: 0, y: offsetY },
+          contentSize: { width: 400, height: offsetY + 40_000 },
+          layoutMeasurement: { width: 400, height: 900 },
+        },
+      })
+    );
+    mountedRowCounts.push(screen.getAllByTestId('post-preview').length);
+  }
+  expect(Math.max(...mountedRowCounts)).toBeLessThan(30);
+});
