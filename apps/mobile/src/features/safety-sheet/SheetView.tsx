@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText, getTextDirection } from '../../ui/AppText';
 import { Avatar } from '../../ui/Avatar';
 import { Card } from '../../ui/Card';
@@ -13,12 +13,15 @@ import { RADIUS, SPACING } from '../../ui/tokens';
 import { useOpenUrl } from '../../ui/use-open-url';
 import type { SheetContent } from './sheet-content';
 
+// With less room than this, the name wraps below the photo.
+const MIN_SUMMARY_WIDTH = 150;
 // Keeps the groups of a phone number in order within right-to-left text.
 const LEFT_TO_RIGHT_MARK = '\u200E';
 
 export function SheetView({ content }: { content: SheetContent }): ReactElement {
   const { t } = useTranslation('safety-sheet');
   const openUrl = useOpenUrl();
+  const { fontScale } = useWindowDimensions();
   const { name, summaryLines, photoDataUri, contacts, sections } = content;
   return (
     <>
@@ -36,7 +39,7 @@ export function SheetView({ content }: { content: SheetContent }): ReactElement 
           ) : (
             <Avatar name={name} size={72} />
           )}
-          <Column gap="xs" style={styles.summary}>
+          <Column gap="xs" style={{ flexGrow: 1, flexBasis: MIN_SUMMARY_WIDTH * fontScale }}>
             <AppText variant="title">{name}</AppText>
             {summaryLines.map(line => (
               <AppText key={line} color="muted" direction={getTextDirection(line)}>
@@ -82,6 +85,5 @@ export function SheetView({ content }: { content: SheetContent }): ReactElement 
 
 const styles = StyleSheet.create({
   photo: { width: 132, height: 160, borderRadius: RADIUS.small },
-  summary: { flexGrow: 1, flexBasis: 150 },
   section: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });
