@@ -8,6 +8,7 @@ import { IconButton } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { Column, Row } from '../../ui/layout';
 import { OptionSheet } from '../../ui/OptionSheet';
+import { useTheme } from '../../ui/theme';
 import { playerSettingsChanged, type PlayerSettings } from './player-settings-slice';
 import { SeekBar, SKIP_SEC } from './SeekBar';
 import type { Playback } from './use-playback';
@@ -68,6 +69,7 @@ interface PlayerControlsProps {
 
 export function PlayerControls({ video, playback }: PlayerControlsProps): ReactElement {
   const { t } = useTranslation('videos');
+  const { isRtl } = useTheme();
   const { status, positionSec, seekTo } = playback;
   const action = status === 'playing' ? 'pause' : status === 'ended' ? 'replay' : 'play';
   return (
@@ -75,7 +77,7 @@ export function PlayerControls({ video, playback }: PlayerControlsProps): ReactE
       <SeekBar positionSec={positionSec} durationSec={video.durationSec} onSeek={seekTo} />
       <Row gap="xl" style={styles.centered}>
         <IconButton
-          icon="rewind-10"
+          icon={isRtl ? 'fast-forward-10' : 'rewind-10'}
           color="text"
           label={t('player.rewind')}
           onPress={() => seekTo(positionSec - SKIP_SEC)}
@@ -88,7 +90,7 @@ export function PlayerControls({ video, playback }: PlayerControlsProps): ReactE
           onPress={action === 'pause' ? playback.pause : playback.play}
         />
         <IconButton
-          icon="fast-forward-10"
+          icon={isRtl ? 'rewind-10' : 'fast-forward-10'}
           color="text"
           label={t('player.forward')}
           onPress={() => seekTo(positionSec + SKIP_SEC)}

@@ -3,6 +3,7 @@ import { newsItemSchema } from '@steadykin/domain/news';
 import { and, desc, eq, lte, sql } from 'drizzle-orm';
 import { createNotFoundError } from '../../platform/api-error';
 import type { ServerContext } from '../../platform/context';
+import { preparePageQuery } from '../../platform/database/page-query';
 import { defineRoute, type Route } from '../../platform/http/route';
 import { createPage, decodeCursor, instantCursorSchema } from '../../platform/pagination';
 import { newsItemColumns } from './latest-news';
@@ -12,17 +13,17 @@ const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
 export function createNewsRoutes({ db, getNow }: ServerContext): Route[] {
   const { id, publishedAt } = newsItems;
-  const pageQuery = db
-    .select(newsItemColumns)
-    .from(newsItems)
-    .where(
-      sql`(${publishedAt}, ${id}) < (
+  const selectPage = preparePageQuery('list_news', () =>
+    db
+      .select(newsItemColumns)
+      .from(newsItems)
+      .where(
+        sql`(${publishedAt}, ${id}) < (
         least(${sql.placeholder('beforeTime')}::timestamptz, ${sql.placeholder('now')}::timestamptz),
         ${sql.placeholder('beforeId')})`
-    )
-    .orderBy(desc(publishedAt), desc(id))
-    .limit(sql.placeholder('limit'))
-    .prepare('list_news');
+      )
+      .orderBy(desc(publishedAt), desc(id))
+  );
 
   return [
     defineRoute({
@@ -35,7 +36,7 @@ export function createNewsRoutes({ db, getNow }: ServerContext): Route[] {
       async handle({ query: { cursor, limit } }) {
         const now = getNow().toISOString();
         const [beforeTime, beforeId] = decodeCursor(instantCursorSchema, cursor) ?? [now, MAX_UUID];
-        const rows = await pageQuery.execute({ now, beforeTime, beforeId, limit: limit + 1 });
+        const rows = await selectPage(limit, { now, beforeTime, beforeId });
         return createPage(rows, limit, row => [row.publishedAt, row.id]);
       },
     }),

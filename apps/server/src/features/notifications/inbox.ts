@@ -8,6 +8,7 @@ import { and, desc, eq, lt, not, sql } from 'drizzle-orm';
 import { createNotFoundError } from '../../platform/api-error';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/connection';
+import { preparePageQuery } from '../../platform/database/page-query';
 import { createPage, decodeCursor, instantCursorSchema } from '../../platform/pagination';
 import { getUserRoom } from '../../platform/socket/events';
 import { notifications } from './tables';
@@ -25,18 +26,18 @@ export interface InboxReader {
 
 export function createInboxReader(db: Database): InboxReader {
   const isOwned = eq(userId, sql.placeholder('ownerId'));
-  const pageQuery = db
-    .select(notificationColumns)
-    .from(notifications)
-    .where(
-      and(
-        isOwned,
-        sql`(${createdAt}, ${id}) < (${sql.placeholder('beforeTime')}, ${sql.placeholder('beforeId')})`
+  const selectPage = preparePageQuery('list_notifications', () =>
+    db
+      .select(notificationColumns)
+      .from(notifications)
+      .where(
+        and(
+          isOwned,
+          sql`(${createdAt}, ${id}) < (${sql.placeholder('beforeTime')}, ${sql.placeholder('beforeId')})`
+        )
       )
-    )
-    .orderBy(desc(createdAt), desc(id))
-    .limit(sql.placeholder('limit'))
-    .prepare('list_notifications');
+      .orderBy(desc(createdAt), desc(id))
+  );
 
   const isUnread = and(isOwned, not(read));
   const unreadRows = db.select({ id }).from(notifications).where(isUnread).limit(MAX_UNREAD_COUNT);
@@ -54,7 +55,7 @@ export function createInboxReader(db: Database): InboxReader {
   return {
     async listNotifications(ownerId, { cursor, limit }) {
       const [beforeTime, beforeId] = decodeCursor(instantCursorSchema, cursor) ?? FIRST_PAGE_KEY;
-      const rows = await pageQuery.execute({ ownerId, beforeTime, beforeId, limit: limit + 1 });
+      const rows = await selectPage(limit, { ownerId, beforeTime, beforeId });
       return createPage(rows, limit, row => [row.createdAt, row.id]);
     },
     async getSummary(ownerId) {

@@ -3,6 +3,7 @@ import type { Video, VideoListQuery } from '@steadykin/domain/videos';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Caller } from '../../platform/caller';
 import type { ServerContext } from '../../platform/context';
+import { preparePageQuery } from '../../platform/database/page-query';
 import { createPage, decodeCursor, instantCursorSchema } from '../../platform/pagination';
 import { hasPremiumAccess } from '../subscriptions/premium-access';
 import { videos } from './tables';
@@ -17,29 +18,25 @@ export function createVideoLister(context: ServerContext): VideoLister {
   const isPublishedBeforeCursor = sql`(${publishedAt}, ${id}) < (
     least(${sql.placeholder('beforeTime')}::timestamptz, ${sql.placeholder('now')}::timestamptz),
     ${sql.placeholder('beforeId')})`;
-  const preparePageQuery = (name: string, filter?: SQL) =>
+  const buildQuery = (filter?: SQL) =>
     selectVideoRows(context.db, sql.placeholder('userId'), sql.placeholder('language'))
       .where(and(filter, isPublishedBeforeCursor))
-      .orderBy(desc(publishedAt), desc(id))
-      .limit(sql.placeholder('limit'))
-      .prepare(name);
-  const unfilteredQuery = preparePageQuery('list_videos');
-  const categoryQuery = preparePageQuery(
-    'list_videos_in_category',
-    eq(videos.category, sql.placeholder('category'))
+      .orderBy(desc(publishedAt), desc(id));
+  const selectPage = preparePageQuery('list_videos', buildQuery);
+  const selectCategoryPage = preparePageQuery('list_category_videos', () =>
+    buildQuery(eq(videos.category, sql.placeholder('category')))
   );
 
   return async (user, { category, cursor, limit }) => {
     const now = context.getNow().toISOString();
     const [beforeTime, beforeId] = decodeCursor(instantCursorSchema, cursor) ?? [now, MAX_UUID];
-    const rows = await (category ? categoryQuery : unfilteredQuery).execute({
+    const rows = await (category ? selectCategoryPage : selectPage)(limit, {
       userId: user.id,
       language: resolveLanguage(user.language),
       category,
       now,
       beforeTime,
       beforeId,
-      limit: limit + 1,
     });
     const hasPremium = rows.some(row => row.premium) && (await hasPremiumAccess(context, user.id));
     const { items, nextCursor } = createPage(rows, limit, row => [row.publishedAt, row.id]);
