@@ -22,6 +22,8 @@ export const questionGraphSchema = z.object({
   xLabel: createSingleLineSchema(1, 60),
   yLabel: createSingleLineSchema(1, 60),
   values: z.array(z.number().min(0)).min(2).max(20),
+  /** The top of the y axis. Defaults to just above the largest value. */
+  maxValue: z.number().positive().optional(),
   /** The 1-based position of the last point before the phase change line. */
   phaseChangeAfter: z.number().int().min(1).optional(),
 });

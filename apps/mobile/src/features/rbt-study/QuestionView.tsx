@@ -32,6 +32,7 @@ function GraphCard({ graph }: { graph: QuestionGraph }): ReactElement {
       <LineChart
         title={[graph.yLabel, graph.xLabel, phaseText].filter(Boolean).join(', ')}
         data={graph.values.map((value, index) => ({ label: String(index + 1), value }))}
+        maxValue={graph.maxValue}
         breakAfterCount={graph.phaseChangeAfter}
         tickCount={GRAPH_TICK_COUNT}
       />

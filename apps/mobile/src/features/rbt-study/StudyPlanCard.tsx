@@ -92,7 +92,11 @@ export function StudyPlanCard({
         <Column style={{ paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg }}>
           <LabeledBar
             label={t('plan.dailyGoal')}
-            valueText={t('ratio', { part: answeredTodayCount, total: dailyGoal })}
+            valueText={
+              answeredTodayCount >= dailyGoal
+                ? t('plan.goalMet')
+                : t('ratio', { part: answeredTodayCount, total: dailyGoal })
+            }
             fraction={answeredTodayCount / dailyGoal}
             color={answeredTodayCount >= dailyGoal ? 'correct' : 'primary'}
           />

@@ -1,3 +1,4 @@
+import { QueryStatus } from '@reduxjs/toolkit/query';
 import type {
   ExamAttempt,
   ExamSummary,
@@ -46,16 +47,22 @@ export interface ReviewChange {
   isUndo?: boolean;
 }
 
-function storeCardState(cardId: string, { state }: ReviewResult, { dispatch }: AppStore): void {
+function storeCardState(
+  cardId: string,
+  { state }: ReviewResult,
+  { dispatch, getState }: AppStore
+): void {
   dispatch(
     studyApi.util.updateQueryData('getFlashcardStates', undefined, states => {
       if (state) states[cardId] = state;
       else delete states[cardId];
     })
   );
+  const isFetching = Object.values(getState().api.queries).some(
+    query => query?.endpointName === 'getFlashcardStates' && query.status === QueryStatus.pending
+  );
   // A fetch that began before this write would restore the older state.
-  if (dispatch(studyApi.util.getRunningQueryThunk('getFlashcardStates', undefined)))
-    dispatch(studyApi.util.invalidateTags(['FlashcardStates']));
+  if (isFetching) dispatch(studyApi.util.invalidateTags(['FlashcardStates']));
 }
 
 export const reviewWrite = defineOutboxWrite<ReviewChange, ReviewResult | undefined>({

@@ -44,7 +44,7 @@ export function Plot({
   const top = fontSize;
   const bottom = top + PLOT_HEIGHT;
   const yScale = scaleLinear(
-    [0, maxValue ?? Math.max(1, ...data.map(({ value }) => value))],
+    [0, Math.max(maxValue ?? 1, ...data.map(({ value }) => value))],
     [bottom, top]
   ).nice(tickCount);
   const ticks = yScale.ticks(tickCount).filter(Number.isInteger);

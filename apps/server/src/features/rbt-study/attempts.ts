@@ -22,7 +22,7 @@ import {
 } from './attempt-state';
 import { drawMockQuestions, drawPracticeQuestions } from './draw';
 import { recordDraw } from './history';
-import { loadSnapshots, saveSnapshots } from './snapshots';
+import { loadSnapshots } from './snapshots';
 import { examAttempts } from './tables';
 
 async function loadExamAttempt(
@@ -71,15 +71,16 @@ export async function startAttempt(
 
   const learner = { id: userId, isPremium };
   const isMock = request.mode === 'mock';
-  const snapshots = await (isMock
+  const snapshotRows = await (isMock
     ? drawMockQuestions(db, learner)
     : drawPracticeQuestions(db, learner, request));
+  const snapshots = snapshotRows.map(row => row.question);
   const now = context.getNow();
   const values = {
     id: request.id,
     userId,
     mode: request.mode,
-    snapshotHashes: await saveSnapshots(db, snapshots),
+    snapshotHashes: snapshotRows.map(row => row.hash),
     answers: snapshots.map(() => null),
     answerTimes: snapshots.map(() => null),
     startedAt: now.toISOString(),

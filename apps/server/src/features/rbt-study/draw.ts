@@ -7,11 +7,11 @@ import {
   type ExamMode,
   type StartExamRequest,
 } from '@steadykin/domain/rbt-study';
-import { and, eq, getTableColumns, inArray, like, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, like, sql, type SQL } from 'drizzle-orm';
 import { ApiError } from '../../platform/api-error';
 import type { Database } from '../../platform/database/connection';
 import { listTaskResults } from './history';
-import { toSnapshot, type QuestionSnapshot } from './snapshots';
+import { takeSnapshots, type SnapshotRow } from './snapshots';
 import { questionHistory, questions } from './tables';
 
 const WEAKEST_TASK_COUNT = 5;
@@ -33,30 +33,25 @@ function matchAvailable(learner: Learner, pool: ExamMode): SQL | undefined {
 }
 
 /** Within each domain, takes unseen questions first and then those drawn longest ago. */
-export async function drawMockQuestions(
-  db: Database,
-  learner: Learner
-): Promise<QuestionSnapshot[]> {
-  const domainCounts = sql.join(
-    EXAM_DOMAINS.map(domain => sql`(${domain}, ${MOCK_COUNT_BY_DOMAIN[domain]}::int)`),
-    sql`, `
+export async function drawMockQuestions(db: Database, learner: Learner): Promise<SnapshotRow[]> {
+  const quotas = EXAM_DOMAINS.map(
+    domain => sql`(ascii(${domain}), ${MOCK_COUNT_BY_DOMAIN[domain]}::int)`
   );
-  const rows = await db
-    .select()
-    .from(questions)
-    .where(
-      sql`${questions.id} = any(array(
-        select ranked.id from (
-          select ${questions.id}, left(${questions.taskCode}, 1) as domain, row_number() over (
-            partition by left(${questions.taskCode}, 1) collate "C" order by ${questionHistory.lastDrawnAt} nulls first, random()
-          ) as rank
-          from ${questions} left join ${questionHistory} on ${matchHistory(learner.id)}
-          where ${matchAvailable(learner, 'mock')}
-        ) as ranked
-        join (values ${domainCounts}) as quota(domain, question_count) using (domain)
-        where rank <= question_count))`
-    )
-    .orderBy(sql`random()`);
+  // One pass over the bank, then a top-N selection for each domain in place of a full sort.
+  const rows = await takeSnapshots(
+    db,
+    sql`with candidates as materialized (
+        select ${questions.id}, ascii(${questions.taskCode}) as domain_code, ${questionHistory.lastDrawnAt}
+        from ${questions} left join ${questionHistory} on ${matchHistory(learner.id)}
+        where ${matchAvailable(learner, 'mock')}
+      )
+      select drawn.id
+      from (values ${sql.join(quotas, sql`, `)}) as quota(domain_code, question_count),
+        lateral (
+          select id from candidates where candidates.domain_code = quota.domain_code
+          order by last_drawn_at nulls first, random() limit quota.question_count
+        ) as drawn`
+  );
   if (rows.length < MOCK_QUESTION_COUNT) {
     throw new ApiError(
       409,
@@ -64,7 +59,7 @@ export async function drawMockQuestions(
       `A mock needs ${MOCK_QUESTION_COUNT} questions; ${rows.length} are available`
     );
   }
-  return rows.map(toSnapshot);
+  return rows;
 }
 
 async function matchFocus(
@@ -82,9 +77,9 @@ export async function drawPracticeQuestions(
   db: Database,
   learner: Learner,
   { focus, domain, taskCode, questionCount = PRACTICE_QUESTION_COUNT }: StartExamRequest
-): Promise<QuestionSnapshot[]> {
-  const rows = await db
-    .select(getTableColumns(questions))
+): Promise<SnapshotRow[]> {
+  const idQuery = db
+    .select({ id: questions.id })
     .from(questions)
     .leftJoin(questionHistory, matchHistory(learner.id))
     .where(
@@ -101,6 +96,7 @@ export async function drawPracticeQuestions(
       sql`random()`
     )
     .limit(questionCount);
+  const rows = await takeSnapshots(db, idQuery.getSQL());
   if (rows.length === 0) {
     throw new ApiError(
       409,
@@ -108,5 +104,5 @@ export async function drawPracticeQuestions(
       `No practice question matches focus ${focus}, domain ${domain} and taskCode ${taskCode}`
     );
   }
-  return rows.map(toSnapshot);
+  return rows;
 }

@@ -21,21 +21,35 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { createIdColumn, createTimestampColumn, instant } from '../../platform/database/columns';
+import { createTitleIndexes } from '../../platform/database/title-indexes';
 import { createOwnerColumn } from '../account/tables';
 
-export const questions = pgTable('questions', {
-  id: createIdColumn(),
-  taskCode: text().notNull(),
-  pool: text().$type<ExamMode>().notNull(),
-  stem: text().notNull(),
-  options: text().array().notNull(),
-  correctIndex: integer().notNull(),
-  optionExplanations: text().array().notNull(),
-  graph: jsonb().$type<QuestionGraph>(),
-  premium: boolean().notNull().default(false),
-  review: jsonb().$type<ProfessionalReview>(),
-  createdAt: createTimestampColumn(),
-});
+export const FLASHCARD_TITLE = sql<string>`front`;
+
+export const QUESTION_TITLE = sql<string>`stem`;
+
+export const questions = pgTable(
+  'questions',
+  {
+    id: createIdColumn(),
+    taskCode: text().notNull(),
+    pool: text().$type<ExamMode>().notNull(),
+    stem: text().notNull(),
+    options: text().array().notNull(),
+    correctIndex: integer().notNull(),
+    optionExplanations: text().array().notNull(),
+    graph: jsonb().$type<QuestionGraph>(),
+    premium: boolean().notNull().default(false),
+    review: jsonb().$type<ProfessionalReview>(),
+    createdAt: createTimestampColumn(),
+  },
+  table => [
+    index().on(table.createdAt, table.id),
+    // Covers the draw, which then reads no question text.
+    index().on(table.pool, table.premium, table.taskCode, table.id),
+    ...createTitleIndexes('questions', QUESTION_TITLE),
+  ]
+);
 
 /**
  * Immutable copies of questions as attempts drew them. They are shared between users and have no
@@ -95,13 +109,20 @@ export const studyPlans = pgTable('study_plans', {
   examDate: date(),
 });
 
-export const flashcards = pgTable('flashcards', {
-  id: createIdColumn(),
-  taskCode: text().notNull(),
-  front: text().notNull(),
-  back: text().notNull(),
-  createdAt: createTimestampColumn(),
-});
+export const flashcards = pgTable(
+  'flashcards',
+  {
+    id: createIdColumn(),
+    taskCode: text().notNull(),
+    front: text().notNull(),
+    back: text().notNull(),
+    createdAt: createTimestampColumn(),
+  },
+  table => [
+    index().on(table.createdAt, table.id),
+    ...createTitleIndexes('flashcards', FLASHCARD_TITLE),
+  ]
+);
 
 function createCardColumn() {
   return uuid()

@@ -29,7 +29,7 @@ function createAttempt(mode: string) {
     taskCode: 'A.1',
     stem,
     options: ['Count', 'Rate', 'Mean', 'Sum'],
-    graph: null,
+    graph: { xLabel: 'Session', yLabel: 'Requests', values: [2, 5] },
     review: null,
     ...keys,
   }));
@@ -113,6 +113,11 @@ test('"Ask about this" opens chat with the question', async () => {
   await press('A. Count');
   await press('Ask about this');
   expect(await screen.findByDisplayValue(/First stem\s+A\. Count/)).toBeOnTheScreen();
+});
+
+test("a question's graph has a text equivalent", async () => {
+  await openAttempt('practice');
+  expect(screen.getByLabelText('Requests, Session. 1: 2; 2: 5')).toBeOnTheScreen();
 });
 
 describe('a mock exam', () => {
