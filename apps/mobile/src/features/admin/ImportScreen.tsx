@@ -95,6 +95,7 @@ function SheetImport({ type }: { type: SheetType }): ReactElement {
   const isCommitted = state?.request.isDryRun === false;
   const missingColumns =
     report?.columns.filter(column => column.isRequired && !column.header) ?? [];
+  const showsRows = tab === 'rows' && !isLoading;
   const changeCount = report ? report.createdCount + report.updatedCount : 0;
 
   async function runImport(fileName: string, request: ImportRequest): Promise<void> {
@@ -155,7 +156,9 @@ function SheetImport({ type }: { type: SheetType }): ReactElement {
           })}
         />
       )}
-      {tab === 'columns' ? (
+      {isLoading ? (
+        <Skeleton />
+      ) : tab === 'columns' ? (
         <>
           <ColumnMatcher
             report={report}
@@ -173,7 +176,7 @@ function SheetImport({ type }: { type: SheetType }): ReactElement {
       )}
     </Column>
   );
-  const samples = tab === 'rows' && report && report.sampleTitles.length > 0 && (
+  const samples = showsRows && report && report.sampleTitles.length > 0 && (
     <Section title={t('import.samples')}>
       <RowGroup>
         {report.sampleTitles.map((title, index) => (
@@ -214,7 +217,7 @@ function SheetImport({ type }: { type: SheetType }): ReactElement {
     >
       {report ? (
         <List
-          data={tab === 'rows' ? report.rows : []}
+          data={showsRows ? report.rows : []}
           renderItem={({ item }) => <RowReportCard row={item} />}
           ListHeaderComponent={header}
           ListFooterComponent={samples || null}

@@ -146,7 +146,7 @@ export function OrderListScreen(): ReactElement {
     />
   ));
   return (
-    <Screen title={t('orders.title')} isScrollable={false}>
+    <Screen title={t('attention.orders')} isScrollable={false}>
       <PagedList
         query={query}
         controls={renderControls(t('orders.search'), chips)}

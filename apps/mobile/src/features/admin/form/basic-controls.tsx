@@ -13,6 +13,9 @@ import { useFieldText, type ControlProps } from './field-text';
 import { parseDecimal } from './numbers';
 import { useDraftFormContext } from './use-draft-form';
 
+const MIN_WRAPPED_LENGTH = 300;
+const WRAPPED_INPUT_HEIGHT = 72;
+
 const INPUT_PROPS_BY_NAME: Record<string, Partial<TextFieldProps>> = {
   phone: { keyboardType: 'phone-pad' },
   number: { keyboardType: 'phone-pad' },
@@ -46,13 +49,19 @@ export function FieldInput({
 export function TextControl({ onChange, ...control }: ControlProps<string>): ReactElement {
   const { field } = control;
   const text = control.value ?? '';
+  // A long single-line value wraps so that all of it shows, and Return still adds no line break.
+  const isWrapped = field.kind === 'text' && (field.maxLength ?? 0) >= MIN_WRAPPED_LENGTH;
   return (
     <FieldInput
       control={control}
       value={text}
       onChangeText={onChange}
-      multiline={field.kind === 'multiline'}
-      style={text ? { writingDirection: getTextDirection(text) } : undefined}
+      multiline={field.kind === 'multiline' || isWrapped}
+      submitBehavior={isWrapped ? 'blurAndSubmit' : undefined}
+      style={[
+        isWrapped && { minHeight: WRAPPED_INPUT_HEIGHT },
+        text !== '' && { writingDirection: getTextDirection(text) },
+      ]}
       {...(field.kind === 'url' && {
         keyboardType: 'url',
         autoCapitalize: 'none',

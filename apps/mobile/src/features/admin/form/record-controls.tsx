@@ -10,10 +10,10 @@ import { useAppSelector } from '../../../sync/store-types';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
-import { Chip } from '../../../ui/Chip';
 import { Column, Row } from '../../../ui/layout';
 import { ChoiceRow, ListRow, RowGroup } from '../../../ui/ListRow';
 import { ErrorNotice, Notice } from '../../../ui/Notice';
+import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { SPACING } from '../../../ui/tokens';
 import { useLazyGeocodeAreaQuery } from '../../account/endpoints';
 import { getGuideQueryOptions, useListGuidesQuery } from '../../guides/endpoints';
@@ -230,16 +230,14 @@ export function AnswerOptionsControl({
           value: correct.value,
         }}
       >
-        <Row wraps>
-          {options.map((_option, index) => (
-            <Chip
-              key={index}
-              label={t('form.option', { letter: getOptionLetter(index) })}
-              isSelected={correct.value === index}
-              onPress={() => correct.onChange(index)}
-            />
-          ))}
-        </Row>
+        <SegmentedControl<number | null>
+          options={options.map((_option, index) => ({
+            value: index,
+            label: getOptionLetter(index),
+          }))}
+          value={correct.value}
+          onChange={correct.onChange}
+        />
       </FieldFrame>
       {options.map((option, index) => {
         const letter = getOptionLetter(index);
@@ -250,7 +248,14 @@ export function AnswerOptionsControl({
             style={{ gap: SPACING.md }}
           >
             <TextControl
-              field={{ ...field, kind: 'text' }}
+              field={{
+                ...field,
+                kind: 'text',
+                maxLength:
+                  field.kind === 'list' && field.item.kind === 'text'
+                    ? field.item.maxLength
+                    : undefined,
+              }}
               path={`options.${index}`}
               label={t('form.option', { letter })}
               value={option}

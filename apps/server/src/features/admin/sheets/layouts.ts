@@ -81,6 +81,7 @@ export const SHEET_COLUMNS: Record<SheetType, SheetColumn[]> = {
       parse: cell => (cell ? cell.split(';').map(part => parseNumber(part.trim())) : undefined),
       format: values => [values].flat().join('; '),
     },
+    { name: 'maxValue', path: ['graph', 'maxValue'], parse: parseNumber },
     { name: 'phaseChangeAfter', path: ['graph', 'phaseChangeAfter'], parse: parseNumber },
   ],
   resources: [

@@ -1,0 +1,154 @@
+import { randomUUID } from 'node:crypto';
+import type { Documents } from '@steadykin/mobile/src/platform/documents';
+import { screen, waitFor } from '@testing-library/react-native';
+import axios from 'axios';
+import { createAccount, launchApp, press, typeText } from '../app/e2e';
+
+async function launchAsStaff(path: string, documents?: Documents) {
+  const account = await createAccount({ isStaff: true });
+  await launchApp({ account, path, services: documents && { documents } });
+  return account;
+}
+
+/** A document picker that always returns one file. */
+function createDocumentsStub(content: string, sizeBytes = content.length): Documents {
+  return {
+    pickDocument: async () => ({ uri: 'file:///document', name: 'document.csv', sizeBytes }),
+    readText: async () => content,
+    uploadDocument: jest.fn(async (_uri, { url, headers }) => {
+      const { status, data } = await axios.post(url, content, { headers, responseType: 'text' });
+      return { status, body: data };
+    }),
+  };
+}
+
+async function createRecord(type: string, values: object) {
+  const { api } = await createAccount({ isStaff: true });
+  const { data: record } = await api.post(`/admin/records/${type}`, { values });
+  const url = `/admin/records/${type}/${record.id}`;
+  return { api, record, url, readRecord: async () => (await api.get(url)).data };
+}
+
+test('acceptance check 12: submitted feedback appears in the admin feedback list', async () => {
+  const text = `Please add more lessons ${randomUUID()}`;
+  await launchApp({ account: await createAccount(), path: 'feedback' });
+  await press('4 out of 5');
+  await typeText(/^What should we add/, text);
+  await press('Send feedback');
+  await screen.findByText('Thank you');
+
+  await launchAsStaff('admin');
+  await press(/^Feedback, /);
+  await typeText('Search', text);
+  await screen.findByText(text);
+  await waitFor(() =>
+    expect(screen.getAllByLabelText(/^Rated/).map(rating => rating.props['aria-label'])).toEqual([
+      'Rated 4 of 5',
+    ])
+  );
+});
+
+test('a product published in two languages shows its price to a Spanish member', async () => {
+  const name = `Reloj ${randomUUID()}`;
+  const { api } = await launchAsStaff('admin/new/products');
+  await typeText('Name', 'Sand timer');
+  await typeText('Description', 'Runs for five minutes.');
+  await press('Español');
+  await typeText('Name', name);
+  await press(/^Category/);
+  await press('Toys');
+  await typeText('Price, with tax', '12.50');
+  await typeText('In stock', '3');
+  await press('Publish');
+  await screen.findByText('Saved');
+
+  const member = await createAccount({ language: 'es' });
+  const { data } = await member.api.get('/products?category=toys');
+  expect(data.items).toContainEqual(
+    expect.objectContaining({ name, description: 'Runs for five minutes.', priceMinor: 1250 })
+  );
+  await api.delete(
+    `/admin/records/products/${data.items.find(product => product.name === name).id}`
+  );
+});
+
+test('an error in another language opens that language and keeps the form', async () => {
+  await launchAsStaff('admin/new/tips');
+  await press('Français');
+  await typeText('Text', 'a'.repeat(281));
+  await press('English');
+  await typeText('Text', 'Name the next step.');
+  await press('Publish');
+  expect(await screen.findByText('Use at most 280 characters.')).toBeOnTheScreen();
+  await press('English');
+  expect(screen.getByDisplayValue('Name the next step.')).toBeOnTheScreen();
+});
+
+test('the second of two editors is told, and both edits are saved', async () => {
+  const { api, record, url, readRecord } = await createRecord('resources', {
+    name: 'Clinic',
+    type: 'service',
+    lat: -70,
+    lng: 20,
+  });
+  await launchAsStaff(url.slice(1));
+  await typeText('Name', 'Second editor');
+  await api.patch(url, { version: record.version, values: { description: 'First editor' } });
+  await press('Save');
+  await screen.findByText('Someone else just edited this');
+  await press('Keep editing');
+  await press('Save');
+  await screen.findByText('Saved');
+  expect((await readRecord()).values).toMatchObject({
+    name: 'Second editor',
+    description: 'First editor',
+  });
+});
+
+test('a recorded review shows in the preview', async () => {
+  const { url } = await createRecord('crisis-numbers', {
+    country: 'AQ',
+    kind: 'parent_support',
+    number: '555 0100',
+  });
+  await launchAsStaff(url.slice(1));
+  await press('Record a review');
+  await typeText("Reviewer's name and credentials", 'Dr. Example');
+  await press('Save the review');
+  await screen.findByText(/^Reviewed by Dr. Example/);
+  await press('Preview');
+  expect(
+    await screen.findAllByText(/^Reviewed by Dr. Example/, { includeHiddenElements: true })
+  ).toHaveLength(2);
+});
+
+test('a sheet is matched by hand, previewed and imported', async () => {
+  const name = randomUUID();
+  const { api } = await launchAsStaff(
+    'admin/import/tips',
+    createDocumentsStub(`Advice,Date\n${name},2001-01-01\nNo valid date,soon`)
+  );
+  await press('Choose a file');
+  await press(/^Text, /);
+  await press('Advice');
+  await press('Preview');
+  await screen.findByText('Row 3');
+  await press('Import rows (1)');
+  await screen.findByText('The import is done.');
+  expect((await api.get('/admin/records/tips', { params: { q: name } })).data.items).toHaveLength(
+    1
+  );
+});
+
+test('a video over 2 GB is refused without an upload', async () => {
+  const documents = createDocumentsStub('', 2 * 1024 ** 3 + 1);
+  await launchAsStaff('admin/new/videos', documents);
+  await press('Choose a video');
+  expect(await screen.findByText(/^That video is over 2 GB/)).toBeOnTheScreen();
+  expect(documents.uploadDocument).not.toHaveBeenCalled();
+});
+
+test('a member who opens an admin link stays outside Admin', async () => {
+  await launchApp({ account: await createAccount(), path: 'admin/feedback' });
+  expect(screen.queryByText('Handled')).toBeNull();
+});
