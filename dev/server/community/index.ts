@@ -1,9 +1,9 @@
+import { hash } from 'node:crypto';
 import { users } from '@steadykin/server/src/features/account/tables';
 import { insertPost } from '@steadykin/server/src/features/community/posts';
 import { comments, postLikes } from '@steadykin/server/src/features/community/tables';
 import type { Database } from '@steadykin/server/src/platform/database/connection';
 import type { Translator } from '@steadykin/server/src/platform/translator';
-import { v5 } from 'uuid';
 import type { DevModule } from '../dev-module';
 import { DEMO_AUTHORS, DEMO_POSTS, type DemoPost, type DemoText } from './demo-posts';
 
@@ -12,7 +12,7 @@ const COMMENT_INTERVAL_HOURS = 0.5;
 
 /** Stable ids make seeding idempotent. */
 export function getDemoId(name: string): string {
-  return v5(`steadykin://demo/community/${name}`, v5.URL);
+  return `00000000-0000-4000-8000-${hash('sha256', `community/${name}`).slice(0, 12)}`;
 }
 
 function createContribution({ author, text }: DemoText, ageHours: number) {
