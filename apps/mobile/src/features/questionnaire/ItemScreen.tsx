@@ -28,7 +28,7 @@ function ItemView({
 }): ReactElement {
   const { t } = useTranslation(['questionnaire', 'common']);
   const dispatch = useAppDispatch();
-  // Focus stays on Next, so a screen reader would otherwise miss the new question.
+  // The route does not change between items, so a screen reader would not announce the new one.
   useEffect(() => AccessibilityInfo.announceForAccessibility(item.text), [item.text]);
   return (
     <>
@@ -112,7 +112,8 @@ function DraftScreen({
   );
 
   return (
-    <Screen title={title} footer={footer}>
+    // The key scrolls each item to its top, which matters at large text sizes.
+    <Screen key={itemIndex} title={title} footer={footer}>
       <ProgressBar fraction={(itemIndex + 1) / QUESTIONNAIRE_ITEM_COUNT} label={title} />
       <QueryView query={query}>
         {() => item && <ItemView item={item} answer={answers[item.id]} />}

@@ -71,7 +71,7 @@ export function ResourceCard({
         >
           <Row gap="md" align="flex-start">
             <IconTile name={RESOURCE_TYPE_ICONS[resource.type]} />
-            <Column gap="none" grows>
+            <Column gap="none" align="flex-start" grows>
               <AppText variant="bodyStrong" direction={getTextDirection(name)}>
                 {name}
               </AppText>

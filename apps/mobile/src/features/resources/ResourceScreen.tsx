@@ -31,7 +31,7 @@ function ResourceDetails({ resource }: { resource: Resource }): ReactElement {
       <Card>
         <Row gap="md" align="flex-start">
           <IconTile name={RESOURCE_TYPE_ICONS[type]} />
-          <Column gap="none" grows>
+          <Column gap="none" align="flex-start" grows>
             <AppText variant="title" direction={getTextDirection(name)} selectable>
               {name}
             </AppText>
