@@ -29,7 +29,7 @@ async function storeAttempt(
 }
 
 export const studyApi = api
-  .enhanceEndpoints({ addTagTypes: ['Exam', 'StudyProgress', 'FlashcardStates'] })
+  .enhanceEndpoints({ addTagTypes: ['Exam', 'StudyProgress'] })
   .injectEndpoints({
     endpoints: build => ({
       getStudyProgress: build.query<StudyProgress, void>({
@@ -70,7 +70,7 @@ export const studyApi = api
         query: () => ({ url: '/flashcards/states' }),
         transformResponse: (page: Page<FlashcardState>) =>
           Object.fromEntries(page.items.map(state => [state.cardId, state])),
-        providesTags: ['FlashcardStates', 'Offline'],
+        providesTags: ['Offline'],
       }),
       getNextPathStepTitle: build.query<string | null, void>({
         query: () => ({ url: '/path-steps' }),

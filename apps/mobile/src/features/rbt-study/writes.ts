@@ -8,7 +8,7 @@ import type {
 } from '@steadykin/domain/rbt-study';
 import { ignoreNotFound } from '../../sync/ignore-not-found';
 import { defineOutboxWrite } from '../../sync/outbox';
-import type { AppStore } from '../../sync/store-types';
+import type { AppState, AppStore } from '../../sync/store-types';
 import { studyApi } from './endpoints';
 import { attemptReceived, type LocalAnswer } from './slices';
 
@@ -47,22 +47,25 @@ export interface ReviewChange {
   isUndo?: boolean;
 }
 
-function storeCardState(
-  cardId: string,
-  { state }: ReviewResult,
-  { dispatch, getState }: AppStore
-): void {
-  dispatch(
-    studyApi.util.updateQueryData('getFlashcardStates', undefined, states => {
-      if (state) states[cardId] = state;
-      else delete states[cardId];
-    })
-  );
-  const isFetching = Object.values(getState().api.queries).some(
+function selectIsFetchingStates({ api }: AppState): boolean {
+  return Object.values(api.queries).some(
     query => query?.endpointName === 'getFlashcardStates' && query.status === QueryStatus.pending
   );
-  // A fetch that began before this write would restore the older state.
-  if (isFetching) dispatch(studyApi.util.invalidateTags(['FlashcardStates']));
+}
+
+function storeCardState(cardId: string, { state }: ReviewResult, store: AppStore): void {
+  const patchStates = studyApi.util.updateQueryData('getFlashcardStates', undefined, states => {
+    if (state) states[cardId] = state;
+    else delete states[cardId];
+  });
+  store.dispatch(patchStates);
+  if (!selectIsFetchingStates(store.getState())) return;
+  // A fetch that began before this write can restore the older state, so patch again after it.
+  const unsubscribe = store.subscribe(() => {
+    if (selectIsFetchingStates(store.getState())) return;
+    unsubscribe();
+    store.dispatch(patchStates);
+  });
 }
 
 export const reviewWrite = defineOutboxWrite<ReviewChange, ReviewResult | undefined>({

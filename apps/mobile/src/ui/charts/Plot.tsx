@@ -7,7 +7,7 @@ import { TYPOGRAPHY } from '../tokens';
 import { getLabelInterval, type ChartPoint } from './chart-data';
 
 const INITIAL_WIDTH = 256;
-const PLOT_HEIGHT = 180;
+const PLOT_HEIGHT_EM = 16;
 const MAX_FONT_SCALE = 1.4;
 const LABEL_GAP = 6;
 
@@ -42,7 +42,7 @@ export function Plot({
   const fontSize =
     TYPOGRAPHY.small.fontSize * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const top = fontSize;
-  const bottom = top + PLOT_HEIGHT;
+  const bottom = top + PLOT_HEIGHT_EM * fontSize;
   const yScale = scaleLinear(
     [0, Math.max(maxValue ?? 1, ...data.map(({ value }) => value))],
     [bottom, top]

@@ -112,7 +112,9 @@ test('"Ask about this" opens chat with the question', async () => {
   await openAttempt('practice');
   await press('A. Count');
   await press('Ask about this');
-  expect(await screen.findByDisplayValue(/First stem\s+A\. Count/)).toBeOnTheScreen();
+  expect(
+    await screen.findByDisplayValue(/First stem\s+Requests \(Session\): 2, 5\s+A\. Count/)
+  ).toBeOnTheScreen();
 });
 
 test("a question's graph has a text equivalent", async () => {
