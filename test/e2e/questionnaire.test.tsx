@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
+import { PermissionsAndroid } from 'react-native';
 import { createAccount, launchApp, press, restartApp, typeText } from '../app/e2e';
+
+// The geolocation mock denies the location permission on iOS; this does so on Android.
+beforeEach(() => {
+  jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
+});
 
 async function submitAge(account, ageText: string) {
   await launchApp({ account, path: 'questionnaire' });

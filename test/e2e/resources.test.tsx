@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
+import { PermissionsAndroid } from 'react-native';
 import { SvgMapView } from '../../dev/app/maps/SvgMapView';
 import {
   createAccount,
@@ -13,7 +14,10 @@ import {
 
 const RALEIGH = { lat: 35.78, lng: -78.64, areaName: 'Raleigh, NC' };
 
-// The mocked device denies the location permission.
+// The geolocation mock denies the location permission on iOS; this does so on Android.
+beforeEach(() => {
+  jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
+});
 
 test('acceptance check 9: without location permission, the map centres its pins on the postcode', async () => {
   const account = await createAccount();

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
+import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import { animateToRegion } from 'react-native-maps';
 import { press, renderScreen } from '../../../../../../test/app/component';
 import { GoogleMapView, MAP_LOAD_TIMEOUT_MS } from '../../../platform/maps/GoogleMapView';
@@ -18,6 +18,11 @@ const CLINIC = {
   description: '',
 };
 const SCHOOL = { ...CLINIC, id: 'school', name: 'Pine School', type: 'school', lat: 35.73 };
+
+// The geolocation mock denies the location permission on iOS; this does so on Android.
+beforeEach(() => {
+  jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
+});
 
 function openResources(items, services = {}) {
   return renderScreen('resources', {
