@@ -17,7 +17,8 @@ export type AnswerConcept =
   | 'worse'
   | 'more'
   | 'finish'
-  | 'repeat';
+  | 'repeat'
+  | 'filler';
 
 export const ANSWER_LEXICONS: Record<Language, Lexicon<AnswerConcept>> = {
   en: {
@@ -37,9 +38,10 @@ export const ANSWER_LEXICONS: Record<Language, Lexicon<AnswerConcept>> = {
     same: 'same,still,no change,no better,no different,nothing changed,not yet',
     worse: 'worse,louder,escalating,harder',
     more: 'more,another,next,keep going,something else',
-    finish:
-      "finish,goodbye,bye,that's all,hang up,end the call,we're done,i'm done,thank you,thanks",
+    finish: "finish,goodbye,bye,that's all,hang up,end the call,we're done,thank you,thanks",
     repeat: 'repeat,say that again,say it again,what did you say,pardon',
+    filler:
+      "i,i'm,am,we,we're,are,he,he's,she,she's,it,it's,is,that,the,a,bit,little,lot,much,now,all,everyone,everybody,getting,down,in,think,please,help",
   },
   es: {
     yes: 'sí,claro,creo que sí',
@@ -58,6 +60,7 @@ export const ANSWER_LEXICONS: Record<Language, Lexicon<AnswerConcept>> = {
     more: 'otro,otra,más,siguiente',
     finish: 'termin*,adiós,gracias,colgar,eso es todo',
     repeat: 'repite,repetir,repítelo,qué dijiste',
+    filler: 'yo,estoy,estamos,está,están,es,un,poco,mucho,ahora,todos,todo,creo,que,por favor',
   },
   pt: {
     yes: 'sim,claro,acho que sim,estamos,estão',
@@ -76,6 +79,7 @@ export const ANSWER_LEXICONS: Record<Language, Lexicon<AnswerConcept>> = {
     more: 'outro,outra,mais,próximo',
     finish: 'encerrar,termin*,tchau,obrigad*,desligar,é só isso',
     repeat: 'repete,repita,repetir,o que você disse',
+    filler: 'eu,estou,ele,ela,está,em,um,pouco,muito,agora,todos,tudo,acho,que,por favor',
   },
   fr: {
     yes: 'oui,ouais,je crois que oui',
@@ -94,6 +98,8 @@ export const ANSWER_LEXICONS: Record<Language, Lexicon<AnswerConcept>> = {
     more: 'autre,encore,suivant*,continu*',
     finish: "termin*,au revoir,merci,raccroch*,c'est tout",
     repeat: 'répét*,pardon,redire',
+    filler:
+      "je,suis,nous,sommes,on,il,elle,est,c'est,ça,en,un,peu,beaucoup,maintenant,tout le monde",
   },
   ar: {
     yes: 'نعم,أجل,أيوه,ايوا,إي',
@@ -112,6 +118,7 @@ export const ANSWER_LEXICONS: Record<Language, Lexicon<AnswerConcept>> = {
     more: 'أخرى,آخر,مزيد,التالي',
     finish: 'إنهاء,انتهينا,شكرا,مع السلامة,يكفي',
     repeat: 'أعد,كرر,ماذا قلت',
+    filler: 'أنا,نحن,هو,هي,جميع,كلنا,وضع,قليلا,كثيرا,الآن',
   },
   zh: {
     yes: '是,对,嗯,有',
@@ -130,5 +137,6 @@ export const ANSWER_LEXICONS: Record<Language, Lexicon<AnswerConcept>> = {
     more: '再来,下一步,继续,别的',
     finish: '结束,再见,谢谢,挂了,就这样',
     repeat: '再说一遍,重复,你说什么',
+    filler: '我,我们,他,她,大家,都,很,现在,了,的,吧',
   },
 };

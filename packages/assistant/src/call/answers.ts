@@ -108,7 +108,7 @@ const INTERPRETERS: Partial<
   recovery: interpretRecovery,
 };
 
-/** True when `text` holds nothing but answer phrases, such as "I think so". */
+/** True when `text` holds nothing but answer phrases and filler words, as in "I am ready". */
 export function isBareAnswer(text: string, language: Language): boolean {
   const matches = findPhrases(ANSWER_LEXICONS[language], text);
   return tokenizeText(text).every((_token, index) =>

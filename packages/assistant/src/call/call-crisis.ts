@@ -1,4 +1,4 @@
-import type { CrisisDetection, Language } from '@steadykin/domain';
+import type { CrisisDetection } from '@steadykin/domain';
 import type { Situation } from '@steadykin/domain/voice-call';
 import {
   deserializeClassifier,
@@ -8,7 +8,6 @@ import {
 } from '@steadykin/text-classifier';
 import { detectCrisis } from '../crisis';
 import { analyzePassage } from '../crisis/passage-analysis';
-import { isBareAnswer } from './answers';
 import serializedClassifier from './routine-speech-weights.json';
 
 /** Chosen from the table that `scripts/train-call.ts --cross-validate` prints. */
@@ -31,20 +30,19 @@ export function isCaregiverRisk({ kind }: CrisisDetection): boolean {
 /**
  * The crisis detector flags many plain descriptions of a meltdown, which every caller gives. When
  * no named rule matches and the text is routine for a call, the detection drops one level: an
- * alert becomes the safety question, and a check-in is skipped.
+ * alert becomes the safety question, and a check-in is skipped. Only a rule can flag a bare answer
+ * to the current question.
  */
 export function detectCallCrisis(
   text: string,
-  language: Language,
-  situation: Situation | undefined
+  situation: Situation | undefined,
+  isExpectedAnswer: boolean
 ): CrisisDetection | null {
   classifier ??= deserializeClassifier(serializedClassifier as SerializedClassifier<SpeechLabel>);
   const detection = detectCrisis(text);
   if (!detection || analyzePassage(text).rules.length > 0) return detection;
-  const isRoutine =
-    isBareAnswer(text, language) ||
-    getRoutineProbability(classifier, text) >= MIN_ROUTINE_PROBABILITY;
-  if (!isRoutine) return detection;
+  if (isExpectedAnswer) return null;
+  if (getRoutineProbability(classifier, text) < MIN_ROUTINE_PROBABILITY) return detection;
 
   // An overwhelmed caregiver is always asked about a possible risk to themselves or the child.
   const needsCheckIn =

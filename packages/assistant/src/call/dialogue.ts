@@ -7,7 +7,7 @@ import {
   type Situation,
 } from '@steadykin/domain/voice-call';
 import { tokenizeText } from '@steadykin/text-classifier';
-import { interpretAnswer } from './answers';
+import { interpretAnswer, isBareAnswer } from './answers';
 import { detectCallCrisis, isCaregiverRisk } from './call-crisis';
 import { listChoices } from './choices';
 import type { LineKey } from './script';
@@ -171,7 +171,9 @@ function applyText(
 ): DialogueTurn {
   const answer = interpretAnswer(text, previousState.phase, context.language);
   const situation = classifySituation(text, context.language);
-  const crisis = detectCallCrisis(text, context.language, situation);
+  const isExpectedAnswer =
+    answer !== undefined && answer !== 'unsafe' && isBareAnswer(text, context.language);
+  const crisis = detectCallCrisis(text, situation, isExpectedAnswer);
   // A description can arrive in any turn, and the caller should not have to repeat it.
   const isNewSituation =
     situation !== undefined &&

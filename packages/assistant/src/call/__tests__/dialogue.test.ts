@@ -118,6 +118,12 @@ describe('the guide', () => {
 });
 
 describe('crisis detection', () => {
+  test('does not question a bare answer', () => {
+    expect(runDialogue([createTap('safe'), createSpeech('I am ready')]).state.phase).toBe(
+      'situation'
+    );
+  });
+
   test('does not take a plain description of hitting for an emergency', () => {
     const { state } = runDialogue([...TO_SITUATION, createSpeech("she's attacking her sister")]);
     expect(state.phase).not.toBe('emergency');
