@@ -1,21 +1,36 @@
-import { selectLocalized, type Page } from '@steadykin/domain';
+import { resolveLanguage, type Language, type Page } from '@steadykin/domain';
 import type { Product, ProductQuery, StoreSettings } from '@steadykin/domain/commerce';
-import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
 import { createPage, decodeCursor, instantCursorSchema } from '../../platform/pagination';
 import { products } from './tables';
 
 export type ProductRow = typeof products.$inferSelect;
+type LocalizedProductRow = Omit<Product, 'imageUrl'> & { imageKey: string | null };
 
 const FIRST_PAGE_CURSOR = ['infinity', '00000000-0000-0000-0000-000000000000'];
 
-function toProduct({ media }: ServerContext, row: ProductRow, language: string): Product {
+/** Picks the language in SQL, so that the other translations are neither sent nor parsed. */
+function createProductColumns(language: Language | Placeholder) {
+  const selectText = (column: Column): SQL<string> =>
+    sql`coalesce(${column} ->> ${language}::text, ${column} ->> 'en')`;
+  const { id, category, priceMinor, currency, stock, imageKey } = products;
   return {
-    ...row,
-    name: selectLocalized(row.name, language),
-    description: selectLocalized(row.description, language),
-    imageUrl: row.imageKey && media.createSignedUrl(row.imageKey),
+    id,
+    category,
+    priceMinor,
+    currency,
+    stock,
+    imageKey,
+    name: selectText(products.name),
+    description: selectText(products.description),
   };
+}
+
+function toProduct({ media }: ServerContext, row: LocalizedProductRow): Product {
+  const { id, name, description, category, priceMinor, currency, stock, imageKey } = row;
+  const imageUrl = imageKey && media.createSignedUrl(imageKey);
+  return { id, name, description, category, priceMinor, currency, stock, imageUrl };
 }
 
 export function getStoreSettings({ config, services }: ServerContext): StoreSettings {
@@ -29,10 +44,14 @@ export function getStoreSettings({ config, services }: ServerContext): StoreSett
 /** Returns a function that lists published products, newest first. */
 export function createProductLister(
   context: ServerContext
-): (query: ProductQuery, language: string) => Promise<Page<Product>> {
+): (query: ProductQuery, languageTag: string) => Promise<Page<Product>> {
   const prepareStatement = (name: string, filter?: SQL) =>
     context.db
-      .select()
+      .select({
+        ...createProductColumns(sql.placeholder('language')),
+        // Left unparsed, because only the last row's value is used.
+        createdAtText: sql<string>`${products.createdAt}`,
+      })
       .from(products)
       .where(
         and(
@@ -50,27 +69,31 @@ export function createProductLister(
     eq(products.category, sql.placeholder('category'))
   );
 
-  return async ({ category, cursor, limit }, language) => {
+  return async ({ category, cursor, limit }, languageTag) => {
     const [createdAt, id] = decodeCursor(instantCursorSchema, cursor) ?? FIRST_PAGE_CURSOR;
     const rows = await (category ? selectCategory : selectAll).execute({
       category,
       createdAt,
       id,
+      language: resolveLanguage(languageTag),
       rowCount: limit + 1,
     });
-    const page = createPage(rows, limit, row => [row.createdAt, row.id]);
-    return { ...page, items: page.items.map(row => toProduct(context, row, language)) };
+    const page = createPage(rows, limit, row => [
+      new Date(row.createdAtText).toISOString(),
+      row.id,
+    ]);
+    return { ...page, items: page.items.map(row => toProduct(context, row)) };
   };
 }
 
 export async function findProducts(
   context: ServerContext,
   ids: string[],
-  language: string
+  languageTag: string
 ): Promise<Product[]> {
   const rows = await context.db
-    .select()
+    .select(createProductColumns(resolveLanguage(languageTag)))
     .from(products)
     .where(and(inArray(products.id, ids), eq(products.isPublished, true)));
-  return rows.map(row => toProduct(context, row, language));
+  return rows.map(row => toProduct(context, row));
 }

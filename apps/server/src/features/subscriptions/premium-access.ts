@@ -1,5 +1,5 @@
 import { isSubscriptionEntitled, type PremiumStatus } from '@steadykin/domain/subscriptions';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { createNotFoundError } from '../../platform/api-error';
 import type { ServerContext } from '../../platform/context';
 import { users } from '../account/tables';
@@ -7,12 +7,9 @@ import { premiumGrants, subscriptions } from './tables';
 
 type AccessContext = Pick<ServerContext, 'db' | 'getNow'>;
 
-export async function getPremiumStatus(
-  { db, getNow }: AccessContext,
-  userId: string
-): Promise<PremiumStatus> {
+function prepareStatusQuery(db: AccessContext['db']) {
   const { plan, state, expiresAt, willRenew } = subscriptions;
-  const [row] = await db
+  return db
     .select({
       subscription: { plan, state, expiresAt, willRenew },
       grantExpiresAt: premiumGrants.expiresAt,
@@ -20,7 +17,19 @@ export async function getPremiumStatus(
     .from(users)
     .leftJoin(subscriptions, eq(subscriptions.userId, users.id))
     .leftJoin(premiumGrants, eq(premiumGrants.userId, users.id))
-    .where(eq(users.id, userId));
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('get_premium_status');
+}
+
+const statusQueries = new WeakMap<object, ReturnType<typeof prepareStatusQuery>>();
+
+export async function getPremiumStatus(
+  { db, getNow }: AccessContext,
+  userId: string
+): Promise<PremiumStatus> {
+  const statusQuery = statusQueries.get(db) ?? prepareStatusQuery(db);
+  statusQueries.set(db, statusQuery);
+  const [row] = await statusQuery.execute({ userId });
 
   const now = getNow();
   const grantedUntil =

@@ -174,6 +174,15 @@ describe('with a card processor', () => {
     expect(responses.map(response => response.status)).toEqual([404, 404, 404]);
   });
 
+  test("a product is in the user's language, or in English where that is missing", async () => {
+    const { id } = await createProduct(server.db, { name: { en: 'Timer', es: 'Reloj' } });
+    const { api } = await server.createUser({ language: 'es-MX' });
+    expect((await api.get(`/products/${id}`)).data).toMatchObject({
+      name: 'Reloj',
+      description: 'Silent',
+    });
+  });
+
   test('the product list pages through the published products of a category', async () => {
     const createToy = (day: number, isPublished = true) =>
       createProduct(server.db, {
