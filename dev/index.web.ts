@@ -2,8 +2,10 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { API_PORT, injectStandIns } from './app/stand-ins';
 import { createBrowserServices } from './preview/browser-services';
+import { injectFontScale } from './preview/font-scale';
 import { createPhoneFrame } from './preview/phone-frame';
 
 const apiUrl = localStorage.getItem('preview/apiUrl') ?? `http://${location.hostname}:${API_PORT}`;
 
+injectFontScale(Number(localStorage.getItem('preview/fontScale') ?? 1));
 registerRootComponent(createPhoneFrame(() => injectStandIns(createBrowserServices(apiUrl))));

@@ -51,10 +51,11 @@ export async function openPreviewPage(
   apiUrl: string,
   variant: Variant
 ): Promise<PreviewPage> {
-  const { width, colorScheme, language = 'en', apiFault } = variant;
+  const { width, colorScheme, language = 'en', textScale = 1, apiFault } = variant;
   const previewSettings = {
     'preview/apiUrl': apiUrl,
     'preview/isFullWidth': 'true',
+    'preview/fontScale': String(textScale),
     'preview/isRtl': String(language === 'ar'),
   };
   const page = await browser.newPage({
