@@ -24,7 +24,7 @@ describe('a row is located', () => {
     expect(rows).toMatchObject([{ lat: 35.8, lng: -78.7, isApproximate: false }]);
   });
 
-  test.each(['-78,7', '−78.7', '(78.7)', '78.7-', '78.7° W', '-７８.７'])(
+  test.each(['-78,7', '−78.7', '(78.7)', '78.7-', '78.7° W', '－７８．７'])(
     'by the longitude %s',
     async longitude => {
       expect((await importText(`Name;Lat;Long\nOak;35.8;${longitude}`)).rows).toMatchObject([

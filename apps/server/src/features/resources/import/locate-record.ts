@@ -10,6 +10,7 @@ const COORDINATE_LIMITS = { latitude: 90, longitude: 180 };
 /** Rewrites the ways that spreadsheets show a negative number: '-7, −7, (7) and 7-. */
 function normalizeSign(text: string): string {
   return text
+    .normalize('NFKC')
     .replace(/^'/, '')
     .replace(/[−–]/, '-')
     .replace(/^\((.+)\)$/, '-$1')

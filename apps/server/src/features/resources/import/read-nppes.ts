@@ -29,6 +29,8 @@ const TAXONOMIES = new Map<string, { type: ResourceType; label: string }>([
   ['385HR2060X', { type: 'service', label: 'Respite care for children' }],
 ]);
 const TAXONOMY_PATTERN = new RegExp([...TAXONOMIES.keys()].join('|'));
+/** A line that starts with an NPI and the entity type of a person. */
+const INDIVIDUAL_LINE_PATTERN = /^"\d{10}","1",/;
 const TAXONOMY_HEADER_PATTERN = /^Healthcare Provider Taxonomy Code_\d+$/i;
 const ORGANIZATION_ENTITY_TYPE = '2';
 const DOING_BUSINESS_AS_NAME_TYPE = '3';
@@ -114,7 +116,7 @@ function createRowMapper(header: string[]): (cells: string[]) => SourceValues | 
 
 /**
  * Streams the US provider file and calls `onFilteredRow` for each row that it leaves out. A record
- * is one line, so only lines that mention a relevant taxonomy need their 330 columns parsed.
+ * is one line, so only organisations that mention a relevant taxonomy have their 330 columns parsed.
  */
 export async function* readNppesRecords(
   source: SpreadsheetSource,
@@ -128,7 +130,7 @@ export async function* readNppesRecords(
     rowNumber++;
     if (!mapRow) {
       mapRow = createRowMapper(parseLine(line) ?? []);
-    } else if (TAXONOMY_PATTERN.test(line)) {
+    } else if (!INDIVIDUAL_LINE_PATTERN.test(line) && TAXONOMY_PATTERN.test(line)) {
       const cells = parseLine(line);
       const values = cells && mapRow(cells);
       if (!cells) yield { rowNumber, values: {}, problem: 'the row is not valid CSV' };
