@@ -4,6 +4,8 @@ import axios from 'axios';
 import { createSignedInUser } from '../../server/demo-users';
 import type { Scene, SceneTools } from '../scene';
 
+const MIN_TABLET_WIDTH = 768;
+
 const FLASHCARD_SHEET = `Task,Term,Definition
 A.1,Whole-interval recording,Marks an interval only if the behavior lasts all of it.
 A.2,Momentary time sampling,Checks for the behavior at the end of each interval.
@@ -117,6 +119,12 @@ async function previewImport(tools: SceneTools): Promise<void> {
   await tools.page.getByText(tools.getText('admin:import.problems')).waitFor();
 }
 
+/** A wide screen has no Preview button, because it shows the preview beside the form. */
+async function openPreview({ page, getText, press }: SceneTools): Promise<void> {
+  if ((page.viewportSize()?.width ?? 0) < MIN_TABLET_WIDTH) await press('admin:editor.preview');
+  await page.getByText(getText('admin:editor.previewTitle')).waitFor();
+}
+
 const staffScenes: Omit<Scene, 'user'>[] = [
   { name: 'admin-overview', path: tools => createReports(tools).then(() => 'admin') },
   {
@@ -161,6 +169,11 @@ const staffScenes: Omit<Scene, 'user'>[] = [
       await page.getByRole('alert').first().waitFor();
     },
   },
+  ...['videos', 'flashcards', 'resources', 'programmes', 'products'].map(type => ({
+    name: `admin-preview-${type}`,
+    path: openFirstRecord(type),
+    interact: openPreview,
+  })),
   { name: 'admin-reports', path: createReports },
   { name: 'admin-feedback', path: createFeedback },
   { name: 'admin-orders', path: createOrder },

@@ -10,7 +10,6 @@ import { useTranslation } from 'react-i18next';
 import { listCountryOptions } from '../../i18n/countries';
 import { useFormatters } from '../../i18n/format';
 import { useLanguage } from '../../i18n/language';
-import { useServices } from '../../platform/services';
 import { selectUser } from '../../sync/session';
 import { useAppSelector } from '../../sync/store-types';
 import { AppText } from '../../ui/AppText';
@@ -28,7 +27,6 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { useImportSheetMutation } from './endpoints';
 import { ColumnMatcher, getColumnLabel, ImportCounts, RowReportCard } from './import-panels';
 import { getOptionLabel } from './record-appearance';
-import { uploadDocument } from './transfers';
 import { UnknownTypeScreen } from './UnknownTypeScreen';
 import { UploadStatus, useUpload } from './upload-state';
 
@@ -83,7 +81,6 @@ function ResourceDefaults({
 
 function SheetImport({ type }: { type: SheetType }): ReactElement {
   const { t } = useTranslation(['admin', 'common']);
-  const { documents } = useServices();
   const { goBack } = useNavigator();
   const { formatNumber } = useFormatters();
   const country = useAppSelector(selectUser)?.country ?? 'US';
@@ -111,9 +108,7 @@ function SheetImport({ type }: { type: SheetType }): ReactElement {
   }
 
   async function pickSheet(): Promise<void> {
-    const file = await documents.pickDocument(SHEET_MIME_TYPES);
-    const result =
-      file && (await upload.startUpload(controls => uploadDocument('sheet', file, controls)));
+    const result = await upload.pickAndUpload('sheet', SHEET_MIME_TYPES);
     if (!result) return;
     const request: ImportRequest = {
       uploadKey: result.key,
@@ -121,9 +116,9 @@ function SheetImport({ type }: { type: SheetType }): ReactElement {
       resourceType: 'service',
       isDryRun: true,
     };
-    setState({ fileName: file.name, request });
+    setState({ fileName: result.fileName, request });
     setTab('rows');
-    await runImport(file.name, request);
+    await runImport(result.fileName, request);
   }
 
   const header = state && report && (

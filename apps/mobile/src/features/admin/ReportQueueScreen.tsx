@@ -41,7 +41,12 @@ function ReportReasons({ reports }: Pick<ReportQueueItem, 'reports'>): ReactElem
               )}
               {matches.map(({ id, note }) =>
                 note ? (
-                  <AppText key={id} variant="caption" color="muted">{`“${note}”`}</AppText>
+                  <AppText
+                    key={id}
+                    variant="caption"
+                    color="muted"
+                    direction={getTextDirection(note)}
+                  >{`“${note}”`}</AppText>
                 ) : null
               )}
             </Column>

@@ -8,7 +8,7 @@ import { Button, IconButton } from '../../../ui/Button';
 import { ListRow, RowGroup } from '../../../ui/ListRow';
 import { PhotoField } from '../../../ui/PhotoField';
 import { FieldError } from '../../../ui/TextField';
-import { uploadDocument, uploadImage } from '../transfers';
+import { uploadImage } from '../transfers';
 import { UploadStatus, useUpload, type UploadState } from '../upload-state';
 import { FieldFrame } from './basic-controls';
 import type { ControlProps } from './field-text';
@@ -30,18 +30,15 @@ function useFieldUpload(): UploadState {
 
 export function VideoControl({ onChange, ...control }: ControlProps<string>): ReactElement {
   const { t } = useTranslation('admin');
-  const { documents } = useServices();
   const { form, addUpload } = useDraftFormContext();
   const duration = useController({ control: form.control, name: 'durationSec' }).field;
   const upload = useFieldUpload();
   const [fileName, setFileName] = useState<string>();
 
   async function pickVideo(): Promise<void> {
-    const file = await documents.pickDocument(VIDEO_MIME_TYPES);
-    const result =
-      file && (await upload.startUpload(controls => uploadDocument('video', file, controls)));
+    const result = await upload.pickAndUpload('video', VIDEO_MIME_TYPES);
     if (!result) return;
-    setFileName(file.name);
+    setFileName(result.fileName);
     addUpload(result);
     onChange(result.key);
     duration.onChange(result.durationSec ?? null);
@@ -105,7 +102,7 @@ export function CaptionsControl({ onChange, ...control }: ControlProps<string>):
   const cues = useMemo(() => parseCaptions(control.value ?? ''), [control.value]);
 
   async function pickCaptions(): Promise<void> {
-    const file = await documents.pickDocument(ANY_MIME_TYPE);
+    const file = await documents.pickDocument(ANY_MIME_TYPE).catch(() => setIsRefused(true));
     if (!file) return;
     const text =
       (file.sizeBytes ?? 0) > MAX_CAPTION_FILE_BYTES
