@@ -103,7 +103,7 @@ export function ActiveCall({ call, snapshot, childPicker }: ActiveCallProps): Re
             icon="text-long"
             label={t('transcript')}
             isSelected={isTranscriptOpen}
-            variant={isTranscriptOpen ? 'tonal' : 'text'}
+            color={isTranscriptOpen ? 'primary' : 'muted'}
             onPress={() => setIsTranscriptOpen(!isTranscriptOpen)}
           />
         </>

@@ -16,7 +16,7 @@ import { closeCallSession, getElapsedSec, openCallSession } from './call-session
 import { LiveCall, type SpeechRecognition } from './live-call';
 import { createReplyWriter } from './reply-writer';
 
-/** What one VAD worker scores in real time. Further calls use the phone's recognizer. */
+/** Each open microphone takes about 3% of the VAD worker's core. Further calls use the phone's recognizer. */
 export const MAX_TRANSCRIBED_CALL_COUNT = 20;
 
 interface ActiveCall {
