@@ -12,7 +12,7 @@ export async function findContinueVideo(
   user: Pick<Caller, 'id' | 'language'>
 ): Promise<Video | undefined> {
   const hasPremium = await hasPremiumAccess(context, user.id);
-  const [row] = await selectVideoRows(context.db, user.id, user.language)
+  const [match] = await selectVideoRows(context.db, user.id, user.language)
     .where(
       and(
         gt(videoProgress.positionSec, 0),
@@ -22,5 +22,5 @@ export async function findContinueVideo(
     )
     .orderBy(desc(videoProgress.updatedAt))
     .limit(1);
-  return row && toVideo(context.media, row, hasPremium);
+  return match && toVideo(context.media, match.row, hasPremium);
 }

@@ -30,7 +30,7 @@ export function createVideoLister(context: ServerContext): VideoLister {
   return async (user, { category, cursor, limit }) => {
     const now = context.getNow().toISOString();
     const [beforeTime, beforeId] = decodeCursor(instantCursorSchema, cursor) ?? [now, MAX_UUID];
-    const rows = await (category ? selectCategoryPage : selectPage)(limit, {
+    const matches = await (category ? selectCategoryPage : selectPage)(limit, {
       userId: user.id,
       language: resolveLanguage(user.language),
       category,
@@ -38,6 +38,7 @@ export function createVideoLister(context: ServerContext): VideoLister {
       beforeTime,
       beforeId,
     });
+    const rows = matches.map(match => match.row);
     const hasPremium = rows.some(row => row.premium) && (await hasPremiumAccess(context, user.id));
     const { items, nextCursor } = createPage(rows, limit, row => [row.publishedAt, row.id]);
     return { items: items.map(row => toVideo(context.media, row, hasPremium)), nextCursor };

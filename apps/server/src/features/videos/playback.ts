@@ -19,10 +19,11 @@ async function getWatchableRow(
   user: Caller,
   videoId: string
 ): Promise<VideoRow> {
-  const [row] = await selectVideoRows(context.db, user.id, user.language).where(
+  const [match] = await selectVideoRows(context.db, user.id, user.language).where(
     and(eq(videos.id, videoId), lte(videos.publishedAt, context.getNow().toISOString()))
   );
-  if (!row) throw createNotFoundError('Video', videoId);
+  if (!match) throw createNotFoundError('Video', videoId);
+  const { row } = match;
   if (row.premium && !(await hasPremiumAccess(context, user.id)))
     throw new ApiError(402, 'premium_required', `Video ${videoId} requires a subscription`);
   return row;

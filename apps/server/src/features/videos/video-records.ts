@@ -17,22 +17,23 @@ export function selectVideoRows(
   language: string | Placeholder
 ) {
   const languageKey = typeof language === 'string' ? resolveLanguage(language) : language;
+  // One JSON value a row, because Drizzle's mapping of thirteen columns dominates a page's cost.
+  const row = sql<VideoRow>`json_build_object(
+    'id', ${videos.id},
+    'title', coalesce(${videos.title} ->> ${languageKey}, ${videos.title} ->> 'en'),
+    'category', ${videos.category},
+    'durationSec', ${videos.durationSec},
+    'videoKey', ${videos.videoKey},
+    'posterKey', ${videos.posterKey},
+    'presenterName', ${videos.presenterName},
+    'presenterCredentials', ${videos.presenterCredentials},
+    'isModelWritten', ${videos.isModelWritten},
+    'premium', ${videos.premium},
+    'publishedAt', to_char(${videos.publishedAt} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+    'positionSec', coalesce(${videoProgress.positionSec}, 0),
+    'completed', coalesce(${videoProgress.completed}, false))`;
   return db
-    .select({
-      id: videos.id,
-      title: sql<string>`coalesce(${videos.title} ->> ${languageKey}, ${videos.title} ->> 'en')`,
-      category: videos.category,
-      durationSec: videos.durationSec,
-      videoKey: videos.videoKey,
-      posterKey: videos.posterKey,
-      presenterName: videos.presenterName,
-      presenterCredentials: videos.presenterCredentials,
-      isModelWritten: videos.isModelWritten,
-      premium: videos.premium,
-      publishedAt: videos.publishedAt,
-      positionSec: sql<number>`coalesce(${videoProgress.positionSec}, 0)`,
-      completed: sql<boolean>`coalesce(${videoProgress.completed}, false)`,
-    })
+    .select({ row })
     .from(videos)
     .leftJoin(
       videoProgress,
@@ -43,10 +44,9 @@ export function selectVideoRows(
 export function toVideo(media: MediaStore, row: VideoRow, hasPremium: boolean): Video {
   const { videoKey, posterKey, ...fields } = row;
   const locked = row.premium && !hasPremium;
-  return {
-    ...fields,
+  return Object.assign(fields, {
     locked,
     url: locked ? undefined : media.createSignedUrl(videoKey),
     posterUrl: posterKey && media.createSignedUrl(posterKey),
-  };
+  });
 }
