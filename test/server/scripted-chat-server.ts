@@ -4,7 +4,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { listenOnLoopback } from '../../dev/server/ports';
 
 export interface ScriptedReply {
-  deltas?: string[];
+  /** A function is called when its delta is written. */
+  deltas?: (string | (() => string))[];
   /** The delay before each delta after the first. */
   intervalMs?: number;
   /** `cut` closes the stream with no finish reason; `stall` leaves it open. */
@@ -30,10 +31,13 @@ export async function startScriptedChatServer(
     const writeChoice = choice =>
       response.write(`data: ${JSON.stringify({ choices: [{ index: 0, ...choice }] })}\n\n`);
     response.writeHead(200, { 'content-type': 'text/event-stream' }).flushHeaders();
-    for (const [index, content] of deltas.entries()) {
+    for (const [index, delta] of deltas.entries()) {
       if (index > 0 && intervalMs) await sleep(intervalMs);
       if (response.destroyed) return;
-      writeChoice({ delta: { content }, finish_reason: null });
+      writeChoice({
+        delta: { content: typeof delta === 'string' ? delta : delta() },
+        finish_reason: null,
+      });
     }
     if (ending === 'stall') return;
     if (ending !== 'cut') writeChoice({ delta: {}, finish_reason: ending });

@@ -658,6 +658,7 @@ CREATE INDEX "journal_entries_user_id_index" ON "journal_entries" USING btree ("
 CREATE INDEX "blocks_blocked_user_id_index" ON "blocks" USING btree ("blocked_user_id");--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_open_index" ON "reports" USING btree ("target_id","target_type","created_at") WHERE state = 'open';--> statement-breakpoint
+CREATE INDEX "reports_queue_index" ON "reports" USING btree ("created_at","target_id") WHERE state = 'open';--> statement-breakpoint
 CREATE INDEX "news_feeds_created_at_id_index" ON "news_feeds" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "news_feeds_title_index" ON "news_feeds" USING btree (lower(left(name, 60)),id);--> statement-breakpoint
 CREATE INDEX "news_feeds_search_index" ON "news_feeds" USING gin ((name) gin_trgm_ops);--> statement-breakpoint
@@ -682,6 +683,7 @@ CREATE INDEX "flashcards_title_index" ON "flashcards" USING btree (lower(left(fr
 CREATE INDEX "flashcards_search_index" ON "flashcards" USING gin ((front) gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "question_history_question_id_index" ON "question_history" USING btree ("question_id");--> statement-breakpoint
 CREATE INDEX "questions_created_at_id_index" ON "questions" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "questions_pool_premium_task_code_id_index" ON "questions" USING btree ("pool","premium","task_code","id");--> statement-breakpoint
 CREATE INDEX "questions_title_index" ON "questions" USING btree (lower(left(stem, 60)),id);--> statement-breakpoint
 CREATE INDEX "questions_search_index" ON "questions" USING gin ((stem) gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "programmes_created_at_id_index" ON "programmes" USING btree ("created_at","id");--> statement-breakpoint

@@ -1,4 +1,3 @@
-import { DateTime } from 'luxon';
 import { z } from 'zod';
 import type { Role } from '../account';
 import { createLocalizedSchema } from '../languages';
@@ -35,10 +34,8 @@ export function getTipAudience(role: Role): TipAudience {
 }
 
 export function listTipDates(firstDate: string): string[] {
-  const start = DateTime.fromISO(firstDate, { zone: 'utc' });
-  return Array.from(
-    { length: DAILY_TIP_COUNT },
-    (_, days) => start.plus({ days }).toISODate() as string
+  return Array.from({ length: DAILY_TIP_COUNT }, (_, dayIndex) =>
+    new Date(Date.parse(firstDate) + dayIndex * MS_PER_DAY).toISOString().slice(0, 10)
   );
 }
 

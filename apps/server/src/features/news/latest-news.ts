@@ -1,6 +1,7 @@
 import type { NewsItem } from '@steadykin/domain/news';
-import { desc, lte } from 'drizzle-orm';
+import { desc, lte, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
+import { cacheStatement } from '../../platform/database/statements';
 import { newsItems } from './tables';
 
 export const newsItemColumns = {
@@ -12,11 +13,16 @@ export const newsItemColumns = {
   publishedAt: newsItems.publishedAt,
 };
 
-export function listLatestNews({ db, getNow }: ServerContext, limit: number): Promise<NewsItem[]> {
-  return db
+const getLatestNewsStatement = cacheStatement(db =>
+  db
     .select(newsItemColumns)
     .from(newsItems)
-    .where(lte(newsItems.publishedAt, getNow().toISOString()))
+    .where(lte(newsItems.publishedAt, sql.placeholder('now')))
     .orderBy(desc(newsItems.publishedAt), desc(newsItems.id))
-    .limit(limit);
+    .limit(sql.placeholder('limit'))
+    .prepare('select_latest_news')
+);
+
+export function listLatestNews({ db, getNow }: ServerContext, limit: number): Promise<NewsItem[]> {
+  return getLatestNewsStatement(db).execute({ now: getNow().toISOString(), limit });
 }

@@ -2,6 +2,7 @@ import { isSubscriptionEntitled, type PremiumStatus } from '@steadykin/domain/su
 import { eq, sql } from 'drizzle-orm';
 import { createNotFoundError } from '../../platform/api-error';
 import type { ServerContext } from '../../platform/context';
+import { cacheStatement } from '../../platform/database/statements';
 import { users } from '../account/tables';
 import { premiumGrants, subscriptions } from './tables';
 
@@ -21,15 +22,13 @@ function prepareStatusQuery(db: AccessContext['db']) {
     .prepare('get_premium_status');
 }
 
-const statusQueries = new WeakMap<object, ReturnType<typeof prepareStatusQuery>>();
+const getStatusStatement = cacheStatement(prepareStatusQuery);
 
 export async function getPremiumStatus(
   { db, getNow }: AccessContext,
   userId: string
 ): Promise<PremiumStatus> {
-  const statusQuery = statusQueries.get(db) ?? prepareStatusQuery(db);
-  statusQueries.set(db, statusQuery);
-  const [row] = await statusQuery.execute({ userId });
+  const [row] = await getStatusStatement(db).execute({ userId });
 
   const now = getNow();
   const grantedUntil =

@@ -6,13 +6,39 @@ import {
   type DailyTip,
   type TipAudience,
 } from '@steadykin/domain/tips';
-import { and, inArray, isNull, or } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Caller } from '../../platform/caller';
 import type { ServerContext } from '../../platform/context';
-import type { Database } from '../../platform/database/connection';
+import { getSingleRow, type Database } from '../../platform/database/connection';
+import { cacheStatement } from '../../platform/database/statements';
 import { tips } from './tables';
 
 export type ScheduledTip = Omit<DailyTip, 'text'> & { text: Localized<string> };
+
+type Candidate = Omit<DailyTip, 'text' | 'date'> & { date: string | null };
+
+// One JSON value, because mapping a row for each tip of the rotation dominates the cost.
+const getCandidateStatement = cacheStatement(db =>
+  db
+    .select({
+      candidates: sql<
+        Candidate[]
+      >`coalesce(json_agg(json_build_object('id', ${tips.id}, 'audience', ${tips.audience}, 'date', ${tips.date}) order by ${tips.sequenceNumber}), '[]')`,
+    })
+    .from(tips)
+    .where(
+      sql`${tips.audience} in (${sql.placeholder('audience')}, 'all') and (${tips.date} is null or ${tips.date} = any(${sql.placeholder('dates')}))`
+    )
+    .prepare('select_tip_candidates')
+);
+
+const getTextStatement = cacheStatement(db =>
+  db
+    .select({ id: tips.id, text: tips.text })
+    .from(tips)
+    .where(sql`${tips.id} = any(${sql.placeholder('ids')})`)
+    .prepare('select_tip_texts')
+);
 
 /** Returns the audience's tip for each of `dates` that has one. */
 export async function listScheduledTips(
@@ -20,26 +46,13 @@ export async function listScheduledTips(
   audience: TipAudience,
   dates: string[]
 ): Promise<ScheduledTip[]> {
-  const candidates = await db
-    .select({ id: tips.id, audience: tips.audience, date: tips.date })
-    .from(tips)
-    .where(
-      and(
-        inArray(tips.audience, [audience, 'all']),
-        or(isNull(tips.date), inArray(tips.date, dates))
-      )
-    )
-    .orderBy(tips.sequenceNumber);
+  const { candidates } = getSingleRow(await getCandidateStatement(db).execute({ audience, dates }));
   const selections = dates.flatMap(date => {
     const tip = selectTipForDate(candidates, date);
     return tip ? [{ ...tip, date }] : [];
   });
 
-  const selectedIds = selections.map(tip => tip.id);
-  const rows = await db
-    .select({ id: tips.id, text: tips.text })
-    .from(tips)
-    .where(inArray(tips.id, selectedIds));
+  const rows = await getTextStatement(db).execute({ ids: selections.map(tip => tip.id) });
   return selections.flatMap(tip =>
     rows.filter(row => row.id === tip.id).map(({ text }) => ({ ...tip, text }))
   );

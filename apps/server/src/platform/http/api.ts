@@ -50,7 +50,9 @@ function createAccessGuard(
 function createBodyLimit(maxSize: number): MiddlewareHandler {
   return bodyLimit({
     maxSize,
-    onError: () => {
+    onError: http => {
+      // The rest of the body is never read, so the connection cannot be reused.
+      http.header('Connection', 'close');
       throw new ApiError(413, 'too_large', `The request body must be at most ${maxSize} bytes`);
     },
   });

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
+import helmet from 'helmet';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
-import { secureHeaders } from 'hono/secure-headers';
 import { ApiError } from '../api-error';
 import type { Authenticator } from '../caller';
 import type { ServerContext } from '../context';
@@ -14,6 +14,20 @@ import { createApi } from './api';
 import { isOriginAllowed } from './origin';
 import type { HttpEnvironment } from './route';
 
+// Writes to the Node response, which costs far less than changing a Fetch `Response` afterwards.
+const setSecurityHeaders = helmet({
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {
+      defaultSrc: ["'none'"],
+      styleSrc: ["'unsafe-inline'"],
+      frameAncestors: ["'none'"],
+    },
+  },
+  // Signed media URLs are embedded by the allowed origins.
+  crossOriginResourcePolicy: { policy: 'cross-origin' },
+});
+
 export function createHttpApp(
   context: ServerContext,
   features: ServerFeature[],
@@ -22,24 +36,17 @@ export function createHttpApp(
   const app = new Hono<HttpEnvironment>();
   const allowedOrigins = context.config.STEADYKIN_ALLOWED_ORIGINS;
 
-  app.use(
-    secureHeaders({
-      contentSecurityPolicy: {
-        defaultSrc: ["'none'"],
-        styleSrc: ["'unsafe-inline'"],
-        frameAncestors: ["'none'"],
-      },
-      // Signed media URLs are embedded by the allowed origins.
-      crossOriginResourcePolicy: 'cross-origin',
-    })
-  );
+  app.use((http, next) => {
+    setSecurityHeaders(http.env.incoming, http.env.outgoing, () => undefined);
+    return next();
+  });
   if (allowedOrigins.length > 0) app.use(cors({ origin: allowedOrigins, maxAge: 600 }));
   app.use('/api/*', async (http, next) => {
     if (!isOriginAllowed(context.config, http.req.header('Origin'))) {
       throw new ApiError(403, 'forbidden', 'The Origin header is not in STEADYKIN_ALLOWED_ORIGINS');
     }
     // Keeps private responses out of proxies and the phone's HTTP cache.
-    http.header('Cache-Control', 'no-store');
+    http.env.outgoing.setHeader('Cache-Control', 'no-store');
     await next();
   });
 

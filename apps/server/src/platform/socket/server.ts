@@ -23,6 +23,15 @@ import {
 const MAX_EVENT_BYTES = 256 * 1024;
 const CONNECTION_LIMIT: RateLimit = { name: 'socket connections', maxCount: 600, windowSec: 60 };
 
+/** The adapter replaces a lost LISTEN connection without releasing it, which would use up the pool. */
+function createAdapterPool(pool: pg.Pool): pg.Pool {
+  async function connectClient(): Promise<pg.PoolClient> {
+    const client = await pool.connect();
+    return client.once('end', () => client.release(true));
+  }
+  return { query: pool.query.bind(pool), connect: connectClient } as pg.Pool;
+}
+
 export function createSocketServer(config: Config, pool: pg.Pool, logger: Logger): SocketServer {
   return new Server({
     serveClient: false,
@@ -31,7 +40,7 @@ export function createSocketServer(config: Config, pool: pg.Pool, logger: Logger
     maxHttpBufferSize: MAX_EVENT_BYTES,
     allowRequest: (request, respond) =>
       respond(null, isOriginAllowed(config, request.headers.origin)),
-    adapter: createAdapter(pool, {
+    adapter: createAdapter(createAdapterPool(pool), {
       errorHandler: (error: Error) => logger.warn({ error }, 'socket adapter failed'),
     }),
   });
