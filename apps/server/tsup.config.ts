@@ -1,7 +1,7 @@
 import { defineConfig } from 'tsup';
 
 export default defineConfig({
-  entry: ['src/main.ts', 'src/cli/*.ts', 'src/workers/*.ts'],
+  entry: ['src/main.ts', 'src/workers/*.ts'],
   format: 'esm',
   target: 'node20',
   sourcemap: true,

@@ -90,6 +90,15 @@ describe('with default settings', () => {
   });
 });
 
+describe('past the request limit', () => {
+  const server = useTestServer({ environment: { STEADYKIN_REQUESTS_PER_MINUTE: '1' } });
+
+  test.each(['/api/me', '/terms', '/media/file.jpg'])('%s is refused', async path => {
+    await fetch(server.url + path);
+    expect((await fetch(server.url + path)).status).toBe(429);
+  });
+});
+
 describe('behind a trusted proxy', () => {
   const server = useTestServer({ environment: { STEADYKIN_TRUSTED_PROXIES: '127.0.0.1' } });
 

@@ -25,6 +25,12 @@ const configSchema = z
       .min(4)
       .default(12)
       .describe('Connections per process'),
+    STEADYKIN_REQUESTS_PER_MINUTE: z.coerce
+      .number()
+      .int()
+      .min(1)
+      .default(3000)
+      .describe('Requests per user or client, in each process'),
     STEADYKIN_TRUSTED_PROXIES: commaSeparatedSchema
       .default([])
       .describe('Addresses or CIDR ranges whose X-Forwarded-For is trusted'),
@@ -70,14 +76,12 @@ const configSchema = z
     message: 'is required with STEADYKIN_TRANSCRIPTION_URL',
   });
 
-const chatConfigSchema = z
-  .object(configSchema.shape)
-  .pick({
-    STEADYKIN_CHAT_URL: true,
-    STEADYKIN_CHAT_MODEL: true,
-    STEADYKIN_CHAT_KEY: true,
-    STEADYKIN_CHAT_TIMEOUT_MS: true,
-  });
+const chatConfigSchema = z.object(configSchema.shape).pick({
+  STEADYKIN_CHAT_URL: true,
+  STEADYKIN_CHAT_MODEL: true,
+  STEADYKIN_CHAT_KEY: true,
+  STEADYKIN_CHAT_TIMEOUT_MS: true,
+});
 
 export type ChatConfig = z.infer<typeof chatConfigSchema>;
 export type Config = z.infer<typeof configSchema>;

@@ -7,6 +7,7 @@ import {
   type RateLimiterAbstract,
 } from 'rate-limiter-flexible';
 import { ApiError } from './api-error';
+import type { Config } from './config';
 
 export interface RateLimit {
   name: string;
@@ -60,4 +61,8 @@ export function createLocalRateLimiter(): RateLimiter {
   return createRateLimiter(
     limit => new RateLimiterMemory({ points: limit.maxCount, duration: limit.windowSec })
   );
+}
+
+export function getRequestFloodLimit(config: Config): RateLimit {
+  return { name: 'requests', maxCount: config.STEADYKIN_REQUESTS_PER_MINUTE, windowSec: 60 };
 }

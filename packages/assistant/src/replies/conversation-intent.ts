@@ -2,7 +2,7 @@ import { tokenizeText } from '@steadykin/text-classifier';
 import { createPhraseMatcher } from '../phrase-matching';
 import intentPhrases from './intent-phrases.json';
 
-export type ConversationIntent = 'greeting' | 'thanks' | 'more' | 'school';
+export type ConversationIntent = 'greeting' | 'thanks' | 'identity' | 'vague' | 'more' | 'school';
 
 // Han characters are one token each, so this also covers a short Chinese sentence.
 const MAX_CONTINUATION_TOKEN_COUNT = 14;
@@ -12,6 +12,7 @@ function createTokenSet(phrases: string[]): Set<string> {
 }
 
 const FILLER_TOKENS = createTokenSet(intentPhrases.filler);
+const VAGUE_TOKENS = createTokenSet([...intentPhrases.filler, ...intentPhrases.vague]);
 
 /** Matches a message that has one of `phrases` and at most `maxOtherTokenCount` content words besides. */
 function createIntentRule(
@@ -35,11 +36,15 @@ const INTENT_RULES = [
   createIntentRule('more', intentPhrases.more, 1),
   createIntentRule('thanks', intentPhrases.thanks, 0),
   createIntentRule('greeting', intentPhrases.greeting, 0),
+  createIntentRule('identity', intentPhrases.identity, 0),
 ];
 
 /** Recognizes a message that names no topic of its own. */
 export function detectConversationIntent(text: string): ConversationIntent | undefined {
   const tokens = tokenizeText(text);
   if (tokens.length > MAX_CONTINUATION_TOKEN_COUNT) return undefined;
-  return INTENT_RULES.find(rule => rule.isMatch(text, tokens))?.intent;
+  const isVague = tokens.every(token => VAGUE_TOKENS.has(token) || /^\d+$/.test(token));
+  return (
+    INTENT_RULES.find(rule => rule.isMatch(text, tokens))?.intent ?? (isVague ? 'vague' : undefined)
+  );
 }

@@ -99,10 +99,12 @@ function answerFromSearch(request: ReplyRequest, state: ReplyState): Answer {
   const phrases = getPhrases(language);
   const matches = index.matchGuides(text, resolveLanguage(language));
   const [bestMatch] = matches;
+  // A weak match means little when most of the words occur in no guide.
+  const minProbability = index.identifyLanguage(text, language)
+    ? PLAUSIBLE_MATCH_PROBABILITY
+    : 2 * PLAUSIBLE_MATCH_PROBABILITY;
   const candidates =
-    bestMatch && bestMatch.probability >= PLAUSIBLE_MATCH_PROBABILITY
-      ? matches.map(match => match.guide)
-      : [];
+    bestMatch && bestMatch.probability >= minProbability ? matches.map(match => match.guide) : [];
 
   if (request.crisis?.level === 'alert') return { text: phrases.crisis, candidates };
   const unsafeTreatmentGuide = mentionsUnsafeTreatment(text)
@@ -139,7 +141,7 @@ function selectAnswer(request: ReplyRequest, state: ReplyState): Answer {
   if (followUpGuide) return answerFromGuide(request, state, followUpGuide, [followUp.section]);
 
   const intent = request.crisis?.level === 'alert' ? undefined : detectConversationIntent(text);
-  if (intent === 'greeting' || intent === 'thanks') return { text: phrases[intent] };
+  if (intent && intent !== 'more' && intent !== 'school') return { text: phrases[intent] };
   const topic = state.topicSlug ? index.findGuide(state.topicSlug) : undefined;
   if (intent && topic)
     return answerFromGuide(

@@ -6,29 +6,29 @@ import { ApiError, createValidationError } from '../api-error';
 import type { Authenticator, Caller } from '../caller';
 import type { ServerContext } from '../context';
 import { assertStorableInput } from '../input-guard';
-import type { RateLimit } from '../rate-limits';
+import { getRequestFloodLimit } from '../rate-limits';
 import { SERVER_VERSION } from '../version';
 import type { HttpEnvironment, Route } from './route';
 
 const DEFAULT_MAX_BODY_BYTES = 256 * 1024;
-const REQUEST_FLOOD_LIMIT: RateLimit = { name: 'requests', maxCount: 3000, windowSec: 60 };
 
 type ValidatedInput = Record<string, unknown>;
 
-async function authorizeRequest(
+async function authenticateRequest(
   http: Context,
-  route: Route,
   authenticateToken: Authenticator
 ): Promise<Caller | undefined> {
-  if (route.access === 'public') return undefined;
   const token = http.req.header('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
-  const user = token ? await authenticateToken(token) : undefined;
+  return token ? authenticateToken(token) : undefined;
+}
+
+function assertAccess(route: Route, user: Caller | undefined): void {
+  if (route.access === 'public') return;
   if (!user)
     throw new ApiError(401, 'unauthorized', 'The bearer token is missing, unknown or expired');
   if (route.access === 'staff' && !user.isStaff) {
     throw new ApiError(403, 'forbidden', `${route.path} requires a staff account`);
   }
-  return user;
 }
 
 function createAccessGuard(
@@ -37,9 +37,11 @@ function createAccessGuard(
   authenticateToken: Authenticator
 ): MiddlewareHandler<HttpEnvironment> {
   return async (http, next) => {
-    const user = await authorizeRequest(http, route, authenticateToken);
+    const user =
+      route.access === 'public' ? undefined : await authenticateRequest(http, authenticateToken);
     const callerKey = user?.id ?? context.getClientAddress(http.env.incoming);
-    await context.consumeLocalRateLimit(REQUEST_FLOOD_LIMIT, callerKey);
+    await context.consumeLocalRateLimit(getRequestFloodLimit(context.config), callerKey);
+    assertAccess(route, user);
     if (route.rateLimit) await context.consumeRateLimit(route.rateLimit, callerKey);
     if (route.params || route.query) assertStorableInput([http.req.param(), http.req.query()]);
     http.set('user', user);

@@ -8,6 +8,7 @@ import type { ServerContext } from '../context';
 import { toApiError } from '../error-mapping';
 import type { ServerFeature } from '../feature';
 import { createMediaRoutes } from '../media/routes';
+import { getRequestFloodLimit } from '../rate-limits';
 import { getCapabilities } from '../services';
 import { SERVER_VERSION } from '../version';
 import { createApi } from './api';
@@ -70,6 +71,14 @@ export function createHttpApp(
       authenticateToken
     )
   );
+  // Applies to every path that no route above has answered.
+  app.use(async (http, next) => {
+    await context.consumeLocalRateLimit(
+      getRequestFloodLimit(context.config),
+      context.getClientAddress(http.env.incoming)
+    );
+    await next();
+  });
   app.route('/', createMediaRoutes(context.media));
   for (const { pages } of features) {
     if (pages) app.route('/', pages);

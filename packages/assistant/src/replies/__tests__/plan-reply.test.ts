@@ -36,6 +36,9 @@ describe('small talk', () => {
   test.each([
     ['hi there', 'en', /glad you're here/],
     ['thank you so much!', 'en', /welcome/],
+    ['are you a real person?', 'en', /automated assistant/],
+    ["I don't know what to do anymore", 'en', /Tell me a little more/],
+    ['😭😭', 'en', /Tell me a little more/],
     ['muchas gracias', 'es', /De nada/],
     ['你好', 'zh', /很高兴/],
   ])('"%s" gets a fitting line', (text, language, expected) =>
