@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
+import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { FakeCardProcessor } from '../../../../../../dev/server/commerce/fake-card-processor';
 import { waitForEvent } from '../../../../../../test/server/clients';
@@ -29,16 +30,14 @@ async function insertMessages(userId: string, texts: string[]): Promise<void> {
   const { id: conversationId } = getSingleRow(
     await server.db.insert(conversations).values({ userId }).returning()
   );
-  await server.db
-    .insert(messages)
-    .values(
-      texts.map(text => ({
-        conversationId,
-        text,
-        sender: 'user' as const,
-        status: 'complete' as const,
-      }))
-    );
+  await server.db.insert(messages).values(
+    texts.map(text => ({
+      conversationId,
+      text,
+      sender: 'user' as const,
+      status: 'complete' as const,
+    }))
+  );
 }
 
 async function createPost({ api }: TestUser, body = 'A quiet morning helped us'): Promise<string> {
@@ -62,6 +61,24 @@ async function placeOrder({ api }: TestUser, paymentToken: string) {
     getRow: async () =>
       getSingleRow(await server.db.select().from(orders).where(eq(orders.id, orderId))),
   };
+}
+
+/** Stores `text` in a child profile, a journal entry, a visual schedule and a safety sheet. */
+async function createFamilyRecords({ api }: TestUser, text: string): Promise<void> {
+  const png = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
+    .png()
+    .toBuffer();
+  const photoDataUri = `data:image/png;base64,${png.toString('base64')}`;
+  const step = { id: randomUUID(), label: 'Shoes on', symbol: 'shoes', photoId: randomUUID() };
+  const { data: child } = await api.post('/child-profiles', { nickname: text });
+  await api.post(`/child-profiles/${child.id}/journal-entries`, { kind: 'win', note: text });
+  await api.put(`/child-profiles/${child.id}/safety-sheet`, { fullName: text, photoDataUri });
+  await api.put(`/visual-schedules/${randomUUID()}`, {
+    title: text,
+    kind: 'sequence',
+    steps: [step],
+    photos: { [step.photoId]: photoDataUri },
+  });
 }
 
 async function listTablesContaining(text: string): Promise<string[]> {
@@ -96,6 +113,7 @@ describe('the export', () => {
     ).toBeLessThan(300);
     await server.db.insert(blocks).values({ userId: other.id, blockedUserId: user.id });
     await insertMessages(other.id, ['Private']);
+    await createFamilyRecords(other, 'Private');
     const { data } = await user.api.get('/me/export');
     expect(data).toMatchObject({
       users: [{ authId: user.authId }],
@@ -103,7 +121,24 @@ describe('the export', () => {
       comments: [],
       blocks: [],
       messages: [],
+      journalEntries: [],
+      safetySheets: [],
+      visualSchedules: [],
     });
+  });
+
+  test('holds the journal, visual schedules and safety sheets, with their photos', async () => {
+    const user = await server.createUser();
+    await createFamilyRecords(user, 'Mia');
+    const expectedPhoto = expect.stringMatching(/^data:image\/jpeg;base64,/);
+    const { data } = await user.api.get('/me/export');
+    expect(data).toMatchObject({
+      childProfiles: [{ nickname: 'Mia' }],
+      journalEntries: [{ note: 'Mia' }],
+      safetySheets: [{ fullName: 'Mia', photoDataUri: expectedPhoto }],
+      visualSchedules: [{ title: 'Mia' }],
+    });
+    expect(Object.values(data.visualSchedules[0].photos)).toEqual([expectedPhoto]);
   });
 
   test('holds no credential', async () => {
@@ -131,7 +166,7 @@ describe('deleting the account', () => {
     const user = await server.createUser();
     const privateText = randomUUID().slice(0, 18);
     await insertMessages(user.id, [privateText]);
-    await user.api.post('/child-profiles', { nickname: privateText });
+    await createFamilyRecords(user, privateText);
     await user.api.post('/feedback', { kind: 'contact', text: privateText });
     await server.anonymousApi.post('/auth/code', { provider: 'email', address: user.authId });
     await createPost(user);
@@ -139,7 +174,10 @@ describe('deleting the account', () => {
     expect((await listTablesContaining(privateText)).sort()).toEqual([
       'child_profiles',
       'feedback',
+      'journal_entries',
       'messages',
+      'safety_sheets',
+      'visual_schedules',
     ]);
 
     expect((await user.api.delete('/me')).status).toBe(204);
