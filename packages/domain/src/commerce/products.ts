@@ -49,6 +49,9 @@ export const productSchema = z.object({
 });
 export type Product = z.infer<typeof productSchema>;
 
+export const productSummarySchema = productSchema.omit({ description: true });
+export type ProductSummary = z.infer<typeof productSummarySchema>;
+
 export const productQuerySchema = pageQuerySchema.extend({
   category: productCategorySchema.optional(),
 });

@@ -1,4 +1,9 @@
-import { PRODUCT_CATEGORIES, type Product, type ProductCategory } from '@steadykin/domain/commerce';
+import {
+  PRODUCT_CATEGORIES,
+  type Product,
+  type ProductCategory,
+  type ProductSummary,
+} from '@steadykin/domain/commerce';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -21,7 +26,7 @@ import { ProductImage } from './ProductImage';
 
 const MIN_COLUMN_WIDTH = 155;
 
-export function ProductTile({ product }: { product: Product }): ReactElement {
+export function ProductTile({ product }: { product: Product | ProductSummary }): ReactElement {
   const { t } = useTranslation('commerce');
   const { navigate } = useNavigator();
   const { formatPrice } = useFormatters();

@@ -5,6 +5,7 @@ import type {
   Order,
   Product,
   ProductCategory,
+  ProductSummary,
   StoreSettings,
 } from '@steadykin/domain/commerce';
 import { api, cursorPagination } from '../../sync/api';
@@ -15,7 +16,7 @@ export const commerceApi = api
     endpoints: build => ({
       getStoreSettings: build.query<StoreSettings, void>({ query: () => ({ url: '/store' }) }),
       listProducts: build.infiniteQuery<
-        Page<Product>,
+        Page<ProductSummary>,
         { category?: ProductCategory },
         string | null
       >({

@@ -1,36 +1,35 @@
 import { resolveLanguage, type Language, type Page } from '@steadykin/domain';
-import type { Product, ProductQuery, StoreSettings } from '@steadykin/domain/commerce';
+import type {
+  Product,
+  ProductQuery,
+  ProductSummary,
+  StoreSettings,
+} from '@steadykin/domain/commerce';
 import { and, desc, eq, inArray, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
 import { createPage, decodeCursor, instantCursorSchema } from '../../platform/pagination';
 import { products } from './tables';
 
 export type ProductRow = typeof products.$inferSelect;
-type LocalizedProductRow = Omit<Product, 'imageUrl'> & { imageKey: string | null };
+type SummaryRow = Omit<ProductSummary, 'imageUrl'> & { imageKey: string | null };
 
 const FIRST_PAGE_CURSOR = ['infinity', '00000000-0000-0000-0000-000000000000'];
 
 /** Picks the language in SQL, so that the other translations are neither sent nor parsed. */
-function createProductColumns(language: Language | Placeholder) {
-  const selectText = (column: Column): SQL<string> =>
-    sql`coalesce(${column} ->> ${language}::text, ${column} ->> 'en')`;
-  const { id, category, priceMinor, currency, stock, imageKey } = products;
-  return {
-    id,
-    category,
-    priceMinor,
-    currency,
-    stock,
-    imageKey,
-    name: selectText(products.name),
-    description: selectText(products.description),
-  };
+function selectTranslation(column: Column, language: Language | Placeholder): SQL<string> {
+  return sql`coalesce(${column} ->> ${language}::text, ${column} ->> 'en')`;
 }
 
-function toProduct({ media }: ServerContext, row: LocalizedProductRow): Product {
-  const { id, name, description, category, priceMinor, currency, stock, imageKey } = row;
+function createSummaryColumns(language: Language | Placeholder) {
+  const { id, category, priceMinor, currency, stock, imageKey } = products;
+  const name = selectTranslation(products.name, language);
+  return { id, name, category, priceMinor, currency, stock, imageKey };
+}
+
+function toProductSummary({ media }: ServerContext, row: SummaryRow): ProductSummary {
+  const { id, name, category, priceMinor, currency, stock, imageKey } = row;
   const imageUrl = imageKey && media.createSignedUrl(imageKey);
-  return { id, name, description, category, priceMinor, currency, stock, imageUrl };
+  return { id, name, category, priceMinor, currency, stock, imageUrl };
 }
 
 export function getStoreSettings({ config, services }: ServerContext): StoreSettings {
@@ -44,11 +43,11 @@ export function getStoreSettings({ config, services }: ServerContext): StoreSett
 /** Returns a function that lists published products, newest first. */
 export function createProductLister(
   context: ServerContext
-): (query: ProductQuery, languageTag: string) => Promise<Page<Product>> {
-  const prepareStatement = (name: string, filter?: SQL) =>
+): (query: ProductQuery, languageTag: string) => Promise<Page<ProductSummary>> {
+  const prepareStatement = (name: string, limit: number, isFiltered: boolean) =>
     context.db
       .select({
-        ...createProductColumns(sql.placeholder('language')),
+        ...createSummaryColumns(sql.placeholder('language')),
         // Left unparsed, because only the last row's value is used.
         createdAtText: sql<string>`${products.createdAt}`,
       })
@@ -56,33 +55,32 @@ export function createProductLister(
       .where(
         and(
           eq(products.isPublished, true),
-          filter,
+          isFiltered ? eq(products.category, sql.placeholder('category')) : undefined,
           sql`(${products.createdAt}, ${products.id}) < (${sql.placeholder('createdAt')}, ${sql.placeholder('id')})`
         )
       )
       .orderBy(desc(products.createdAt), desc(products.id))
-      .limit(sql.placeholder('rowCount'))
+      // A literal limit lets PostgreSQL reuse one plan; with a parameter it plans every execution.
+      .limit(sql.raw(String(limit + 1)) as unknown as number)
       .prepare(name);
-  const selectAll = prepareStatement('list_products');
-  const selectCategory = prepareStatement(
-    'list_category_products',
-    eq(products.category, sql.placeholder('category'))
-  );
+  const statements = new Map<string, ReturnType<typeof prepareStatement>>();
 
   return async ({ category, cursor, limit }, languageTag) => {
     const [createdAt, id] = decodeCursor(instantCursorSchema, cursor) ?? FIRST_PAGE_CURSOR;
-    const rows = await (category ? selectCategory : selectAll).execute({
+    const name = `list_${category ? 'category' : 'all'}_products_${limit}`;
+    const statement = statements.get(name) ?? prepareStatement(name, limit, category !== undefined);
+    statements.set(name, statement);
+    const rows = await statement.execute({
       category,
       createdAt,
       id,
       language: resolveLanguage(languageTag),
-      rowCount: limit + 1,
     });
     const page = createPage(rows, limit, row => [
       new Date(row.createdAtText).toISOString(),
       row.id,
     ]);
-    return { ...page, items: page.items.map(row => toProduct(context, row)) };
+    return { ...page, items: page.items.map(row => toProductSummary(context, row)) };
   };
 }
 
@@ -91,9 +89,13 @@ export async function findProducts(
   ids: string[],
   languageTag: string
 ): Promise<Product[]> {
+  const language = resolveLanguage(languageTag);
   const rows = await context.db
-    .select(createProductColumns(resolveLanguage(languageTag)))
+    .select({
+      ...createSummaryColumns(language),
+      description: selectTranslation(products.description, language),
+    })
     .from(products)
     .where(and(inArray(products.id, ids), eq(products.isPublished, true)));
-  return rows.map(row => toProduct(context, row));
+  return rows.map(row => ({ ...toProductSummary(context, row), description: row.description }));
 }

@@ -6,6 +6,7 @@ import {
   orderSchema,
   productQuerySchema,
   productSchema,
+  productSummarySchema,
   storeSettingsSchema,
 } from '@steadykin/domain/commerce';
 import { eq } from 'drizzle-orm';
@@ -50,7 +51,7 @@ export function createCommerceRoutes(context: ServerContext): Route[] {
       summary: 'List products, newest first',
       access: 'member',
       query: productQuerySchema,
-      response: createPageSchema(productSchema),
+      response: createPageSchema(productSummarySchema),
       handle: ({ user, query }) => listProducts(query, user.language),
     }),
     defineRoute({
