@@ -9,12 +9,18 @@ import { assessMessage, RISK_THRESHOLDS, selectDetection } from '../src/crisis/a
 import type { CrisisLabel, RiskAssessment, RiskThresholds } from '../src/crisis/assessment';
 import { analyzePassage } from '../src/crisis/passage-analysis';
 import { formatScore, scoreOutcomes } from '../src/crisis/scoring';
+import { readOrdinaryMessages } from './ordinary-messages';
 
 const WEIGHTS_URL = new URL('../src/crisis/weights.json', import.meta.url);
 const EXAMPLES_URL = new URL('../training/crisis/', import.meta.url);
 const LABELS: readonly CrisisLabel[] = [...CRISIS_KINDS, 'non_crisis'];
 // Each feature takes about 21 bytes of JSON, so this count keeps the weights under 1.2 MB.
-const TRAINING_OPTIONS = { learningRate: 1.2, maxFeatureCount: 55_000 };
+const TRAINING_OPTIONS = {
+  learningRate: 1,
+  epochCount: 14,
+  dropoutRate: 0.45,
+  maxFeatureCount: 55_000,
+};
 const FOLD_COUNT = 5;
 const CANDIDATE_THRESHOLDS = [
   { alert: 0.5, checkIn: 0.15 },
@@ -51,8 +57,20 @@ function readCrisisExamples(): CrisisExample[] {
     .flatMap(language => LABELS.flatMap(label => readExampleFile(language, label)));
 }
 
+/** A message that matches a rule may describe a real emergency, so it is not labelled harmless. */
+function readOrdinaryExamples(): CrisisExample[] {
+  return readOrdinaryMessages()
+    .filter(({ isHeldOut }) => !isHeldOut)
+    .flatMap(({ text, language }): CrisisExample[] => {
+      const { tags, rules } = analyzePassage(text);
+      return rules.length > 0 ? [] : [{ text, tags, label: 'non_crisis', language }];
+    });
+}
+
 function trainCrisisClassifier(examples: readonly CrisisExample[]): Classifier<CrisisLabel> {
-  return trainClassifier(examples, TRAINING_OPTIONS);
+  // Crisis examples are about a quarter of the data; repeating them balances the two classes.
+  const crisisExamples = examples.filter(({ label }) => label !== 'non_crisis');
+  return trainClassifier([...examples, ...crisisExamples], TRAINING_OPTIONS);
 }
 
 function assessHeldOutFold(examples: readonly CrisisExample[], foldIndex: number): HeldOutResult[] {
@@ -94,5 +112,6 @@ function writeWeights(examples: readonly CrisisExample[]): void {
 }
 
 const { values } = parseArgs({ options: { 'cross-validate': { type: 'boolean' } } });
-if (values['cross-validate']) printCrossValidation(readCrisisExamples());
-else writeWeights(readCrisisExamples());
+const allExamples = [...readCrisisExamples(), ...readOrdinaryExamples()];
+if (values['cross-validate']) printCrossValidation(allExamples);
+else writeWeights(allExamples);

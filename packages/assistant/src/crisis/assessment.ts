@@ -21,8 +21,8 @@ export interface RiskThresholds {
   checkIn: number;
 }
 
-/** Chosen from the table that `scripts/train-crisis.ts --cross-validate` prints. */
-export const RISK_THRESHOLDS: RiskThresholds = { alert: 0.55, alertWithRule: 0.4, checkIn: 0.22 };
+/** Chosen on held-out training examples; `scripts/train-crisis.ts --cross-validate` compares values. */
+export const RISK_THRESHOLDS: RiskThresholds = { alert: 0.55, alertWithRule: 0.3, checkIn: 0.15 };
 
 // A sentence read without its context is weaker evidence than the message around it.
 const SENTENCE_ODDS_FACTOR = 0.5;

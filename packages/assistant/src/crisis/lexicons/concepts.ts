@@ -67,6 +67,8 @@ export type Concept =
   | 'fiction'
   | 'humor'
   | 'reassurance'
+  | 'meltdown'
+  | 'childAggression'
   | 'food'
   | 'belonging'
   | 'routine'
