@@ -31,6 +31,12 @@ export const childProfileInputSchema = z.object({
 });
 export type ChildProfileInput = z.infer<typeof childProfileInputSchema>;
 
+/** What a form edits. It has no sharing flag, so a stale form cannot restore a withdrawn permission. */
+export const childDetailsSchema = childProfileInputSchema.omit({
+  isSharedWithAssistant: true,
+  sharesPatternsWithAssistant: true,
+});
+
 export const createChildProfileRequestSchema = childProfileInputSchema.extend({
   id: idSchema.optional(),
 });

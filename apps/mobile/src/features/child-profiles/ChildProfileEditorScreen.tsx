@@ -1,6 +1,6 @@
 import {
   CHILD_DETAIL_FIELDS,
-  childProfileInputSchema,
+  childDetailsSchema,
   MIN_BIRTH_YEAR,
   type ChildProfile,
 } from '@steadykin/domain/child-profiles';
@@ -23,12 +23,13 @@ import { Skeleton } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { FieldError } from '../../ui/TextField';
 import { useCloseEditor } from '../../ui/use-close-editor';
+import { useFormDraft } from '../../ui/use-form-draft';
 import { useRetainedValue } from '../../ui/use-retained-value';
-import { getCurrentAgeMonths } from './child-profile';
+import { EMPTY_CHILD_DETAILS, getCurrentAgeMonths, mergeChildProfile } from './child-profile';
 import { DetailField } from './DetailField';
 import { childProfileWriter, useChildProfiles, useChildProfilesStatus } from './endpoints';
 
-const formSchema = childProfileInputSchema.refine(
+const formSchema = childDetailsSchema.refine(
   ({ birthMonth }) => !birthMonth || getCurrentAgeMonths(birthMonth) >= 0,
   { path: ['birthMonth'], params: { code: 'birth_month_in_future' } }
 );
@@ -76,22 +77,14 @@ function ChildProfileForm({ profile }: { profile: ChildProfile | undefined }): R
   const dispatch = useAppDispatch();
   const requestConfirmation = useConfirm();
   const [id] = useState(() => profile?.id ?? createId());
-  const { control, handleSubmit, formState } = useSchemaForm(
-    formSchema,
-    profile ?? {
-      nickname: '',
-      birthMonth: null,
-      communication: '',
-      sensitivities: '',
-      interests: '',
-      calmingStrategies: '',
-    }
-  );
+  const form = useSchemaForm(formSchema, profile ?? EMPTY_CHILD_DETAILS);
+  const { control, handleSubmit, formState } = form;
   const birthMonth = useController({ control, name: 'birthMonth' });
   const closeEditor = useCloseEditor(formState.isDirty);
+  useFormDraft(`child-profile/${profile?.id ?? 'new'}`, form);
 
   const saveProfile = handleSubmit(input => {
-    dispatch(childProfileWriter.saveRecord({ ...input, id }));
+    dispatch(childProfileWriter.saveRecord(mergeChildProfile(profile, { ...input, id })));
     closeEditor();
   });
 

@@ -6,9 +6,15 @@ import {
 } from '@steadykin/domain/child-profiles';
 import { useTranslation } from 'react-i18next';
 import { getDeviceTimeZone } from '../../platform/device-locale';
-import { createId } from '../../platform/ids';
-import { useAppDispatch } from '../../sync/store-types';
-import { childProfileWriter } from './endpoints';
+
+export const EMPTY_CHILD_DETAILS = {
+  nickname: '',
+  birthMonth: null,
+  communication: '',
+  sensitivities: '',
+  interests: '',
+  calmingStrategies: '',
+};
 
 const MONTHS_PER_YEAR = 12;
 const TODDLER_MAX_AGE_MONTHS = 24;
@@ -26,16 +32,10 @@ export function useAgeText(birthMonth: string | null): string | undefined {
     : t('ageYears', { count: Math.floor(ageMonths / MONTHS_PER_YEAR) });
 }
 
-/** Returns a function that queues a profile with a default nickname, so that no form is needed first. */
-export function useCreateDefaultChild(): () => ChildProfile {
-  const { t } = useTranslation('child-profiles');
-  const dispatch = useAppDispatch();
-  return () => {
-    const profile = {
-      id: createId(),
-      ...childProfileInputSchema.parse({ nickname: t('defaultNickname') }),
-    };
-    dispatch(childProfileWriter.saveRecord(profile));
-    return profile;
-  };
+/** Applies `details` to `profile`, or to a new profile with the default values. */
+export function mergeChildProfile(
+  profile: ChildProfile | undefined,
+  details: Pick<ChildProfile, 'id' | 'nickname'> & Partial<ChildProfile>
+): ChildProfile {
+  return { ...childProfileInputSchema.parse({ ...profile, ...details }), id: details.id };
 }

@@ -1,4 +1,5 @@
 import type { AppFeature } from '../../ui/feature';
+import { formDraftsSlice } from '../../ui/form-drafts-slice';
 import { ChildProfileEditorScreen } from './ChildProfileEditorScreen';
 import { ChildProfilesScreen } from './ChildProfilesScreen';
 import { ChildProfilesSync, childProfileWriter } from './endpoints';
@@ -18,6 +19,7 @@ export const childProfilesFeature: AppFeature = {
       getComponent: () => ChildProfileEditorScreen,
     },
   },
+  persistedSlices: [formDraftsSlice],
   getOutboxHandlers: () => [childProfileWriter.handler],
   SessionEffects: ChildProfilesSync,
 };

@@ -1,6 +1,6 @@
-import { toApiFailure } from '../../sync/http';
 import {
   defineOutboxWrite,
+  ignoreNotFound,
   outboxEntryRemoved,
   type OutboxEntry,
   type OutboxHandler,
@@ -59,12 +59,8 @@ export function defineRecordWriter<Item extends Identified>({
     async send({ operation, record }, sendRequest) {
       const url = getUrl(record);
       if (operation === 'save') return sendRequest({ method: 'put', url, data: record });
-      try {
-        await sendRequest({ method: 'delete', url });
-      } catch (error) {
-        // A replayed deletion finds no record.
-        if (toApiFailure(error).code !== 'not_found') throw error;
-      }
+      // A replayed deletion finds no record.
+      await sendRequest({ method: 'delete', url }).catch(ignoreNotFound);
     },
     onSent: (write, _result, store) => updateCache(write, store),
   });

@@ -9,6 +9,7 @@ import { useNavigator, useRouteParams } from '../../ui/navigation';
 import { ErrorNotice, Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
+import { useFormDraft } from '../../ui/use-form-draft';
 import { useFeedbackSubmission } from './use-feedback-submission';
 
 export function ContactScreen(): ReactElement {
@@ -17,11 +18,13 @@ export function ContactScreen(): ReactElement {
   const authId = useAppSelector(state => state.session.user?.authId ?? '');
   const subject = useRouteParams<'Contact'>()?.subject ?? '';
   const { submitFeedback, error, isSending, isSent } = useFeedbackSubmission();
-  const { control, handleSubmit, formState, setFocus } = useSchemaForm(contactMessageSchema, {
+  const form = useSchemaForm(contactMessageSchema, {
     replyAddress: authId.includes('@') ? authId : '',
     subject,
     text: '',
   });
+  const { control, handleSubmit, formState, setFocus } = form;
+  useFormDraft(`contact/${subject}`, form, { isSubmitted: isSent });
   useDiscardGuard(formState.isDirty && !isSent);
 
   if (isSent) {

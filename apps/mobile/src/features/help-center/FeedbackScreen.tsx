@@ -16,6 +16,7 @@ import { Screen } from '../../ui/Screen';
 import { FieldError } from '../../ui/TextField';
 import { Touchable } from '../../ui/Touchable';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
+import { useFormDraft } from '../../ui/use-form-draft';
 import { useFeedbackSubmission } from './use-feedback-submission';
 
 const RATINGS = [1, 2, 3, 4, 5] as const;
@@ -66,11 +67,13 @@ export function FeedbackScreen(): ReactElement {
   const { t } = useTranslation(['help-center', 'common']);
   const { goBack } = useNavigator();
   const { submitFeedback, error, isSending, isSent } = useFeedbackSubmission();
-  const { control, handleSubmit, formState } = useSchemaForm(suggestionSchema, {
+  const form = useSchemaForm(suggestionSchema, {
     rating: 0,
     text: '',
   });
+  const { control, handleSubmit, formState } = form;
   const rating = useController({ control, name: 'rating' });
+  useFormDraft('feedback', form, { isSubmitted: isSent });
   useDiscardGuard(Boolean(formState.dirtyFields.text) && !isSent);
 
   if (isSent) {

@@ -22,15 +22,16 @@ import { Screen } from '../../ui/Screen';
 import { FieldError } from '../../ui/TextField';
 import { useToast } from '../../ui/toast';
 import { useCloseEditor } from '../../ui/use-close-editor';
+import { useFormDraft } from '../../ui/use-form-draft';
 import { useRetainedValue } from '../../ui/use-retained-value';
-import { useCreateDefaultChild } from '../child-profiles/child-profile';
 import { ChildPicker } from '../child-profiles/ChildPicker';
 import { useChildProfilesStatus } from '../child-profiles/endpoints';
 import { useSelectedChild } from '../child-profiles/use-selected-child';
 import { ChipField } from './ChipField';
-import { journalWriter } from './endpoints';
 import { createEntryFormSchema, type EntryFormValues } from './entry-form-schema';
 import { getCurrentLocalDateTime } from './journal-entry';
+import { deleteJournalEntry, saveJournalEntry } from './thunks';
+import { UNASSIGNED_CHILD_ID } from './unassigned-entries-slice';
 import { useJournal } from './use-journal';
 
 function toggleTag<Tag>(tags: Tag[] | undefined, tag: Tag, isSelected: boolean): Tag[] {
@@ -43,8 +44,9 @@ function JournalEntryForm({ entry }: { entry: JournalEntry | undefined }): React
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const params = useRouteParams<'JournalEntryEditor'>();
-  const [child, selectChild] = useSelectedChild(params?.childId);
-  const createDefaultChild = useCreateDefaultChild();
+  const [defaultChild] = useSelectedChild(params?.childId);
+  const [chosenChildId, setChosenChildId] = useState<string>();
+  const childId = chosenChildId ?? entry?.childId ?? defaultChild?.id ?? UNASSIGNED_CHILD_ID;
   const [id] = useState(() => entry?.id ?? createId());
   const [defaultValues] = useState<EntryFormValues>(() => ({
     kind: JOURNAL_KINDS.find(kind => kind === params?.kind) ?? 'meltdown',
@@ -57,12 +59,8 @@ function JournalEntryForm({ entry }: { entry: JournalEntry | undefined }): React
     ...entry,
     durationMin: String(entry?.durationMin ?? ''),
   }));
-  const {
-    control,
-    handleSubmit,
-    formState,
-    trigger: validateField,
-  } = useSchemaForm(createEntryFormSchema(defaultValues.localDateTime), defaultValues);
+  const form = useSchemaForm(createEntryFormSchema(defaultValues.localDateTime), defaultValues);
+  const { control, handleSubmit, formState, trigger: validateField } = form;
   const kind = useController({ control, name: 'kind' }).field;
   const triggers = useController({ control, name: 'triggers' }).field;
   const supports = useController({ control, name: 'supports' }).field;
@@ -71,6 +69,8 @@ function JournalEntryForm({ entry }: { entry: JournalEntry | undefined }): React
   const dateTime = useController({ control, name: 'localDateTime' });
   const [date = '', time = ''] = dateTime.field.value.split('T');
   const closeEditor = useCloseEditor(formState.isDirty);
+  // An older draft must not replace a prefilled note.
+  useFormDraft(params?.note ? undefined : `journal/${entry?.id ?? 'new'}`, form);
 
   function changeDateTime(localDateTime: string): void {
     dateTime.field.onChange(localDateTime);
@@ -79,8 +79,7 @@ function JournalEntryForm({ entry }: { entry: JournalEntry | undefined }): React
 
   const saveEntry = handleSubmit(
     input => {
-      const childId = entry?.childId ?? child?.id ?? createDefaultChild().id;
-      dispatch(journalWriter.saveRecord({ ...input, id, childId }));
+      dispatch(saveJournalEntry({ ...input, id, childId }));
       showToast(t('saved'));
       closeEditor();
     },
@@ -89,10 +88,10 @@ function JournalEntryForm({ entry }: { entry: JournalEntry | undefined }): React
   );
 
   function deleteEntry(record: JournalEntry): void {
-    dispatch(journalWriter.deleteRecord(record));
+    dispatch(deleteJournalEntry(record));
     showToast(t('deleted'), {
       label: t('common:undo'),
-      onPress: () => dispatch(journalWriter.saveRecord(record)),
+      onPress: () => dispatch(saveJournalEntry(record)),
     });
     closeEditor();
   }
@@ -102,7 +101,7 @@ function JournalEntryForm({ entry }: { entry: JournalEntry | undefined }): React
       title={t(entry ? 'editor.editTitle' : 'editor.newTitle')}
       footer={<Button label={t('common:save')} onPress={() => void saveEntry()} />}
     >
-      {!entry && <ChildPicker value={child?.id} onChange={selectChild} />}
+      <ChildPicker value={childId} onChange={setChosenChildId} />
       <ChipField
         label={t('editor.kind')}
         options={JOURNAL_KINDS}

@@ -15,6 +15,7 @@ import { SPACING } from '../../ui/tokens';
 import { journalWriter } from './endpoints';
 import { getCurrentLocalDate, KIND_STYLES } from './journal-entry';
 import { describeEntry, formatWallClock } from './journal-text';
+import { UNASSIGNED_CHILD_ID } from './unassigned-entries-slice';
 
 interface JournalEntryRowProps {
   entry: JournalEntry;
@@ -28,8 +29,9 @@ export function JournalEntryRow({ entry, isFirstOfDay }: JournalEntryRowProps): 
   const { navigate } = useNavigator();
   const isWaiting = useAppSelector(
     state =>
-      !selectIsOnline(state) &&
-      journalWriter.selectEntries(state).some(({ payload }) => payload.record.id === entry.id)
+      entry.childId === UNASSIGNED_CHILD_ID ||
+      (!selectIsOnline(state) &&
+        journalWriter.selectEntries(state).some(({ payload }) => payload.record.id === entry.id))
   );
   const date = getEntryDate(entry);
   const today = getCurrentLocalDate();

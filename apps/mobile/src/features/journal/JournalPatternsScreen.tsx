@@ -18,7 +18,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { ChoiceRow, RowGroup } from '../../ui/ListRow';
 import { useNavigator, useRouteParams } from '../../ui/navigation';
 import { Notice } from '../../ui/Notice';
-import { Skeleton } from '../../ui/QueryView';
+import { ErrorState, Skeleton } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { ChildPicker } from '../child-profiles/ChildPicker';
@@ -45,7 +45,7 @@ export function JournalPatternsScreen(): ReactElement {
   const [weekCount, setWeekCount] = useState<number>(PERIODS[0].weekCount);
   const [chosenKind, setChosenKind] = useState<JournalKind>();
   const range = createRangeOfWeeks(getCurrentLocalDate(), weekCount);
-  const { entries, isLoading, isComplete, refetch } = useJournal(child?.id, range.fromDate);
+  const { entries, isLoading, isComplete, error, refetch } = useJournal(child?.id, range.fromDate);
   const kind =
     chosenKind ??
     JOURNAL_KINDS.find(option => entries.some(entry => entry.kind === option)) ??
@@ -54,6 +54,9 @@ export function JournalPatternsScreen(): ReactElement {
 
   function renderCharts(): ReactElement {
     if (isLoading || profilesStatus.isLoading) return <Skeleton />;
+    if (profilesStatus.error)
+      return <ErrorState error={profilesStatus.error} onRetry={profilesStatus.refetch} />;
+    if (error) return <ErrorState error={error} onRetry={refetch} />;
     if (!patterns.hasEnoughEntries) {
       return (
         <EmptyState
@@ -117,7 +120,7 @@ export function JournalPatternsScreen(): ReactElement {
           />
         ))}
       </ChipBar>
-      {!isComplete && !isLoading && (
+      {!isComplete && !isLoading && !error && (
         <Notice tone="pending" icon="cloud-off-outline" text={t('incomplete')} />
       )}
       {renderCharts()}

@@ -31,6 +31,8 @@ export function JournalScreen(): ReactElement {
 
   function renderEmptyList(): ReactElement {
     if (profilesStatus.isLoading || journal.isLoading) return <Skeleton cardCount={2} />;
+    if (profilesStatus.error)
+      return <ErrorState error={profilesStatus.error} onRetry={profilesStatus.refetch} />;
     if (journal.error) return <ErrorState error={journal.error} onRetry={journal.refetch} />;
     return <EmptyState icon="notebook-outline" title={t('empty.title')} text={t('empty.text')} />;
   }

@@ -1,12 +1,23 @@
 import { useEffect, type ReactElement } from 'react';
-import { useAppSelector, useAppStore } from '../../sync/store-types';
-import { selectSyncedProfiles } from '../child-profiles/endpoints';
-import { toAppSelector } from '../child-profiles/record-writes';
-import { journalApi, resetCachedJournal } from './endpoints';
+import { useTranslation } from 'react-i18next';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../sync/store-types';
+import { selectChildProfiles, selectSyncedProfiles } from '../child-profiles/endpoints';
+import { journalApi, resetCachedJournal, selectCachedChildIds } from './endpoints';
+import { assignJournalEntries } from './thunks';
 
-const selectCachedChildIds = toAppSelector(state =>
-  journalApi.util.selectCachedArgsForQuery(state, 'listJournalEntries')
-);
+/** Waits for the profile list, so that a new device does not add a profile beside an existing one. */
+function useEntryAssignment(): void {
+  const { t } = useTranslation('child-profiles');
+  const dispatch = useAppDispatch();
+  const canAssignEntries = useAppSelector(
+    state =>
+      state.unassignedJournalEntries.length > 0 &&
+      (selectSyncedProfiles(state) !== undefined || selectChildProfiles(state).length > 0)
+  );
+  useEffect(() => {
+    if (canAssignEntries) dispatch(assignJournalEntries(t('defaultNickname')));
+  }, [canAssignEntries, dispatch, t]);
+}
 
 function ChildJournalSync({ childId }: { childId: string }): null {
   journalApi.useListJournalEntriesInfiniteQuery(childId, { refetchOnFocus: false });
@@ -17,6 +28,7 @@ function ChildJournalSync({ childId }: { childId: string }): null {
 export function JournalSync(): ReactElement {
   const store = useAppStore();
   const profiles = useAppSelector(selectSyncedProfiles);
+  useEntryAssignment();
   useEffect(() => {
     if (!profiles) return;
     for (const childId of selectCachedChildIds(store.getState())) {

@@ -12,9 +12,9 @@ import { useNavigator } from '../../ui/navigation';
 import type { Tone } from '../../ui/palette';
 import { useToast } from '../../ui/toast';
 import { SPACING } from '../../ui/tokens';
-import { useCreateDefaultChild } from '../child-profiles/child-profile';
-import { journalWriter } from './endpoints';
 import { createJournalEntry, KIND_STYLES } from './journal-entry';
+import { saveJournalEntry } from './thunks';
+import { UNASSIGNED_CHILD_ID } from './unassigned-entries-slice';
 
 const DOUBLE_TAP_INTERVAL_MS = 800;
 const LARGE_FONT_SCALE = 1.3;
@@ -39,13 +39,12 @@ function Tile({ text, label, icon, tone, onPress }: TileProps): ReactElement {
   );
 }
 
-/** One tap saves an entry at the current time. The first one also creates a child profile. */
+/** One tap saves an entry at the current time. */
 export function QuickLog({ childId }: { childId: string | undefined }): ReactElement {
   const { t } = useTranslation('journal');
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const { navigate } = useNavigator();
-  const createDefaultChild = useCreateDefaultChild();
   const lastTap = useRef<{ kind: JournalKind; timeMs: number }>(undefined);
 
   function logEntry(kind: JournalKind): void {
@@ -58,8 +57,8 @@ export function QuickLog({ childId }: { childId: string | undefined }): ReactEle
       return;
     lastTap.current = { kind, timeMs };
 
-    const entry = createJournalEntry(childId ?? createDefaultChild().id, kind);
-    dispatch(journalWriter.saveRecord(entry));
+    const entry = createJournalEntry(childId ?? UNASSIGNED_CHILD_ID, kind);
+    dispatch(saveJournalEntry(entry));
     playSelectionHaptic();
     showToast(t('saved'), {
       label: t('addDetails'),

@@ -21,6 +21,10 @@ export const journalApi = api.enhanceEndpoints({ addTagTypes: ['Journal'] }).inj
   }),
 });
 
+export const selectCachedChildIds = toAppSelector(state =>
+  journalApi.util.selectCachedArgsForQuery(state, 'listJournalEntries')
+);
+
 export function resetCachedJournal(childId: string): AppThunk {
   const value = { pages: [{ items: [], nextCursor: null }], pageParams: [null] };
   return dispatch =>
@@ -40,12 +44,15 @@ export const journalWriter = defineRecordWriter<JournalEntry>({
       getState()
     );
     if (!query.data) dispatch(resetCachedJournal(childId));
-    dispatch(
-      journalApi.util.updateQueryData('listJournalEntries', childId, ({ pages }) => {
-        for (const page of pages) page.items = page.items.filter(({ id }) => id !== record.id);
-        if (operation === 'save') pages[0]?.items.unshift(record);
-      })
-    );
+    // An edit may have moved the entry from another child's journal.
+    for (const cachedChildId of selectCachedChildIds(getState())) {
+      dispatch(
+        journalApi.util.updateQueryData('listJournalEntries', cachedChildId, ({ pages }) => {
+          for (const page of pages) page.items = page.items.filter(({ id }) => id !== record.id);
+          if (operation === 'save' && cachedChildId === childId) pages[0]?.items.unshift(record);
+        })
+      );
+    }
     if (isRefetchNeeded(query))
       dispatch(journalApi.util.invalidateTags([{ type: 'Journal', id: childId }]));
   },

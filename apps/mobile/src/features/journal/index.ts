@@ -5,6 +5,7 @@ import { JournalPatternsScreen } from './JournalPatternsScreen';
 import { JournalReportScreen } from './JournalReportScreen';
 import { JournalScreen } from './JournalScreen';
 import { JournalSync } from './JournalSync';
+import { unassignedEntriesSlice } from './unassigned-entries-slice';
 
 declare module '../../ui/navigation' {
   interface RouteParams {
@@ -26,6 +27,7 @@ export const journalFeature: AppFeature = {
     JournalPatterns: { path: 'journal/patterns', getComponent: () => JournalPatternsScreen },
     JournalReport: { path: 'journal/report', getComponent: () => JournalReportScreen },
   },
+  persistedSlices: [unassignedEntriesSlice],
   getOutboxHandlers: () => [journalWriter.handler],
   SessionEffects: JournalSync,
 };

@@ -6,6 +6,7 @@ import { useAppSelector } from '../../sync/store-types';
 import { selectSyncedProfiles } from '../child-profiles/endpoints';
 import { applyWrites, listWrites } from '../child-profiles/record-writes';
 import { journalApi, journalWriter } from './endpoints';
+import { UNASSIGNED_CHILD_ID } from './unassigned-entries-slice';
 
 interface Journal {
   /** Newest first, with the unsent changes applied. */
@@ -34,15 +35,17 @@ function compareNewestFirst(left: JournalEntry, right: JournalEntry): number {
 export function useJournal(childId: string | undefined, fromDate?: string): Journal {
   const isOnline = useAppSelector(selectIsOnline);
   const unsentEntries = useAppSelector(journalWriter.selectEntries);
+  const unassignedEntries = useAppSelector(state => state.unassignedJournalEntries);
   const syncedChildId = useAppSelector(selectSyncedProfiles)?.find(({ id }) => id === childId)?.id;
   const query = journalApi.useListJournalEntriesInfiniteQuery(syncedChildId ?? skipToken);
   const { currentData, isFetching, isError, fetchNextPage } = query;
 
   const entries = useMemo(() => {
     const cachedEntries = currentData?.pages.flatMap(page => page.items) ?? [];
-    const writes = listWrites(unsentEntries).filter(({ record }) => record.childId === childId);
-    return applyWrites(cachedEntries, writes).sort(compareNewestFirst);
-  }, [currentData, unsentEntries, childId]);
+    return applyWrites([...cachedEntries, ...unassignedEntries], listWrites(unsentEntries))
+      .filter(entry => entry.childId === childId || entry.childId === UNASSIGNED_CHILD_ID)
+      .sort(compareNewestFirst);
+  }, [currentData, unsentEntries, unassignedEntries, childId]);
 
   const lastPage = currentData?.pages.at(-1);
   const oldestEntry = lastPage?.items.at(-1);

@@ -1,6 +1,6 @@
 import {
   CHILD_DETAIL_FIELDS,
-  childProfileInputSchema,
+  childDetailsSchema,
   type ChildProfile,
 } from '@steadykin/domain/child-profiles';
 import {
@@ -14,7 +14,6 @@ import { useController, useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { createId } from '../../platform/ids';
-import { selectIsOnline } from '../../sync/connection';
 import { useAppDispatch, useAppSelector } from '../../sync/store-types';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -23,17 +22,23 @@ import { FormTextField, useSchemaForm } from '../../ui/form';
 import { Section } from '../../ui/layout';
 import { useRouteParams } from '../../ui/navigation';
 import { PhotoField } from '../../ui/PhotoField';
-import { Skeleton } from '../../ui/QueryView';
+import { ErrorState, Skeleton } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { FieldError } from '../../ui/TextField';
 import { useCloseEditor } from '../../ui/use-close-editor';
+import { useFormDraft } from '../../ui/use-form-draft';
 import { useRetainedValue } from '../../ui/use-retained-value';
+import { EMPTY_CHILD_DETAILS, mergeChildProfile } from '../child-profiles/child-profile';
 import { DetailField } from '../child-profiles/DetailField';
-import { childProfileWriter, useChildProfilesStatus } from '../child-profiles/endpoints';
+import {
+  childProfileWriter,
+  selectSyncedProfiles,
+  useChildProfilesStatus,
+} from '../child-profiles/endpoints';
 import { useSelectedChild } from '../child-profiles/use-selected-child';
 import { safetySheetsApi, safetySheetWriter, selectSafetySheets } from './endpoints';
 
-const formSchema = z.object({ profile: childProfileInputSchema, sheet: safetySheetInputSchema });
+const formSchema = z.object({ profile: childDetailsSchema, sheet: safetySheetInputSchema });
 const SHEET_DETAIL_FIELDS = ['appearance', 'likelyLocations', 'medicalNeeds'] as const;
 
 interface SafetySheetFormProps {
@@ -45,23 +50,20 @@ function SafetySheetForm({ child, sheet }: SafetySheetFormProps): ReactElement {
   const { t } = useTranslation(['safety-sheet', 'child-profiles', 'common']);
   const dispatch = useAppDispatch();
   const [id] = useState(() => child?.id ?? createId());
-  const { control, handleSubmit, formState } = useSchemaForm(formSchema, {
-    profile: child ?? {
-      nickname: '',
-      communication: '',
-      sensitivities: '',
-      interests: '',
-      calmingStrategies: '',
-    },
+  const form = useSchemaForm(formSchema, {
+    profile: child ?? EMPTY_CHILD_DETAILS,
     sheet: sheet ?? safetySheetInputSchema.parse({}),
   });
+  const { control, handleSubmit, formState } = form;
   const photo = useController({ control, name: 'sheet.photoDataUri' });
   const contacts = useFieldArray({ control, name: 'sheet.contacts' });
   const closeEditor = useCloseEditor(formState.isDirty);
   const isProfileChanged = formState.dirtyFields.profile !== undefined;
+  useFormDraft(`safety-sheet/${child?.id ?? 'new'}`, form);
 
   const saveSheet = handleSubmit(input => {
-    if (isProfileChanged) dispatch(childProfileWriter.saveRecord({ ...input.profile, id }));
+    if (isProfileChanged || !child)
+      dispatch(childProfileWriter.saveRecord(mergeChildProfile(child, { ...input.profile, id })));
     dispatch(safetySheetWriter.saveRecord({ ...input.sheet, id }));
     closeEditor();
   });
@@ -156,7 +158,7 @@ function SafetySheetForm({ child, sheet }: SafetySheetFormProps): ReactElement {
 
 export function SafetySheetEditorScreen(): ReactElement {
   const { t } = useTranslation('safety-sheet');
-  const isOnline = useAppSelector(selectIsOnline);
+  const syncedProfiles = useAppSelector(selectSyncedProfiles);
   const profilesStatus = useChildProfilesStatus();
   const query = safetySheetsApi.useListSafetySheetsQuery(undefined, {
     refetchOnMountOrArgChange: false,
@@ -164,13 +166,23 @@ export function SafetySheetEditorScreen(): ReactElement {
   const [child] = useSelectedChild(useRouteParams<'SafetySheetEditor'>()?.childId);
   const sheet = useAppSelector(selectSafetySheets).find(({ id }) => id === child?.id);
   // An empty form must not replace a sheet that has not arrived yet.
-  const isLoading = profilesStatus.isLoading || (isOnline && query.isLoading);
+  const isSheetUnknown =
+    !sheet && !query.data && syncedProfiles?.some(({ id }) => id === child?.id);
+  const isChildUnknown = profilesStatus.isLoading || profilesStatus.error !== undefined;
+  const error = profilesStatus.error ?? query.error;
   // Once open, the form stays mounted through later refetches, which keeps what was typed.
-  const isReady = useRetainedValue(isLoading ? undefined : true);
+  const isReady = useRetainedValue(isChildUnknown || isSheetUnknown ? undefined : true);
   if (isReady) return <SafetySheetForm child={child} sheet={sheet} />;
   return (
     <Screen title={t('edit')}>
-      <Skeleton />
+      {error ? (
+        <ErrorState
+          error={error}
+          onRetry={() => void Promise.all([profilesStatus.refetch(), query.refetch()])}
+        />
+      ) : (
+        <Skeleton />
+      )}
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { useNavigator, useRouteParams } from '../../ui/navigation';
 import { Notice } from '../../ui/Notice';
 import { ErrorState, Skeleton } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
+import { useSignOut } from '../account/use-sign-out';
 import { useAgeText } from '../child-profiles/child-profile';
 import { ChildPicker } from '../child-profiles/ChildPicker';
 import { useChildProfilesStatus } from '../child-profiles/endpoints';
@@ -24,9 +25,9 @@ export function SafetySheetScreen(): ReactElement {
   const { t } = useTranslation('safety-sheet');
   const language = useLanguage();
   const { navigate } = useNavigator();
-  const canEdit = useAppSelector(
-    state => selectIsSignedIn(state) && Boolean(selectUser(state)?.acceptedTerms)
-  );
+  const signOut = useSignOut();
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+  const canEdit = useAppSelector(state => isSignedIn && Boolean(selectUser(state)?.acceptedTerms));
   const profilesStatus = useChildProfilesStatus();
   safetySheetsApi.useListSafetySheetsQuery(undefined, { skip: !canEdit });
   const [child, selectChild] = useSelectedChild(useRouteParams<'SafetySheet'>()?.childId);
@@ -76,6 +77,10 @@ export function SafetySheetScreen(): ReactElement {
       <AppText variant="caption" color="muted" isCentered>
         {t('storageNote')}
       </AppText>
+      {/* With an expired or revoked token, Profile and its sign-out button are out of reach. */}
+      {!isSignedIn && (
+        <Button variant="urgentText" icon="logout" label={t('remove')} onPress={signOut} />
+      )}
     </Screen>
   );
 }

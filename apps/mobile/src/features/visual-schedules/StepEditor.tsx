@@ -42,7 +42,7 @@ interface StepEditorProps {
 export function StepEditor({ form, index, name, children }: StepEditorProps): ReactElement | null {
   const { t } = useTranslation('visual-schedules');
   const { control, setValue, formState } = form;
-  const step = useWatch({ control, name: 'steps' })[index];
+  const step = useWatch({ control, name: `steps.${index}` });
   const photos = useWatch({ control, name: 'photos' });
   const [openSheet, setOpenSheet] = useState<'picture' | 'timer'>();
   if (!step) return null;

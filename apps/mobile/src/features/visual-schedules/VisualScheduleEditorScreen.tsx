@@ -15,6 +15,7 @@ import { useNavigator, useRouteParams } from '../../ui/navigation';
 import { Screen } from '../../ui/Screen';
 import { useToast } from '../../ui/toast';
 import { useCloseEditor } from '../../ui/use-close-editor';
+import { useFormDraft } from '../../ui/use-form-draft';
 import { useRetainedValue } from '../../ui/use-retained-value';
 import { scheduleWriter, type ScheduleWithPhotos } from './endpoints';
 import { StepEditor } from './StepEditor';
@@ -56,6 +57,7 @@ function ScheduleEditor({ source }: { source: ScheduleWithPhotos | undefined }):
     name: 'steps',
   });
   const closeEditor = useCloseEditor(form.formState.isDirty);
+  useFormDraft(`visual-schedule/${source?.id ?? schedule.kind}`, form, { omittedField: 'photos' });
   const isSequence = schedule.kind === 'sequence';
 
   const saveSchedule = form.handleSubmit(input => {

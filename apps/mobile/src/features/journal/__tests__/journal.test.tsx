@@ -1,6 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { printAsync } from 'expo-print';
-import { FakeApiError, press, renderScreen, typeText } from '../../../../../../test/app/component';
+import {
+  FakeApiError,
+  press,
+  renderScreen,
+  reportNetworkState,
+  typeText,
+} from '../../../../../../test/app/component';
 import { createJournalEntry } from '../journal-entry';
 
 const CHILD = { id: 'child', nickname: 'Mia' };
@@ -79,4 +85,33 @@ test('the report omits notes when they are switched off', async () => {
   await press('Print');
   await waitFor(() => expect(printAsync).toHaveBeenCalled());
   expect(jest.mocked(printAsync).mock.lastCall[0].html).not.toContain('Private');
+});
+
+test('an entry logged before the first profile load goes to the existing child', async () => {
+  const { api } = await renderScreen('journal');
+  await press('Log: Win');
+  await screen.findByLabelText(/^Win, Today/);
+  api.routes['GET /child-profiles'] = { items: [CHILD], nextCursor: null };
+  await reportNetworkState(false);
+  await reportNetworkState(true);
+  const findFirstWrite = () => api.requests.find(({ route }) => route.startsWith('PUT /child-'));
+  await waitFor(() => expect(findFirstWrite()?.route).toContain(ENTRIES_URL));
+});
+
+test("an entry moved to a sibling leaves the first child's journal", async () => {
+  await renderScreen('journal', {
+    routes: {
+      'GET /child-profiles': {
+        items: [CHILD, { id: 'sibling', nickname: 'Leo' }],
+        nextCursor: null,
+      },
+      [`GET ${ENTRIES_URL}`]: { items: [createJournalEntry(CHILD.id, 'win')], nextCursor: null },
+    },
+  });
+  await press(/^Win, Today/);
+  await press('Leo');
+  await press('Save');
+  await screen.findByText('No moments yet');
+  await press('Leo');
+  expect(await screen.findByLabelText(/^Win, Today/)).toBeOnTheScreen();
 });
