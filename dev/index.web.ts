@@ -2,10 +2,11 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { API_PORT, injectStandIns } from './app/stand-ins';
 import { createBrowserServices } from './preview/browser-services';
-import { injectFontScale } from './preview/font-scale';
+import { injectFontScale, injectMissingApis } from './preview/phone-apis';
 import { createPhoneFrame } from './preview/phone-frame';
 
 const apiUrl = localStorage.getItem('preview/apiUrl') ?? `http://${location.hostname}:${API_PORT}`;
 
+injectMissingApis();
 injectFontScale(Number(localStorage.getItem('preview/fontScale') ?? 1));
 registerRootComponent(createPhoneFrame(() => injectStandIns(createBrowserServices(apiUrl))));

@@ -1,1 +1,5 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Imports each Paper component from its own file; the package's index evaluates all of them.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
+};

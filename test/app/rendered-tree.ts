@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 const MIN_TARGET_SIZE = 48;
+const MAX_UNSCALED_TEXT_LENGTH = 3;
 const CHECKED_ROLES = ['checkbox', 'radio', 'switch'];
 const TRANSLATION_KEY = /^[a-z][\w-]*([.:][a-z]\w*){2,}$|\{\{\w+\}\}/;
 
@@ -40,6 +41,20 @@ export function findTreeProblems(node, isInsideText = false, isHidden = false): 
     ...(isControl && !isNodeHidden ? findControlProblems(node) : []),
     ...findTreeProblems(children, type === 'Text', isNodeHidden),
   ];
+}
+
+/** Only an icon, initials or a badge's count may ignore the system font scale. */
+export function findFontScaleProblems(node): string[] {
+  if (!node || typeof node === 'string') return [];
+  if (Array.isArray(node)) return node.flatMap(findFontScaleProblems);
+  const { type, props, children } = node;
+  if (type !== 'Text') return findFontScaleProblems(children);
+  const text = (children ?? []).filter(child => typeof child === 'string').join('');
+  if (text.length <= MAX_UNSCALED_TEXT_LENGTH) return [];
+  return [
+    props.allowFontScaling === false && `Text "${text}" ignores the font scale`,
+    StyleSheet.flatten(props.style)?.height !== undefined && `Text "${text}" has a fixed height`,
+  ].filter(Boolean);
 }
 
 /** Fails on faults that crash a phone or block a screen reader, and that the preview hides. */

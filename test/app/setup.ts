@@ -1,11 +1,12 @@
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native/pure';
-import { AppState, DeviceEventEmitter, Linking, Platform } from 'react-native';
+import { AppState, DeviceEventEmitter, Linking, PermissionsAndroid, Platform } from 'react-native';
 import WebSocket from 'ws';
 import XMLHttpRequest from 'xhr2';
 
 Object.assign(globalThis, { XMLHttpRequest, WebSocket });
+Object.assign(globalThis, { requestIdleCallback: jest.fn(), cancelIdleCallback: jest.fn() });
 Object.assign(Platform.constants.reactNativeVersion, { major: 0, minor: 86 });
 // Each test closes its app in `closeApp`, after the rendered tree has been checked.
 process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
@@ -32,6 +33,7 @@ jest
 jest
   .mocked(Linking.addEventListener)
   .mockImplementation((type, listener) => DeviceEventEmitter.addListener(type, listener));
+jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
 jest.mocked(Linking.openURL).mockResolvedValue(true);
 
 // Responses and socket events arrive on real timers, outside any `act` scope.

@@ -6,10 +6,11 @@ import { toApiFailure } from '../sync/http';
 /** Finds `errors.<code>` in any namespace, so that each feature words its own error codes. */
 export function translateErrorCode(i18n: I18n, code: string): string {
   const namespaces = Object.keys(i18n.getDataByLanguage(i18n.language) ?? {});
-  const text: unknown = namespaces
-    .map(namespace => i18n.getResource(i18n.language, namespace, `errors.${code}`))
-    .find(Boolean);
-  return typeof text === 'string' ? text : i18n.t('errors.internal_error');
+  for (const namespace of namespaces) {
+    const text: unknown = i18n.getResource(i18n.language, namespace, `errors.${code}`);
+    if (typeof text === 'string') return text;
+  }
+  return i18n.t('errors.internal_error');
 }
 
 export function useErrorText(): (error: unknown) => string {

@@ -3,7 +3,7 @@ import { deviceDocuments } from './documents';
 import { deviceLayoutDirection } from './layout-direction';
 import { deviceLocation } from './location';
 import { deviceMapServices } from './maps/device';
-import { deviceNotificationServices } from './notifications/device';
+import { createDeviceNotifier } from './notifications/device';
 import { devicePhotoPicker } from './photo-picker';
 import { devicePlaybackServices } from './playback/device';
 import { deviceSecureStorage } from './secure-storage';
@@ -23,8 +23,8 @@ export function createDeviceServices(apiUrl: string): AppServices {
     photoPicker: devicePhotoPicker,
     documents: deviceDocuments,
     textToSpeech: deviceTextToSpeech,
+    notifier: createDeviceNotifier(),
     ...deviceMapServices,
-    ...deviceNotificationServices,
     ...devicePlaybackServices,
     ...deviceVoiceServices,
   };

@@ -1,5 +1,5 @@
 import { printAsync, printToFileAsync } from 'expo-print';
-import { shareLocalFile } from './sharing';
+import { shareLocalFile } from './share-sheet';
 
 export interface DocumentPrinter {
   printHtml(html: string): Promise<void>;

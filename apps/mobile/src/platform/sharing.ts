@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
-import Share from 'react-native-share';
+import { shareLocalFile, shareMessage } from './share-sheet';
 
 export interface TextFile {
   fileName: string;
@@ -16,14 +16,8 @@ export interface Sharing {
   deleteCachedFiles(): Promise<void>;
 }
 
-export async function shareLocalFile(uri: string, mimeType: string): Promise<void> {
-  await Share.open({ url: uri, type: mimeType, failOnCancel: false });
-}
-
 export const deviceSharing: Sharing = {
-  async shareText(text) {
-    await Share.open({ message: text, failOnCancel: false });
-  },
+  shareText: text => shareMessage(text),
   async shareTextFile({ fileName, mimeType, content }) {
     const file = new File(Paths.cache, fileName);
     file.write(content);

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -9,12 +10,24 @@ import { ConfirmProvider } from '../ui/confirm';
 import { OverlayBackground } from '../ui/overlays';
 import { ThemeProvider, useTheme } from '../ui/theme';
 import { ToastProvider } from '../ui/toast';
-import { CrashScreen } from './CrashScreen';
+import { AppCrashScreen } from './CrashScreen';
 import { LayoutDirectionPrompt } from './LayoutDirectionPrompt';
 import { createLinking } from './linking';
 import { RootNavigator } from './RootNavigator';
 
-function ThemedApp(): ReactElement {
+interface AppRootProps {
+  /** Runs once the first screen has rendered. Returns a function that undoes it. */
+  onFirstFrame(): () => void;
+}
+
+/** `NavigationContainer` mounts it with the first screen; its `onReady` would not fire after a crash. */
+function FirstFrameEffects({ onFirstFrame }: AppRootProps): null {
+  useEffect(() => void hideSplashScreen(), []);
+  useEffect(() => onFirstFrame(), [onFirstFrame]);
+  return null;
+}
+
+function ThemedApp(props: AppRootProps): ReactElement {
   const { scheme, colors, isRtl } = useTheme();
   const linking = useMemo(() => createLinking(), []);
   const navigationTheme = useMemo(() => {
@@ -38,11 +51,12 @@ function ThemedApp(): ReactElement {
       documentTitle={{ enabled: false }}
     >
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <FirstFrameEffects {...props} />
       <ToastProvider>
         <Portal.Host>
           <OverlayBackground>
             <ConfirmProvider>
-              <ErrorBoundary FallbackComponent={CrashScreen}>
+              <ErrorBoundary FallbackComponent={AppCrashScreen}>
                 <RootNavigator />
                 <LayoutDirectionPrompt />
               </ErrorBoundary>
@@ -54,12 +68,12 @@ function ThemedApp(): ReactElement {
   );
 }
 
-export function AppRoot(): ReactElement {
+export function AppRoot(props: AppRootProps): ReactElement {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const preference = useAppSelector(state => state.preferences.theme);
   return (
     <ThemeProvider scheme={preference === 'system' ? systemScheme : preference}>
-      <ThemedApp />
+      <ThemedApp {...props} />
     </ThemeProvider>
   );
 }

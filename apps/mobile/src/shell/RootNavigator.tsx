@@ -4,7 +4,10 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useAppSelector, type AppState } from '../sync/store-types';
 import type { ScreenAccess } from '../ui/feature';
 import { isTabName } from '../ui/navigation';
-import { FEATURES, SCREENS } from './features';
+import { renderInErrorBoundary } from './CrashScreen';
+import { SCREENS } from './features';
+import { useDeferredLink } from './linking';
+import { SessionEffects } from './SessionEffects';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -29,6 +32,7 @@ export function RootNavigator(): ReactElement {
   const accessLevel = useAppSelector(selectAccessLevel);
   const isMotionReduced = useReducedMotion();
   const isMember = accessLevel === 'member' || accessLevel === 'staff';
+  useDeferredLink(isMember);
   const stackScreens = AVAILABLE_SCREENS[accessLevel].flatMap(access =>
     SCREENS.filter(([name, screen]) => (screen.access ?? 'member') === access && !isTabName(name))
   );
@@ -36,6 +40,7 @@ export function RootNavigator(): ReactElement {
   return (
     <>
       <Stack.Navigator
+        screenLayout={renderInErrorBoundary}
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
       >
         {isMember && <Stack.Screen name="Tabs" component={TabNavigator} />}
@@ -48,10 +53,7 @@ export function RootNavigator(): ReactElement {
           />
         ))}
       </Stack.Navigator>
-      {isMember &&
-        FEATURES.map(
-          ({ SessionEffects }, index) => SessionEffects && <SessionEffects key={index} />
-        )}
+      {isMember && <SessionEffects />}
     </>
   );
 }

@@ -11,6 +11,7 @@ import { TAB_NAMES, type TabName } from '../ui/navigation';
 import { createStyles } from '../ui/theme';
 import { RADIUS, SPACING } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
+import { renderInErrorBoundary } from './CrashScreen';
 import { SCREENS } from './features';
 
 const Tab = createBottomTabNavigator();
@@ -73,7 +74,11 @@ export function TabNavigator(): ReactElement {
   const screensByName = new Map(SCREENS);
   return (
     <TabHeaderActionsContext value={HEADER_ACTIONS}>
-      <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
+      <Tab.Navigator
+        screenLayout={renderInErrorBoundary}
+        screenOptions={{ headerShown: false }}
+        tabBar={props => <TabBar {...props} />}
+      >
         {TAB_NAMES.map(name => {
           const screen = screensByName.get(name);
           return screen && <Tab.Screen key={name} name={name} getComponent={screen.getComponent} />;

@@ -1,3 +1,4 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -10,6 +11,8 @@ import { createRuntime } from './runtime';
 
 /** Returns the root component. All state lives in this call, none in modules. */
 export function createApp(services: AppServices): ComponentType {
+  // The splash screen would otherwise hide on the empty root view, before the first screen.
+  void preventAutoHideAsync();
   const runtime = createRuntime(services);
 
   return function App(): ReactElement | null {
@@ -23,7 +26,7 @@ export function createApp(services: AppServices): ComponentType {
             <ServicesContext value={services}>
               <StoreProvider store={runtime.store}>
                 <I18nextProvider i18n={runtime.i18n}>
-                  <AppRoot />
+                  <AppRoot onFirstFrame={runtime.connect} />
                 </I18nextProvider>
               </StoreProvider>
             </ServicesContext>

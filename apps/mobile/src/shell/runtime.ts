@@ -1,5 +1,5 @@
 import type { i18n as I18n } from 'i18next';
-import { applyLanguage, createI18n } from '../i18n/create-i18n';
+import { createI18n } from '../i18n/create-i18n';
 import type { AppServices } from '../platform/services';
 import { api } from '../sync/api';
 import { startConnectionMonitor } from '../sync/connection-monitor';
@@ -14,8 +14,10 @@ import { loadFonts } from './fonts';
 interface Runtime {
   store: StoreHandle['store'];
   i18n: I18n;
-  /** Loads stored state and starts background work. Returns a function that stops it. */
+  /** Loads stored state and keeps it saved. Returns a function that stops it. */
   start(onReady: () => void): () => void;
+  /** Starts the socket and the outbox, which the first frame does not need. Returns a function that stops them. */
+  connect(): () => void;
 }
 
 export function createRuntime(services: AppServices): Runtime {
@@ -28,14 +30,20 @@ export function createRuntime(services: AppServices): Runtime {
 
   function startListeners(): (() => void)[] {
     return [
-      store.subscribe(() => void extra.persistence.flush()),
+      store.subscribe(extra.persistence.flushIfChanged),
       observeStore(
         store,
         state => state.preferences.language,
-        language => applyLanguage(i18n, language)
+        language => void i18n.changeLanguage(language)
       ),
-      startConnectionMonitor(store, services.apiUrl),
       ...FEATURES.flatMap(feature => feature.startListeners?.(store, extra) ?? []),
+    ];
+  }
+
+  function connect(): () => void {
+    const stopFunctions = [
+      startConnectionMonitor(store, services.apiUrl),
+      ...FEATURES.flatMap(feature => feature.startSocketListeners?.(store, extra) ?? []),
       startSocketConnection(store, extra.socket),
       startOutboxProcessor({
         store,
@@ -44,11 +52,13 @@ export function createRuntime(services: AppServices): Runtime {
         getHandlers: () => FEATURES.flatMap(feature => feature.getOutboxHandlers?.() ?? []),
       }),
     ];
+    return () => stopFunctions.forEach(stopListener => stopListener());
   }
 
   return {
     store,
     i18n,
+    connect,
     start(onReady) {
       let stopFunctions: (() => void)[] = [];
       let isStopped = false;

@@ -1,17 +1,30 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { Page } from '@steadykin/domain';
+import type { ConnectionState } from './connection';
 import { toApiFailure, type ApiFailure, type ApiRequest } from './http';
 import { accountStateLoaded } from './session';
-import type { ThunkExtra } from './store-types';
+import type { AppState, ThunkExtra } from './store-types';
 
 const sendQuery: BaseQueryFn<ApiRequest, unknown, ApiFailure> = async (
   request,
-  { extra, signal }
+  queryApi,
+  options
 ) => {
+  const { extra, signal, type, getState } = queryApi;
+  const getConnection = (): ConnectionState => (getState() as AppState).connection;
+  const initialConnection = getConnection();
   try {
     return { data: await (extra as ThunkExtra).sendRequest({ signal, ...request }) };
   } catch (error) {
-    return { error: toApiFailure(error) };
+    const failure = toApiFailure(error);
+    // `refetchOnReconnect` and `refetchOnFocus` skip a query in flight, even one that then times out.
+    const hasMissedRefetch =
+      type === 'query' &&
+      failure.kind === 'network' &&
+      !signal.aborted &&
+      getConnection().isOnline &&
+      getConnection() !== initialConnection;
+    return hasMissedRefetch ? sendQuery(request, queryApi, options) : { error: failure };
   }
 };
 

@@ -52,9 +52,13 @@ export function createStore(
     );
   };
 
+  let socket = services.socket;
   const extra: ThunkExtra = {
     services,
-    socket: services.socket ?? createSocket(services.apiUrl),
+    // A getter, so that Socket.IO is not evaluated before the first frame.
+    get socket() {
+      return (socket ??= createSocket(services.apiUrl));
+    },
     persistence: createPersistence(
       () => store,
       persistedSlices.map(slice => slice.reducerPath)

@@ -1,4 +1,5 @@
 import type { User } from '@steadykin/domain/account';
+import { shallowEqual } from 'react-redux';
 import { connectionChanged } from './connection';
 import type { OutboxEntry } from './outbox';
 import { selectPersistedQueries, toStoredQuery } from './persisted-queries';
@@ -24,6 +25,8 @@ export interface Persistence {
   deleteAccountState(userId: string): Promise<void>;
   /** Writes what changed since the last write. A failure sets `hasStorageFailure`. */
   flush(): Promise<void>;
+  /** For every store action: it only compares references unless persisted state has changed. */
+  flushIfChanged(): void;
 }
 
 /** `revision` is compared by reference to decide whether `value` needs writing. */
@@ -45,11 +48,31 @@ export function createPersistence(
   const writtenRevisions = new Map<string, unknown>();
   let lastWrite = Promise.resolve();
   let queuedWrite: Promise<void> | undefined;
+  let flushedSources: unknown[] = [];
+  let queryRecords: { sources: unknown[]; snapshot: Snapshot } | undefined;
+
+  /** Selecting the queries walks the whole cache, so a keystroke in a draft reuses the last result. */
+  function getQuerySnapshot(state: AppState, prefix: string): Snapshot {
+    const sources = [prefix, state.api.queries, state.api.provided];
+    if (queryRecords && shallowEqual(sources, queryRecords.sources)) return queryRecords.snapshot;
+    const getKey = (cacheKey: string): string => `${prefix}query/${cacheKey}`;
+    const queries = selectPersistedQueries(state, cacheKey =>
+      writtenRevisions.has(getKey(cacheKey))
+    );
+    const snapshot: Snapshot = new Map(
+      queries.map(([cacheKey, query]) => [
+        getKey(cacheKey),
+        { value: toStoredQuery(query), revision: query.data },
+      ])
+    );
+    queryRecords = { sources, snapshot };
+    return snapshot;
+  }
 
   function createSnapshot(state: AppState): Snapshot {
     const snapshot: Snapshot = new Map();
-    const addRecord = (key: string, value: unknown, revision = value): void =>
-      void snapshot.set(key, { value, revision });
+    const addRecord = (key: string, value: unknown): void =>
+      void snapshot.set(key, { value, revision: value });
     addRecord(PREFERENCES_KEY, state.preferences);
     addRecord(USER_KEY, state.session.user);
     if (!state.session.user) return snapshot;
@@ -58,12 +81,7 @@ export function createPersistence(
     for (const name of persistedSliceNames)
       addRecord(`${prefix}slice/${name}`, state[name as keyof AppState]);
     for (const entry of state.outbox) addRecord(`${prefix}outbox/${entry.id}`, entry);
-    const isStored = (cacheKey: string): boolean =>
-      writtenRevisions.has(`${prefix}query/${cacheKey}`);
-    for (const [cacheKey, query] of selectPersistedQueries(state, isStored)) {
-      addRecord(`${prefix}query/${cacheKey}`, toStoredQuery(query), query.data);
-    }
-    return snapshot;
+    return new Map([...snapshot, ...getQuerySnapshot(state, prefix)]);
   }
 
   async function writeChanges(): Promise<void> {
@@ -98,11 +116,34 @@ export function createPersistence(
     return queuedWrite;
   }
 
+  function flushIfChanged(): void {
+    const state = getStore().getState();
+    const sources = [
+      state.preferences,
+      state.session.user,
+      state.outbox,
+      // Leaving the app retries a failed write.
+      state.connection.isForeground,
+      state.api.queries,
+      state.api.provided,
+      ...persistedSliceNames.map(name => state[name as keyof AppState]),
+    ];
+    if (shallowEqual(sources, flushedSources)) return;
+    flushedSources = sources;
+    void flush();
+  }
+
   return {
     flush,
+    flushIfChanged,
     async loadDeviceState() {
+      const store = getStore();
+      // Marks the defaults as written, so that they never replace records that failed to load.
+      writtenRevisions.set(PREFERENCES_KEY, store.getState().preferences);
+      writtenRevisions.set(USER_KEY, store.getState().session.user);
       const records = await readRecords(DEVICE_PREFIX);
-      getStore().dispatch(preferencesChanged(records.get(PREFERENCES_KEY) as PreferencesState));
+      const preferences = records.get(PREFERENCES_KEY) as PreferencesState | undefined;
+      if (preferences) store.dispatch(preferencesChanged(preferences));
       return (records.get(USER_KEY) as User | undefined) ?? null;
     },
     async loadAccountState(userId) {

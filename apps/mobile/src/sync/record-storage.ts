@@ -7,6 +7,8 @@ interface StoredRecord {
   value: unknown;
 }
 
+type StoredRow = readonly [key: string, json: string | null];
+
 /** Values by storage key. One row per record keeps each below Android's 2 MB row limit. */
 export type Records = Map<string, unknown>;
 
@@ -14,14 +16,34 @@ export async function listRecordKeys(prefix: string): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(prefix));
 }
 
+async function readRows(keys: string[]): Promise<readonly StoredRow[]> {
+  if (keys.length === 0) return [];
+  try {
+    return await AsyncStorage.multiGet(keys);
+  } catch {
+    // One unreadable row fails the whole batch, and AsyncStorage batches concurrent reads.
+    const rows: StoredRow[] = [];
+    for (const key of keys) rows.push([key, await AsyncStorage.getItem(key).catch(() => null)]);
+    return rows;
+  }
+}
+
+function parseRecord(json: string | null): StoredRecord | null {
+  try {
+    return JSON.parse(json ?? 'null') as StoredRecord | null;
+  } catch {
+    return null;
+  }
+}
+
+/** Omits a record that is unreadable or corrupt, and returns the others. */
 export async function readRecords(prefix: string): Promise<Records> {
-  const keys = await listRecordKeys(prefix);
-  const rows = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
   const records: Records = new Map();
-  for (const [key, json] of rows) {
-    const record = JSON.parse(json ?? 'null') as StoredRecord | null;
+  for (const [key, json] of await readRows(await listRecordKeys(prefix))) {
+    const record = parseRecord(json);
     // A record of another version is left in place for the release that understands it.
-    if (record?.version === STORAGE_FORMAT_VERSION) records.set(key, record.value);
+    if (record?.version === STORAGE_FORMAT_VERSION && record.value != null)
+      records.set(key, record.value);
   }
   return records;
 }

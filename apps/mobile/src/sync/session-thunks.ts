@@ -11,7 +11,8 @@ export function restoreSession(): AppThunk<Promise<void>> {
     // The iOS keychain outlives an uninstall, so a token without a stored user is stale.
     if (!user) return;
     const [token, stored] = await Promise.all([
-      services.secureStorage.getItem(TOKEN_KEY),
+      // A failed keychain read acts as an expired session: the account's stored state is kept.
+      services.secureStorage.getItem(TOKEN_KEY).catch(() => null),
       persistence.loadAccountState(user.id),
     ]);
     dispatch(accountStateLoaded({ token, user, ...stored }));
@@ -21,7 +22,8 @@ export function restoreSession(): AppThunk<Promise<void>> {
 export function startSession({ token, user }: SignInResult): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services, persistence }) => {
     const stored = await persistence.loadAccountState(user.id);
-    await services.secureStorage.setItem(TOKEN_KEY, token);
+    // If the keychain refuses the token, the session still lasts until the app closes.
+    await services.secureStorage.setItem(TOKEN_KEY, token).catch(() => undefined);
     dispatch(api.util.resetApiState());
     dispatch(accountStateLoaded({ token, user, ...stored }));
   };
@@ -41,7 +43,8 @@ export function clearSession(): AppThunk<Promise<void>> {
     const { user } = getState().session;
     dispatch(accountStateLoaded({ token: null, user: null, slices: {}, queries: {} }));
     dispatch(api.util.resetApiState());
-    await services.secureStorage.removeItem(TOKEN_KEY);
+    // A token left in the keychain is never used without a stored user.
+    await services.secureStorage.removeItem(TOKEN_KEY).catch(() => undefined);
     if (user) await persistence.deleteAccountState(user.id);
     // A locked cache file must not fail the sign-out.
     await services.sharing.deleteCachedFiles().catch(() => undefined);

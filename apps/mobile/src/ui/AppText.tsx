@@ -44,6 +44,8 @@ export function AppText({
           writingDirection: direction ?? (isRtl ? 'rtl' : 'ltr'),
           textAlign: isCentered ? 'center' : 'auto',
         },
+        // Android ignores `writingDirection` and aligns text by the layout direction.
+        direction && { direction },
         style,
       ]}
     />

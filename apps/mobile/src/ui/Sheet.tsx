@@ -1,6 +1,14 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  View,
+} from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +24,52 @@ export interface SheetProps {
   title: string;
   onClose(): void;
   children: ReactNode;
+}
+
+/** Moves the screen reader into the sheet; it would otherwise stay on the hidden screen. */
+function SheetTitle({ title }: { title: string }): ReactElement {
+  const titleView = useRef<View>(null);
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => {
+      if (titleView.current) AccessibilityInfo.sendAccessibilityEvent(titleView.current, 'focus');
+    });
+    return () => cancelAnimationFrame(frameId);
+  }, []);
+  return (
+    <View ref={titleView} accessible role="heading" style={{ flexShrink: 1 }}>
+      <AppText variant="heading" role="none">
+        {title}
+      </AppText>
+    </View>
+  );
+}
+
+/** The keyboard shrinks the sheet, which can leave the focused field below its visible part. */
+function SheetBody({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const scrollView = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (!content.current) return;
+      TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_x, y) =>
+        scrollView.current?.scrollTo({ y: y - SPACING.xxl })
+      );
+    });
+    return () => subscription.remove();
+  }, []);
+  return (
+    <ScrollView ref={scrollView} keyboardShouldPersistTaps="handled">
+      <View
+        ref={content}
+        collapsable={false}
+        style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+      >
+        {children}
+      </View>
+    </ScrollView>
+  );
 }
 
 /** A modal bottom sheet, open while it is mounted. */
@@ -37,15 +91,10 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
         <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
         <View aria-modal onAccessibilityEscape={onClose} style={styles.sheet}>
           <Row isSpaced style={styles.header}>
-            <AppText variant="heading">{title}</AppText>
+            <SheetTitle title={title} />
             <IconButton icon="close" label={t('close')} onPress={onClose} />
           </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
-          >
-            {children}
-          </ScrollView>
+          <SheetBody>{children}</SheetBody>
         </View>
       </KeyboardAvoidingView>
     </Portal>

@@ -26,7 +26,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
-  const { colors, scheme } = useTheme();
+  const { colors, scheme, isRtl } = useTheme();
   return (
     <Column gap="xs">
       {!isLabelHidden && <AppText variant="label">{label}</AppText>}
@@ -38,6 +38,7 @@ export function TextField({
         {...props}
         style={[
           styles.input,
+          isRtl && styles.rtlInput,
           props.multiline && styles.multilineInput,
           Boolean(errorText) && styles.invalidInput,
           style,
@@ -80,7 +81,7 @@ export function SearchField({
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors, scheme } = useTheme();
+  const { colors, scheme, isRtl } = useTheme();
   return (
     <Row style={styles.search}>
       <Icon name="magnify" color="muted" />
@@ -96,7 +97,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         maxLength={120}
-        style={styles.searchInput}
+        style={[styles.searchInput, isRtl && styles.rtlInput]}
       />
       {value !== '' && (
         <IconButton icon="close" label={t('clearSearch')} onPress={() => onChangeText('')} />
@@ -123,6 +124,8 @@ const useStyles = createStyles(colors => {
       backgroundColor: colors.surface,
     },
     multilineInput: { minHeight: 120, borderRadius: RADIUS.card, textAlignVertical: 'top' },
+    // Unlike `Text`, an input is not mirrored by `I18nManager`.
+    rtlInput: { textAlign: 'right' },
     invalidInput: { borderColor: colors.urgent },
     search: {
       paddingStart: SPACING.lg,

@@ -27,8 +27,21 @@ interface PickerRowProps {
   onChange(value: string): void;
 }
 
+interface DateRowProps extends Omit<PickerRowProps, 'value'> {
+  value: string | null;
+  /** Shown while `value` is null. */
+  placeholder?: string;
+  minDate?: string;
+}
+
 /** Shows a YYYY-MM-DD date and opens a calendar. */
-export function DateRow({ title, value, onChange }: PickerRowProps): ReactElement {
+export function DateRow({
+  title,
+  value,
+  placeholder,
+  minDate,
+  onChange,
+}: DateRowProps): ReactElement {
   const { t } = useTranslation();
   const locale = useLanguage();
   const { formatDate } = useFormatters();
@@ -39,8 +52,8 @@ export function DateRow({ title, value, onChange }: PickerRowProps): ReactElemen
       <ListRow
         icon="calendar-outline"
         title={title}
-        description={formatDate(value)}
-        onPress={() => setOpenedDate(DateTime.fromISO(value).toJSDate())}
+        description={value ? formatDate(value) : placeholder}
+        onPress={() => setOpenedDate(value ? DateTime.fromISO(value).toJSDate() : new Date())}
       />
       {openedDate && (
         <DatePickerModal
@@ -51,10 +64,12 @@ export function DateRow({ title, value, onChange }: PickerRowProps): ReactElemen
           saveLabel={t('done')}
           date={openedDate}
           startYear={FIRST_SELECTABLE_YEAR}
+          validRange={minDate ? { startDate: DateTime.fromISO(minDate).toJSDate() } : undefined}
           onDismiss={() => setOpenedDate(undefined)}
           onConfirm={({ date }) => {
             setOpenedDate(undefined);
-            onChange((date && DateTime.fromJSDate(date).toISODate()) ?? value);
+            const isoDate = date && DateTime.fromJSDate(date).toISODate();
+            if (isoDate) onChange(isoDate);
           }}
         />
       )}

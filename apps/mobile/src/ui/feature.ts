@@ -26,6 +26,8 @@ export interface AppFeature {
   getOutboxHandlers?(): OutboxHandler[];
   /** Runs once stored state has loaded. Returns a function that removes its listeners. */
   startListeners?(store: AppStore, extra: ThunkExtra): () => void;
-  /** Mounted while an onboarded user is signed in, for work that needs hooks. */
+  /** The same, but after the first frame and before the socket connects. */
+  startSocketListeners?(store: AppStore, extra: ThunkExtra): () => void;
+  /** Mounted after the first frame while an onboarded user is signed in, for work that needs hooks. */
   SessionEffects?: ComponentType;
 }

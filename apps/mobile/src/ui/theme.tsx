@@ -2,8 +2,6 @@ import { createContext, useContext, useMemo, type ReactElement, type ReactNode }
 import { StyleSheet } from 'react-native';
 import {
   configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
   ThemeProvider as PaperThemeProvider,
   type MD3Theme,
 } from 'react-native-paper';
@@ -28,7 +26,12 @@ function createPaperTheme(scheme: ColorScheme): MD3Theme {
   const inverse = PALETTES[scheme === 'dark' ? 'light' : 'dark'];
   const { surface } = colors;
   return {
-    ...(scheme === 'dark' ? MD3DarkTheme : MD3LightTheme),
+    // Importing `MD3LightTheme` for these values would evaluate all of Paper at startup.
+    dark: scheme === 'dark',
+    version: 3,
+    isV3: true,
+    roundness: 4,
+    animation: { scale: 1 },
     fonts: configureFonts({ config: { fontFamily: FONT_FAMILY.regular } }),
     colors: {
       primary: colors.primary,

@@ -1,6 +1,7 @@
 import type { AppFeature } from '../../ui/feature';
 import { ConversationListScreen } from './ConversationListScreen';
 import { ConversationScreen } from './ConversationScreen';
+import { CrisisDetectorPreload } from './CrisisDetectorPreload';
 import { chatDraftsSlice, liveChatSlice } from './slices';
 import { startChatListeners } from './socket-listeners';
 
@@ -18,5 +19,6 @@ export const chatFeature: AppFeature = {
   },
   persistedSlices: [chatDraftsSlice],
   transientSlices: [liveChatSlice],
-  startListeners: startChatListeners,
+  startSocketListeners: startChatListeners,
+  SessionEffects: CrisisDetectorPreload,
 };

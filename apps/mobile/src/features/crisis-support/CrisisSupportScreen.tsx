@@ -3,9 +3,7 @@ import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { preferencesChanged } from '../../sync/preferences';
 import { useAppDispatch, useAppSelector } from '../../sync/store-types';
-import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Section } from '../../ui/layout';
 import { ListRow, RowGroup } from '../../ui/ListRow';
@@ -15,7 +13,7 @@ import { useOpenUrl } from '../../ui/use-open-url';
 import { CountryRow } from '../account/profile-fields';
 import { CrisisAlertCard } from './CrisisAlertCard';
 import { CrisisNumberRow } from './CrisisNumberRow';
-import { EmergencyCallButton } from './EmergencyCallButton';
+import { EmergencyCallCard } from './EmergencyCallCard';
 import { useCrisisNumbers } from './use-crisis-numbers';
 
 const HELPLINE_DIRECTORY_URL = 'https://findahelpline.com';
@@ -28,20 +26,13 @@ export function CrisisSupportScreen(): ReactElement {
   const country = useAppSelector(state => state.preferences.country);
   const hasAccountState = useAppSelector(state => state.session.user !== null);
   const [expandedKind, setExpandedKind] = useState<CrisisKind>();
-  const numbers = useCrisisNumbers();
-  const hasEmergencyNumber = numbers.some(
-    ({ kind }) => kind === 'emergency' || kind === 'ambulance'
+  const otherNumbers = useCrisisNumbers().filter(
+    ({ kind, review }) => kind !== 'emergency' || review
   );
-  const otherNumbers = numbers.filter(({ kind, review }) => kind !== 'emergency' || review);
 
   return (
     <Screen title={t('common:helpNow')}>
-      <Card tone="urgent">
-        <AppText variant="heading" color="urgent">
-          {t('danger')}
-        </AppText>
-        {hasEmergencyNumber ? <EmergencyCallButton /> : <AppText>{t('unknownCountry')}</AppText>}
-      </Card>
+      <EmergencyCallCard />
       <RowGroup>
         <CountryRow
           value={country}

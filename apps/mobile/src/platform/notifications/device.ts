@@ -10,7 +10,7 @@ import notifee, {
 } from '@notifee/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
-import type { AlertPress, DeviceAlert, NotificationServices, ScheduledAlert } from '.';
+import type { AlertPress, DeviceAlert, Notifier, ScheduledAlert } from '.';
 
 // Android 12 and earlier grant the permission without asking, so the opt-in is stored as well.
 const OPT_IN_STORAGE_KEY = 'notifier/hasOptedIn';
@@ -60,28 +60,37 @@ function toAlertPress({ data = {} }: Notification): AlertPress {
   };
 }
 
-function subscribeToPresses(listener: (press: AlertPress) => void): () => void {
-  let isSubscribed = true;
-  const reportPress = (notification: Notification | undefined): void => {
-    if (isSubscribed && notification) listener(toAlertPress(notification));
-  };
-  const handleEvent = async ({ type, detail }: Event): Promise<void> => {
+/**
+ * Listens from the moment the bundle loads, as Notifee's headless task requires, and holds a press
+ * until a signed-in user can open it.
+ */
+function createPressSubscription(): Notifier['onAlertPress'] {
+  let currentListener: ((press: AlertPress) => void) | undefined;
+  let pendingPress: Notification | undefined;
+  function reportPress(notification: Notification | undefined): void {
+    if (!notification) return;
+    if (currentListener) currentListener(toAlertPress(notification));
+    else pendingPress = notification;
+  }
+  async function handleEvent({ type, detail }: Event): Promise<void> {
     if (type === EventType.PRESS) reportPress(detail.notification);
-  };
-
-  const unsubscribe = notifee.onForegroundEvent(event => void handleEvent(event));
+  }
+  notifee.onForegroundEvent(event => void handleEvent(event));
   notifee.onBackgroundEvent(handleEvent);
-  // iOS delivers the launching press as a foreground event.
-  if (Platform.OS === 'android')
-    void notifee.getInitialNotification().then(initial => reportPress(initial?.notification));
-  return () => {
-    isSubscribed = false;
-    unsubscribe();
+
+  return listener => {
+    currentListener = listener;
+    reportPress(pendingPress);
+    pendingPress = undefined;
+    // iOS delivers the launching press as a foreground event.
+    if (Platform.OS === 'android')
+      void notifee.getInitialNotification().then(initial => reportPress(initial?.notification));
+    return () => (currentListener = undefined);
   };
 }
 
-export const deviceNotificationServices: NotificationServices = {
-  notifier: {
+export function createDeviceNotifier(): Notifier {
+  return {
     async requestPermission() {
       await AsyncStorage.setItem(OPT_IN_STORAGE_KEY, 'true');
       const { authorizationStatus } = await notifee.requestPermission();
@@ -104,6 +113,6 @@ export const deviceNotificationServices: NotificationServices = {
         for (const alert of alerts) await scheduleAlert({ ...alert, id: `${kind}:${alert.id}` });
       }),
     cancelAllAlerts: () => queueScheduleChange(() => notifee.cancelAllNotifications()),
-    onAlertPress: subscribeToPresses,
-  },
-};
+    onAlertPress: createPressSubscription(),
+  };
+}

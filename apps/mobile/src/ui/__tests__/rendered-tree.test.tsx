@@ -1,6 +1,6 @@
 import { render } from '@testing-library/react-native';
 import { Pressable, Text } from 'react-native';
-import { findTreeProblems } from '../../../../../test/app/rendered-tree';
+import { findFontScaleProblems, findTreeProblems } from '../../../../../test/app/rendered-tree';
 
 const findProblems = element => findTreeProblems(render(element).toJSON());
 
@@ -24,4 +24,9 @@ test('the tree check reports a small target', () => {
 
 test('the tree check reports a missing placeholder value', () => {
   expect(findProblems(<Text>{'Hello, {{name}}'}</Text>)).toHaveLength(1);
+});
+
+test('the font scale check reports a sentence that does not scale', () => {
+  const tree = render(<Text allowFontScaling={false}>Read me</Text>).toJSON();
+  expect(findFontScaleProblems(tree)).toEqual(['Text "Read me" ignores the font scale']);
 });

@@ -10,6 +10,8 @@ const INITIAL_WIDTH = 256;
 const PLOT_HEIGHT_EM = 16;
 const MAX_FONT_SCALE = 1.4;
 const LABEL_GAP = 6;
+/** Arabic dates contain these marks, which reorder their digits in the chart's left-to-right text. */
+const RIGHT_TO_LEFT_MARK = /\u200f/g;
 
 export interface PlotScales {
   getX(index: number): number;
@@ -93,7 +95,7 @@ export function Plot({
                 y={bottom + fontSize + LABEL_GAP}
                 textAnchor="middle"
               >
-                {label}
+                {label.replace(RIGHT_TO_LEFT_MARK, '')}
               </SvgText>
             )
         )}

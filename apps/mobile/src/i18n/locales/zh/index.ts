@@ -1,5 +1,5 @@
 import account from './account.json';
-import admin from './admin.json';
+import { admin } from './admin-catalog';
 import chat from './chat.json';
 import childProfiles from './child-profiles.json';
 import commerce from './commerce.json';
@@ -28,7 +28,10 @@ import voiceCall from './voice-call.json';
 
 export const zh = {
   account,
-  admin,
+  // A getter, so that only Admin evaluates its catalog.
+  get admin() {
+    return admin;
+  },
   chat,
   'child-profiles': childProfiles,
   commerce,
