@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
 import { PermissionsAndroid } from 'react-native';
-import { createAccount, launchApp, press, restartApp, typeText } from '../app/e2e';
+import { createAccount, launchApp, press, restartApp, setOnline, typeText } from '../app/e2e';
 
 // The geolocation mock denies the location permission on iOS; this does so on Android.
 beforeEach(() => {
@@ -63,6 +63,17 @@ test('the shared summary holds every question and the loss of skills', async () 
   const [{ html }] = printToFileAsync.mock.lastCall;
   expect(result.items.filter(item => !html.includes(item.text.split(/['"]/)[0]))).toEqual([]);
   expect(html).toContain('The caregiver reports a loss of words or social skills.');
+});
+
+test('a past result opens offline after a restart', async () => {
+  const account = await createAccount();
+  await createSkillLossResult(account);
+  await launchApp({ account, path: 'questionnaire' });
+  await screen.findByText(/^Low: see a doctor/);
+  await setOnline(false);
+  await restartApp('questionnaire');
+  await press(/^Low: see a doctor/);
+  expect(await screen.findByLabelText('Summary for the doctor')).toBeOnTheScreen();
 });
 
 test('a deleted result leaves the list of past results', async () => {

@@ -9,6 +9,8 @@ import { Notice } from '../../ui/Notice';
 import { SPACING } from '../../ui/tokens';
 import { TextField } from '../../ui/TextField';
 
+const MONTHS_PER_YEAR = 12;
+
 type AgeProblem = 'invalid' | 'tooYoung' | 'tooOld';
 
 /** Accepts the Arabic-Indic and full-width digits that some keyboards type. */
@@ -35,12 +37,20 @@ export function AgeForm({ onStart }: { onStart(childAgeMonths: number): void }):
     else onStart(months);
   }
 
+  function getFieldError(): string | undefined {
+    if (problem === 'invalid') return t('age.invalid');
+    const years = parseMonths(text) ?? 0;
+    const months = years * MONTHS_PER_YEAR;
+    const mayBeYears = problem === 'tooYoung' && years > 0 && months <= MAX_CHILD_AGE_MONTHS;
+    return mayBeYears ? t('age.mayBeYears', { months }) : undefined;
+  }
+
   return (
     <Card style={{ gap: SPACING.md }}>
       <TextField
         label={t('age.label')}
         hint={t('age.hint')}
-        errorText={problem === 'invalid' ? t('age.invalid') : undefined}
+        errorText={getFieldError()}
         value={text}
         onChangeText={value => {
           setText(value);

@@ -18,7 +18,11 @@ import { useTheme } from '../../ui/theme';
 import { useToast } from '../../ui/toast';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { useOpenUrl } from '../../ui/use-open-url';
-import { useDeleteQuestionnaireResultMutation, useGetQuestionnaireResultQuery } from './endpoints';
+import {
+  useDeleteQuestionnaireResultMutation,
+  useGetQuestionnaireResultQuery,
+  useListQuestionnaireResultsInfiniteQuery,
+} from './endpoints';
 import { NextSteps } from './NextSteps';
 import { getHeadline, getScoreText } from './result-text';
 import { SummaryButton } from './SummaryButton';
@@ -156,15 +160,22 @@ export function ResultScreen(): ReactElement {
   const { navigate } = useNavigator();
   const { id } = useRouteParams<'QuestionnaireResult'>();
   const query = useGetQuestionnaireResultQuery({ id, language: useLanguage() });
-  const footer = query.currentData && (
+  // The list is stored on the phone, so the summary opens in a clinic with no signal.
+  const listedResult = useListQuestionnaireResultsInfiniteQuery()
+    .currentData?.pages.flatMap(page => page.items)
+    .find(item => item.id === id);
+  const result = query.currentData ?? listedResult;
+  const footer = result && (
     <>
       <Button label={t('resources:findHelp')} onPress={() => navigate('Resources')} />
-      <SummaryButton result={query.currentData} />
+      <SummaryButton result={result} />
     </>
   );
   return (
     <Screen title={t('result.title')} footer={footer}>
-      <QueryView query={query}>{result => <ResultDetails result={result} />}</QueryView>
+      <QueryView query={{ ...query, currentData: result }}>
+        {data => <ResultDetails result={data} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -21,7 +21,7 @@ export const questionnaireApi = api
             url: '/questionnaire/results',
             params: { cursor: pageParam ?? undefined },
           }),
-          providesTags: ['QuestionnaireResults'],
+          providesTags: ['QuestionnaireResults', 'Offline'],
         }
       ),
       getQuestionnaireResult: build.query<QuestionnaireResult, { id: string; language: Language }>({

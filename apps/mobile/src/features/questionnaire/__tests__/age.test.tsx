@@ -4,6 +4,7 @@ import { press, renderScreen, typeText } from '../../../../../../test/app/compon
 test.each([
   ['15', /^These questions start at 16 months.*Ask your child's doctor/],
   ['49', /^These questions stop at 48 months.*Ask your child's doctor/],
+  ['2', 'Did you mean years? That is 24 months, plus the months since their birthday.'],
   ['2.5', 'Enter a whole number of months, like 24.'],
 ])('the age %s is explained instead of starting', async (ageText, expectedText) => {
   await renderScreen('questionnaire');
