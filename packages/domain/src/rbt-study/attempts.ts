@@ -24,6 +24,8 @@ export const answerRequestSchema = z.object({
   optionIndex: optionIndexSchema,
   /** When the answer was given, on the server's clock. Defaults to the time of arrival. */
   answeredAt: instantSchema.optional(),
+  /** The time since the answer, sent only when it was measured without the phone's clock. */
+  ageMs: z.number().min(0).optional(),
 });
 export type AnswerRequest = z.infer<typeof answerRequestSchema>;
 

@@ -3,6 +3,8 @@ import { ApiError } from '../../platform/api-error';
 import type { ServerContext } from '../../platform/context';
 import { gradeAttempt, lockAttempt, updateAttempt, type AttemptRow } from './attempt-state';
 
+const MAX_LATENCY_MS = 60_000;
+
 interface Answer extends AnswerRequest {
   attemptId: string;
   questionIndex: number;
@@ -16,15 +18,26 @@ function isSuperseded(attempt: AttemptRow, questionIndex: number, answeredAtMs: 
   );
 }
 
-function isLateSyncAllowed({ finishedAt, keysShownAt }: AttemptRow, answeredAtMs: number): boolean {
-  return keysShownAt === null && finishedAt !== null && answeredAtMs < Date.parse(finishedAt);
+/**
+ * `answeredAtMs` can be wrong when the phone's clock was changed offline. `nowMs - ageMs` cannot,
+ * but it is late by the request's latency, so it overrides `answeredAtMs` only beyond that.
+ */
+function isLateSyncAllowed(
+  { finishedAt, keysShownAt }: AttemptRow,
+  { answeredAtMs, ageMs, nowMs }: { answeredAtMs: number; ageMs?: number; nowMs: number }
+): boolean {
+  if (keysShownAt !== null || finishedAt === null) return false;
+  const finishedAtMs = Date.parse(finishedAt);
+  if (ageMs === undefined) return answeredAtMs < finishedAtMs;
+  const toleranceMs = answeredAtMs < finishedAtMs ? MAX_LATENCY_MS : 0;
+  return nowMs - ageMs < finishedAtMs + toleranceMs;
 }
 
 /** Idempotent: a replayed answer changes nothing and succeeds, also after the attempt has ended. */
 export function saveAnswer(
   { db, getNow }: ServerContext,
   userId: string,
-  { attemptId, questionIndex, optionIndex, answeredAt }: Answer
+  { attemptId, questionIndex, optionIndex, answeredAt, ageMs }: Answer
 ): Promise<AttemptRow> {
   const now = getNow();
   return db.transaction(async transaction => {
@@ -46,7 +59,7 @@ export function saveAnswer(
     const isFinished = attempt.state !== 'in_progress';
     const isUnchanged = attempt.answers[questionIndex] === optionIndex;
     if (isFinished && isUnchanged) return attempt;
-    if (isFinished && !isLateSyncAllowed(attempt, answeredAtMs)) {
+    if (isFinished && !isLateSyncAllowed(attempt, { answeredAtMs, ageMs, nowMs: now.getTime() })) {
       throw new ApiError(
         409,
         'exam_closed',

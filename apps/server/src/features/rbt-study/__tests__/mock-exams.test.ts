@@ -230,6 +230,32 @@ describe('the deadline', () => {
   });
 });
 
+describe('a phone clock changed while offline', () => {
+  /** The answer arrives at minute 300 and reports `clockMinute`, but was given at `actualMinute`. */
+  async function getLateScore(clockMinute: number, actualMinute: number): Promise<number> {
+    const { user, attempt, keys, path } = await startMock();
+    server.setNow(getMinuteOf(attempt, 300));
+    await user.api.put(`${path}/answers/0`, {
+      optionIndex: keys[0],
+      answeredAt: getMinuteOf(attempt, clockMinute),
+      ageMs: (300 - actualMinute) * 60_000,
+    });
+    return (await user.api.get(path)).data.score;
+  }
+
+  test('set back, it does not make a late answer count', async () => {
+    expect(await getLateScore(40, 100)).toBe(0);
+  });
+
+  test('set ahead, it does not lose an in-time answer', async () => {
+    expect(await getLateScore(160, 40)).toBe(1);
+  });
+
+  test('a slow request is not mistaken for one', async () => {
+    expect(await getLateScore(89.9, 90.2)).toBe(1);
+  });
+});
+
 describe('staff edits', () => {
   const editedServer = useTestServer();
 
