@@ -199,6 +199,13 @@ describe('an NPPES file', () => {
     ]);
   });
 
+  test.each(['Oak, Elm and Pine', 'The "Oak" Clinic', 'Oak\\Elm Clinic'])(
+    'reads the name %s',
+    async name => {
+      expect((await importNppesRow({ name })).rows).toMatchObject([{ name }]);
+    }
+  );
+
   test('keeps a reactivated organisation', async () => {
     expect(
       (await importNppesRow({ deactivationDate: '12/01/2020', reactivationDate: '01/05/2021' }))

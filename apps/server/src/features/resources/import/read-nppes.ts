@@ -31,6 +31,8 @@ const TAXONOMIES = new Map<string, { type: ResourceType; label: string }>([
 const TAXONOMY_PATTERN = new RegExp([...TAXONOMIES.keys()].join('|'));
 /** A line that starts with an NPI and the entity type of a person. */
 const INDIVIDUAL_LINE_PATTERN = /^"\d{10}","1",/;
+/** Every cell is quoted and needs no escape, as in nearly every line that CMS writes. */
+const PLAIN_LINE_PATTERN = /^"[^"\\\p{Cc}]*"(?:,"[^"\\\p{Cc}]*")*$/u;
 const TAXONOMY_HEADER_PATTERN = /^Healthcare Provider Taxonomy Code_\d+$/i;
 const ORGANIZATION_ENTITY_TYPE = '2';
 const DOING_BUSINESS_AS_NAME_TYPE = '3';
@@ -60,6 +62,8 @@ export function isNppesHeader(firstLine: string): boolean {
 }
 
 function parseLine(line: string): string[] | undefined {
+  // A plain line is also the content of a JSON array, which parses many times faster.
+  if (PLAIN_LINE_PATTERN.test(line)) return JSON.parse(`[${line}]`) as string[];
   return parse(line, { bom: true, relax_quotes: true, skip_records_with_error: true })[0];
 }
 
