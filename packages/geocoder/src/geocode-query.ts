@@ -14,6 +14,9 @@ import { parseRegion } from './regions';
 
 const MAX_QUERY_LENGTH = 200;
 const MAX_MATCH_COUNT = 8;
+/** A house number and an English street name, as in "12 Oak St, Durham, NC". */
+const STREET_PATTERN =
+  /^\s*\d+\s[^,]+\b(st|street|ave|avenue|rd|road|dr|drive|ln|lane|blvd|boulevard|ct|court|way|pl|place)\.?\s*,/i;
 
 /** Whether `words` name the location's region, its country, or its region and then its country. */
 function matchesQualifier(location: Location, words: string[]): boolean {
@@ -85,7 +88,9 @@ export async function geocodeQuery(query: string, country?: string): Promise<Geo
   if (postcodeMatch) return [postcodeMatch];
 
   // An unsupported postcode may accompany a known town, as in "28001 Madrid".
-  const townText = query.replace(/[\p{L}\p{N}]*\p{N}[\p{L}\p{N}]*/gu, ' ');
+  const townText = query
+    .replace(STREET_PATTERN, '')
+    .replace(/[\p{L}\p{N}]*\p{N}[\p{L}\p{N}]*/gu, ' ');
   const candidates = rankCandidates(await findTowns(townText, preferredCountry), preferredCountry);
   const matches = candidates.map(candidate => toGeocodeMatch(candidate));
   return removeDuplicateNames(matches).slice(0, MAX_MATCH_COUNT);

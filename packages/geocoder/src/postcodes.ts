@@ -7,6 +7,7 @@ export interface Postcode {
   code: string;
 }
 
+const ARABIC_INDIC_DIGIT_PATTERN = /[\u0660-\u0669\u06F0-\u06F9]/g;
 const ZIP_PLUS_FOUR_PATTERN = /\b(\d{5})[- ]?\d{4}$/;
 const ZIP_PATTERN = /\b(\d{5})$/;
 const CANADIAN_POSTCODE_PATTERN = /\b([A-Z]\d[A-Z])[- ]?\d[A-Z]\d$/;
@@ -17,7 +18,11 @@ const CANADIAN_PREFIX_PATTERN = /\b([A-Z]\d[A-Z])$/;
  * in Madrid, E1W in London), so they are accepted only when `country` matches or is unknown.
  */
 export function parsePostcode(text: string, country?: string): Postcode | undefined {
-  const input = text.normalize('NFKC').trim().toUpperCase();
+  const input = text
+    .normalize('NFKC')
+    .replace(ARABIC_INDIC_DIGIT_PATTERN, digit => String(digit.charCodeAt(0) % 16))
+    .trim()
+    .toUpperCase();
   const acceptsZip = country === undefined || country === 'US';
   const acceptsPrefix = country === undefined || country === 'CA';
 

@@ -12,6 +12,8 @@ describe('geocodeQuery', () => {
     ['m5v3l9', 'CA', 43.64, -79.4],
     ['M5V 3L9', 'US', 43.64, -79.4],
     ['Boston, MA 02134', 'US', 42.35, -71.13],
+    ['٠٢١٣٤', 'US', 42.35, -71.13],
+    ['123 Main St., Durham, NC', 'US', 35.99, -78.9],
     ['Springfield, IL', 'US', 39.8, -89.64],
     ['springfield illinois usa', 'GB', 39.8, -89.64],
     ['Washington, D.C.', 'US', 38.9, -77.04],

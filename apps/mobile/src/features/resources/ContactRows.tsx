@@ -4,9 +4,9 @@ import { ListRow, RowGroup } from '../../ui/ListRow';
 import { useOpenUrl } from '../../ui/use-open-url';
 import { createPhoneUrl, getDisplayUrl } from './links';
 
-/** Keeps the parts of a phone number or domain in order within right-to-left text. */
-function isolateLeftToRight(text: string): string {
-  return `\u2066${text}\u2069`;
+/** Lays out `text` in its own direction, so that a number or address keeps its order in Arabic. */
+export function isolateText(text: string): string {
+  return `\u2068${text}\u2069`;
 }
 
 interface ContactRowsProps {
@@ -23,7 +23,7 @@ export function ContactRows({ phone, website, children }: ContactRowsProps): Rea
       {phone ? (
         <ListRow
           title={t('call')}
-          description={isolateLeftToRight(phone)}
+          description={isolateText(phone)}
           icon="phone-outline"
           onPress={() => openUrl(createPhoneUrl(phone))}
         />
@@ -31,7 +31,7 @@ export function ContactRows({ phone, website, children }: ContactRowsProps): Rea
       {website ? (
         <ListRow
           title={t('website')}
-          description={isolateLeftToRight(getDisplayUrl(website))}
+          description={isolateText(getDisplayUrl(website))}
           icon="web"
           onPress={() => openUrl(website)}
         />

@@ -12,7 +12,7 @@ import { Notice } from '../../ui/Notice';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { useOpenUrl } from '../../ui/use-open-url';
-import { ContactRows } from './ContactRows';
+import { ContactRows, isolateText } from './ContactRows';
 import { useGetResourceQuery } from './endpoints';
 import { createDirectionsUrl } from './links';
 import { RESOURCE_TYPE_ICONS } from './resource-types';
@@ -45,7 +45,7 @@ function ResourceDetails({ resource }: { resource: Resource }): ReactElement {
       <ContactRows phone={resource.phone} website={resource.website}>
         <ListRow
           title={t('directions')}
-          description={resource.addressText}
+          description={resource.addressText && isolateText(resource.addressText)}
           icon="directions"
           onPress={() => openUrl(createDirectionsUrl(resource))}
         />
