@@ -16,9 +16,6 @@ import { closeCallSession, getElapsedSec, openCallSession } from './call-session
 import { LiveCall, type SpeechRecognition } from './live-call';
 import { createReplyWriter } from './reply-writer';
 
-/** Each open microphone takes about 3% of the VAD worker's core. Further calls use the phone's recognizer. */
-export const MAX_TRANSCRIBED_CALL_COUNT = 20;
-
 interface ActiveCall {
   socket: ClientSocket;
   session: CallSession;
@@ -130,8 +127,9 @@ export class CallRegistry {
     const { config, services } = this.context;
     const isAllowed = services.transcriptionPolicy?.(socket, language) ?? true;
     const callCount = [...this.callsByUserId.values()].filter(call => call.isTranscribed).length;
-    if (!config.STEADYKIN_VAD_MODEL_PATH || !isAllowed || callCount >= MAX_TRANSCRIBED_CALL_COUNT)
-      return undefined;
+    // All calls share the VAD worker's one core. Those over the limit use the phone's recognizer.
+    const isAtLimit = callCount >= config.STEADYKIN_MAX_TRANSCRIBED_CALLS;
+    if (!config.STEADYKIN_VAD_MODEL_PATH || !isAllowed || isAtLimit) return undefined;
     this.detector ??= createVoiceActivityDetector(config.STEADYKIN_VAD_MODEL_PATH);
     this.detector.preloadModel();
     return { detector: this.detector, transcriber };
