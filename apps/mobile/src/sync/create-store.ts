@@ -6,6 +6,7 @@ import { createRequestSender } from './http';
 import { outboxSlice } from './outbox';
 import { createPersistence } from './persistence';
 import { preferencesSlice } from './preferences';
+import { retainCachedQueries } from './retain-cached-queries';
 import { accountStateLoaded, sessionSlice } from './session';
 import { expireSession } from './session-thunks';
 import { createSocket } from './socket';
@@ -78,7 +79,7 @@ export function createStore(
         thunk: { extraArgument: extra },
         serializableCheck: false,
         immutableCheck: false,
-      }).concat(api.middleware),
+      }).concat(retainCachedQueries, api.middleware),
   });
   return { store, extra };
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
+import { LiveAnnouncement } from './LiveAnnouncement';
 import type { ColorName } from './palette';
 import { useTheme } from './theme';
 import { TYPOGRAPHY, type TextVariant } from './tokens';
@@ -32,22 +33,31 @@ export function AppText({
   ...props
 }: AppTextProps): ReactElement {
   const { colors, isRtl } = useTheme();
+  const { children, role, 'aria-live': politeness } = props;
   return (
-    <Text
-      role={HEADING_VARIANTS.includes(variant) ? 'heading' : undefined}
-      {...props}
-      style={[
-        TYPOGRAPHY[variant],
-        {
-          color: colors[color],
-          flexShrink: 1,
-          writingDirection: direction ?? (isRtl ? 'rtl' : 'ltr'),
-          textAlign: isCentered ? 'center' : 'auto',
-        },
-        // Android ignores `writingDirection` and aligns text by the layout direction.
-        direction && { direction },
-        style,
-      ]}
-    />
+    <>
+      <Text
+        role={HEADING_VARIANTS.includes(variant) ? 'heading' : undefined}
+        {...props}
+        style={[
+          TYPOGRAPHY[variant],
+          {
+            color: colors[color],
+            flexShrink: 1,
+            writingDirection: direction ?? (isRtl ? 'rtl' : 'ltr'),
+            textAlign: isCentered ? 'center' : 'auto',
+          },
+          // Android ignores `writingDirection` and aligns text by the layout direction.
+          direction && { direction },
+          style,
+        ]}
+      />
+      {politeness && typeof children === 'string' && (
+        <LiveAnnouncement
+          text={children}
+          isAlert={role === 'alert' || politeness === 'assertive'}
+        />
+      )}
+    </>
   );
 }

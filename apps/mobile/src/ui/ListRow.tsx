@@ -53,9 +53,11 @@ interface ListRowProps extends RowContentProps {
   onPress?(): void;
   /** Replaces the chevron. It must not be a control when the row has `onPress`. */
   trailing?: ReactNode;
+  /** Set on a row that shows and hides content below it. */
+  isExpanded?: boolean;
 }
 
-export function ListRow({ onPress, trailing, ...content }: ListRowProps): ReactElement {
+export function ListRow({ onPress, trailing, isExpanded, ...content }: ListRowProps): ReactElement {
   if (!onPress) {
     return (
       <View style={ROW_STYLE}>
@@ -65,7 +67,12 @@ export function ListRow({ onPress, trailing, ...content }: ListRowProps): ReactE
     );
   }
   return (
-    <Touchable label={getRowLabel(content)} onPress={() => onPress()} style={ROW_STYLE}>
+    <Touchable
+      label={getRowLabel(content)}
+      aria-expanded={isExpanded}
+      onPress={() => onPress()}
+      style={ROW_STYLE}
+    >
       <RowContent {...content} />
       {trailing === undefined ? <Icon name="chevron-right" color="muted" /> : trailing}
     </Touchable>

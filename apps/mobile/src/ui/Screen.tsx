@@ -22,6 +22,8 @@ interface ScreenProps extends HeaderProps {
   isScrollable?: boolean;
   onRefresh?(): unknown;
   maxWidth?: number;
+  /** Pass false on a screen that works the same without a connection. */
+  showsConnectionBadge?: boolean;
 }
 
 /** The frame of every screen: safe areas, header, connection badge and keyboard handling. */
@@ -31,6 +33,7 @@ export function Screen({
   isScrollable = true,
   onRefresh,
   maxWidth = MAX_CONTENT_WIDTH,
+  showsConnectionBadge = true,
   ...header
 }: ScreenProps): ReactElement {
   const styles = useStyles();
@@ -61,7 +64,7 @@ export function Screen({
     >
       <View style={[styles.column, { maxWidth }]}>
         <Header {...header} />
-        <ConnectionBadge />
+        {showsConnectionBadge && <ConnectionBadge />}
         {isScrollable ? (
           <>
             <KeyboardAwareScrollView

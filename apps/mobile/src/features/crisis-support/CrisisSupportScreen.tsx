@@ -64,6 +64,7 @@ export function CrisisSupportScreen(): ReactElement {
             <RowGroup>
               <ListRow
                 title={t(`cards.${kind}.name`)}
+                isExpanded={kind === expandedKind}
                 trailing={
                   <Icon
                     name={kind === expandedKind ? 'chevron-up' : 'chevron-down'}

@@ -10,6 +10,7 @@ const INITIAL_WIDTH = 256;
 const PLOT_HEIGHT_EM = 16;
 const MAX_FONT_SCALE = 1.4;
 const LABEL_GAP = 6;
+const GLYPH_WIDTH_EM = 0.7;
 /** Arabic dates contain these marks, which reorder their digits in the chart's left-to-right text. */
 const RIGHT_TO_LEFT_MARK = /\u200f/g;
 
@@ -51,7 +52,8 @@ export function Plot({
   ).nice(tickCount);
   const ticks = yScale.ticks(tickCount).filter(Number.isInteger);
   const left =
-    Math.max(...ticks.map(tick => formatValue(tick).length)) * fontSize * 0.7 + LABEL_GAP;
+    Math.max(...ticks.map(tick => formatValue(tick).length)) * fontSize * GLYPH_WIDTH_EM +
+    LABEL_GAP;
   const right = width - LABEL_GAP;
   const xScale = scalePoint(data.keys(), [left, right]).padding(0.5);
   const getX = (index: number): number => xScale(index) ?? left;
@@ -91,7 +93,7 @@ export function Plot({
               <SvgText
                 key={index}
                 {...textStyle}
-                x={getX(index)}
+                x={Math.min(getX(index), width - (label.length * fontSize * GLYPH_WIDTH_EM) / 2)}
                 y={bottom + fontSize + LABEL_GAP}
                 textAnchor="middle"
               >

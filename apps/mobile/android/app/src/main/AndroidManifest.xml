@@ -6,9 +6,8 @@
   <!-- Microphone, speech recognition and audio routing during an EaseAssist call. -->
   <uses-permission android:name="android.permission.RECORD_AUDIO"/>
   <uses-permission android:name="android.permission.MODIFY_AUDIO_SETTINGS"/>
-  <!-- Nearby resources, in the foreground only. The user may grant approximate location alone. -->
+  <!-- Nearby resources, in the foreground only. A radius search needs no precise location. -->
   <uses-permission android:name="android.permission.ACCESS_COARSE_LOCATION"/>
-  <uses-permission android:name="android.permission.ACCESS_FINE_LOCATION"/>
   <!-- Notifications, and scheduled reminders that must survive a reboot (Notifee, WorkManager). -->
   <uses-permission android:name="android.permission.POST_NOTIFICATIONS"/>
   <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED"/>
