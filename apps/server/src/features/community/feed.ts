@@ -1,6 +1,6 @@
 import { idSchema, instantSchema, type Page } from '@steadykin/domain';
 import type { ListPostsQuery, Post, PostSort } from '@steadykin/domain/community';
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, fillPlaceholders, sql, type Query, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/connection';
@@ -39,8 +39,9 @@ interface FeedShape {
   search: SearchStrategy;
 }
 
-interface FeedStatement {
-  execute(values: Record<string, unknown>): Promise<PostRow[]>;
+interface FeedStatement extends Query {
+  /** PostgreSQL keeps the plan of a named statement. */
+  name?: string;
 }
 
 export type FeedReader = (viewerId: string, query: ListPostsQuery) => Promise<Page<Post>>;
@@ -50,7 +51,7 @@ function toLiteralLimit(rowCount: number): number {
   return sql.raw(String(rowCount)) as unknown as number;
 }
 
-function prepareFeedStatement(db: Database, shape: FeedShape, name: string): FeedStatement {
+function buildFeedQuery(db: Database, shape: FeedShape): Query {
   const viewerId = sql.placeholder('viewerId');
   const sortKeys = SORT_KEYS[shape.sort];
   const joinKeys = (toSql: (key: (typeof sortKeys)[number]) => SQL): SQL =>
@@ -84,18 +85,28 @@ function prepareFeedStatement(db: Database, shape: FeedShape, name: string): Fee
     .where(shape.search === 'none' ? and(filters, isReadable) : isInSearchPage)
     .orderBy(order)
     .limit(limit)
-    .prepare(name);
+    .toSQL();
 }
 
 export function createFeedReader(context: ServerContext): FeedReader {
   const statements = new Map<string, FeedStatement>();
 
   function getStatement(shape: FeedShape): FeedStatement {
-    if (shape.limit !== PREPARED_LIMIT) return prepareFeedStatement(context.db, shape, '');
+    if (shape.limit !== PREPARED_LIMIT) return buildFeedQuery(context.db, shape);
     const name = `feed_${Object.values(shape).join('_')}`;
-    const statement = statements.get(name) ?? prepareFeedStatement(context.db, shape, name);
+    const statement = statements.get(name) ?? { ...buildFeedQuery(context.db, shape), name };
     statements.set(name, statement);
     return statement;
+  }
+
+  /** Uses the driver directly, because Drizzle's row mapping is a large part of a page's CPU time. */
+  async function executeStatement(
+    shape: FeedShape,
+    placeholderValues: Record<string, unknown>
+  ): Promise<PostRow[]> {
+    const { name, sql: text, params } = getStatement(shape);
+    const values = fillPlaceholders(params, placeholderValues);
+    return (await context.pool.query<PostRow>({ name, text, values })).rows;
   }
 
   return async (viewerId, { q, topic, role, language, sort = 'newest', cursor, limit }) => {
@@ -104,24 +115,27 @@ export function createFeedReader(context: ServerContext): FeedReader {
     if (q && !searchQuery) return createSinglePage([]);
 
     const readRows = (search: SearchStrategy): Promise<PostRow[]> =>
-      getStatement({
-        sort,
-        hasTopic: Boolean(topic),
-        hasRole: Boolean(role),
-        hasLanguage: Boolean(language),
-        hasCursor: Boolean(cursor),
-        limit,
-        search,
-      }).execute({
-        viewerId,
-        topic,
-        role,
-        language: language?.toLowerCase().split('-')[0],
-        likeCount,
-        createdAt,
-        id,
-        searchQuery,
-      });
+      executeStatement(
+        {
+          sort,
+          hasTopic: Boolean(topic),
+          hasRole: Boolean(role),
+          hasLanguage: Boolean(language),
+          hasCursor: Boolean(cursor),
+          limit,
+          search,
+        },
+        {
+          viewerId,
+          topic,
+          role,
+          language: language?.toLowerCase().split('-')[0],
+          likeCount,
+          createdAt,
+          id,
+          searchQuery,
+        }
+      );
 
     let rows = await readRows(searchQuery ? 'window' : 'none');
     if (searchQuery && rows.length <= limit) rows = await readRows('index');

@@ -1,5 +1,5 @@
 import type { Post } from '@steadykin/domain/community';
-import { and, eq, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { createNotFoundError } from '../../platform/api-error';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/connection';
@@ -10,24 +10,34 @@ import { matchReadable } from './visibility';
 
 export type PostRow = Omit<Post, 'imageUrl'> & { imageKey: string | null };
 
+/** Aliased to its key, a column needs no mapping, so the feed can use the driver's rows as they are. */
+function createAliasedField<Key extends keyof PostRow>(
+  key: Key,
+  value: SQLWrapper
+): SQL.Aliased<PostRow[Key]> {
+  return sql<PostRow[Key]>`${value}`.as(key);
+}
+
 /** Starts a query for posts as `viewerId` sees them. Of the author's profile it reads only the name. */
 export function selectPostRows(db: Database, viewerId: string | SQLWrapper) {
+  const createdAt = sql`to_char(${posts.createdAt} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+  const isLiked = sql`exists(select from ${postLikes}
+    where ${postLikes.userId} = ${viewerId} and ${postLikes.postId} = ${posts.id})`;
   return db
     .select({
-      id: posts.id,
-      authorId: posts.authorId,
-      authorName: users.displayName,
-      authorRole: posts.authorRole,
-      topic: posts.topic,
-      body: posts.body,
-      language: posts.language,
-      imageKey: posts.imageKey,
-      likeCount: posts.likeCount,
-      commentCount: posts.commentCount,
-      status: posts.status,
-      createdAt: posts.createdAt,
-      isLiked: sql<boolean>`exists(select from ${postLikes}
-        where ${postLikes.userId} = ${viewerId} and ${postLikes.postId} = ${posts.id})`,
+      id: createAliasedField('id', posts.id),
+      authorId: createAliasedField('authorId', posts.authorId),
+      authorName: createAliasedField('authorName', users.displayName),
+      authorRole: createAliasedField('authorRole', posts.authorRole),
+      topic: createAliasedField('topic', posts.topic),
+      body: createAliasedField('body', posts.body),
+      language: createAliasedField('language', posts.language),
+      imageKey: createAliasedField('imageKey', posts.imageKey),
+      likeCount: createAliasedField('likeCount', posts.likeCount),
+      commentCount: createAliasedField('commentCount', posts.commentCount),
+      status: createAliasedField('status', posts.status),
+      createdAt: createAliasedField('createdAt', createdAt),
+      isLiked: createAliasedField('isLiked', isLiked),
     })
     .from(posts)
     .leftJoin(users, eq(users.id, posts.authorId));

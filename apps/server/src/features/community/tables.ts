@@ -29,7 +29,8 @@ export const posts = pgTable(
     imageKey: text(),
     likeCount: integer().notNull().default(0),
     commentCount: integer().notNull().default(0),
-    searchVector: tsvector().notNull().default(''),
+    /** Null until a post that was inserted with plain SQL has been indexed. */
+    searchVector: tsvector(),
   },
   ({ id, authorId, authorRole, topic, language, imageKey, likeCount, createdAt, searchVector }) => [
     // One index per order and filter. The trailing columns apply further filters without a heap read.
@@ -43,6 +44,9 @@ export const posts = pgTable(
     index('posts_liked_by_language').on(language, likeCount, createdAt, id, topic, authorRole),
     // A pending list would be scanned in full by every search.
     index('posts_search').using('gin', searchVector).with({ fastupdate: false }),
+    index('posts_unindexed')
+      .on(id)
+      .where(sql`search_vector is null`),
     index().on(authorId),
     index()
       .on(imageKey)

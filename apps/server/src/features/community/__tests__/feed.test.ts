@@ -42,6 +42,13 @@ describe('search', () => {
   test.each([`'"\\`, '!(&|:*<->', '%_', '😀'])('%s has no words and finds nothing', async q => {
     expect(await listPostIds(await server.createUser(), { q })).toEqual([]);
   });
+
+  test('a post inserted with plain SQL is found after the backfill job', async () => {
+    const { rows } = await server.db.execute<{ id: string }>(sql`
+      insert into posts (topic, body, language) values ('general', 'Two kites', 'en') returning id`);
+    await server.runJob('backfill_post_search');
+    expect(await listPostIds(await server.createUser(), { q: 'kite' })).toEqual([rows[0]!.id]);
+  });
 });
 
 describe('filters and order', () => {
