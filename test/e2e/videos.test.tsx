@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { createAccount, launchApp, press, restartApp, setAppState } from '../app/e2e';
+import { createAccount, launchApp, press, restartApp, setAppState, setOnline } from '../app/e2e';
 
 const findNativeVideo = () => screen.findByTestId('native-video');
 
@@ -37,6 +37,22 @@ test('moving to the background pauses the lesson and saves its position', async 
     expect(data.items[0].positionSec).toBe(20);
   });
   await setAppState('active');
+});
+
+test('a position reached offline survives a restart and is sent on reconnection', async () => {
+  const { api } = await openFirstLesson();
+  await findNativeVideo();
+  await setOnline(false);
+  await playUntil(25);
+  await press('Pause');
+  await restartApp('videos');
+  await screen.findByLabelText(/^Giving time to answer, 0:\d\d left/);
+
+  await setOnline(true);
+  await waitFor(async () => {
+    const { data } = await api.get('/videos?category=communication');
+    expect(data.items[0].positionSec).toBe(25);
+  });
 });
 
 test('a lesson that played to its end is marked as watched in the list', async () => {

@@ -44,6 +44,25 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'videos-full-screen',
+    user: {},
+    path: startFirstVideo,
+    // Fails unless a drag moves the video near its end or, right to left, near its start.
+    async interact({ page, press }) {
+      await press('videos:player.enterFullScreen');
+      const seekBar = page.getByRole('slider');
+      await seekBar.hover();
+      const box = await seekBar.boundingBox();
+      if (!box) throw new Error('The seek bar is not visible');
+      await page.mouse.down();
+      await page.mouse.move(box.x + 0.85 * box.width, box.y + box.height / 2, { steps: 5 });
+      await page.mouse.up();
+      await page.waitForFunction(
+        `(video => Math.abs(video.currentTime / video.duration - 0.5) > 0.3)(document.querySelector('video'))`
+      );
+    },
+  },
+  {
     name: 'videos-player-failed',
     user: {},
     async path(tools) {

@@ -81,7 +81,10 @@ export type VideoListQuery = z.infer<typeof videoListQuerySchema>;
 
 export const videoProgressRequestSchema = z.object({
   positionSec: z.int().min(0).max(MAX_VIDEO_DURATION_SEC),
+  /** How long the position waited on the device. An age, unlike a time, is immune to clock skew. */
+  ageSec: z.int32().min(0).default(0),
 });
+export type VideoProgressRequest = z.infer<typeof videoProgressRequestSchema>;
 
 export const videoProgressSchema = z.object({
   videoId: idSchema,

@@ -1,7 +1,7 @@
 import type { VideoDetail } from '@steadykin/domain/videos';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/format';
 import { useAppDispatch, useAppSelector } from '../../sync/store-types';
 import { IconButton } from '../../ui/Button';
@@ -9,16 +9,17 @@ import { Chip } from '../../ui/Chip';
 import { Column, Row } from '../../ui/layout';
 import { OptionSheet } from '../../ui/OptionSheet';
 import { useTheme } from '../../ui/theme';
-import { playerSettingsChanged, type PlayerSettings } from './player-settings-slice';
+import { MIN_TOUCH_TARGET } from '../../ui/tokens';
+import {
+  getSoundSetting,
+  playerSettingsChanged,
+  type PlayerSettings,
+} from './player-settings-slice';
 import { SeekBar, SKIP_SEC } from './SeekBar';
-import type { Playback } from './use-playback';
+import type { Playback, PlayerProps } from './use-playback';
 
 const PLAYBACK_RATES = [0.75, 1, 1.25, 1.5, 2];
 const PLAY_BUTTON_SIZE = 64;
-
-export function getSoundSetting(video: VideoDetail): 'hasNarration' | 'hasSound' {
-  return video.isModelWritten ? 'hasNarration' : 'hasSound';
-}
 
 function SettingChips({ video }: { video: VideoDetail }): ReactElement {
   const { t } = useTranslation('videos');
@@ -62,38 +63,62 @@ function SettingChips({ video }: { video: VideoDetail }): ReactElement {
   );
 }
 
-interface PlayerControlsProps {
-  video: VideoDetail;
+export function PlayButton({
+  playback,
+  size,
+}: {
   playback: Playback;
+  size?: number;
+}): ReactElement {
+  const { t } = useTranslation('videos');
+  const { status } = playback;
+  const action = status === 'playing' ? 'pause' : status === 'ended' ? 'replay' : 'play';
+  return (
+    <IconButton
+      variant="filled"
+      size={size}
+      icon={action}
+      label={t(`player.${action}`)}
+      onPress={action === 'pause' ? playback.pause : playback.play}
+    />
+  );
 }
 
-export function PlayerControls({ video, playback }: PlayerControlsProps): ReactElement {
+interface PlayerControlsProps extends PlayerProps {
+  onEnterFullScreen(): void;
+}
+
+export function PlayerControls({
+  video,
+  playback,
+  onEnterFullScreen,
+}: PlayerControlsProps): ReactElement {
   const { t } = useTranslation('videos');
   const { isRtl } = useTheme();
-  const { status, positionSec, seekTo } = playback;
-  const action = status === 'playing' ? 'pause' : status === 'ended' ? 'replay' : 'play';
+  const { positionSec, seekTo } = playback;
   return (
     <Column gap="xs">
       <SeekBar positionSec={positionSec} durationSec={video.durationSec} onSeek={seekTo} />
-      <Row gap="xl" style={styles.centered}>
+      <Row isSpaced>
+        <View style={styles.spacer} />
         <IconButton
           icon={isRtl ? 'fast-forward-10' : 'rewind-10'}
           color="text"
           label={t('player.rewind')}
           onPress={() => seekTo(positionSec - SKIP_SEC)}
         />
-        <IconButton
-          variant="filled"
-          size={PLAY_BUTTON_SIZE}
-          icon={action}
-          label={t(`player.${action}`)}
-          onPress={action === 'pause' ? playback.pause : playback.play}
-        />
+        <PlayButton playback={playback} size={PLAY_BUTTON_SIZE} />
         <IconButton
           icon={isRtl ? 'rewind-10' : 'fast-forward-10'}
           color="text"
           label={t('player.forward')}
           onPress={() => seekTo(positionSec + SKIP_SEC)}
+        />
+        <IconButton
+          icon="fullscreen"
+          color="text"
+          label={t('player.enterFullScreen')}
+          onPress={onEnterFullScreen}
         />
       </Row>
       <SettingChips video={video} />
@@ -101,4 +126,8 @@ export function PlayerControls({ video, playback }: PlayerControlsProps): ReactE
   );
 }
 
-const styles = StyleSheet.create({ centered: { justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  centered: { justifyContent: 'center' },
+  // Balances the full-screen button, so that Play stays in the center.
+  spacer: { width: MIN_TOUCH_TARGET },
+});

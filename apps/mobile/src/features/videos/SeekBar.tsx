@@ -31,16 +31,19 @@ export function SeekBar({ positionSec, durationSec, onSeek }: SeekBarProps): Rea
     const fraction = Math.min(Math.max(x / widthPx, 0), 1);
     return (isRtl ? 1 - fraction : fraction) * durationSec;
   }
+  // A gesture that the system cancels also ends, without success.
+  function handleGestureEnd({ x }: { x: number }, isSuccess: boolean): void {
+    if (isSuccess) onSeek(getPositionAt(x));
+  }
   const gesture = Gesture.Race(
     Gesture.Pan()
+      .withTestId('seek-drag')
       .runOnJS(true)
       .activeOffsetX([-DRAG_THRESHOLD_PX, DRAG_THRESHOLD_PX])
       .onUpdate(({ x }) => setDraggedSec(getPositionAt(x)))
-      .onEnd(({ x }) => onSeek(getPositionAt(x)))
+      .onEnd(handleGestureEnd)
       .onFinalize(() => setDraggedSec(undefined)),
-    Gesture.Tap()
-      .runOnJS(true)
-      .onEnd(({ x }) => onSeek(getPositionAt(x)))
+    Gesture.Tap().runOnJS(true).onEnd(handleGestureEnd)
   );
 
   return (

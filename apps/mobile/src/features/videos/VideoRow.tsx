@@ -13,12 +13,14 @@ import { useNavigator } from '../../ui/navigation';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { createStyles } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
+import { useUnsentProgress } from './progress-write';
 
 export function formatPresenter({ presenterName, presenterCredentials }: Video): string {
   return presenterName ? [presenterName, presenterCredentials].filter(Boolean).join(', ') : '';
 }
 
-export function VideoRow({ video }: { video: Video }): ReactElement {
+export function VideoRow({ video: storedVideo }: { video: Video }): ReactElement {
+  const video = useUnsentProgress(storedVideo);
   const { t } = useTranslation('videos');
   const styles = useStyles();
   const { navigate } = useNavigator();

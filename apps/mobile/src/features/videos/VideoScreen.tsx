@@ -1,5 +1,5 @@
 import { findActiveCue, type VideoDetail } from '@steadykin/domain/videos';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/language';
 import { toApiFailure } from '../../sync/http';
@@ -12,8 +12,11 @@ import { useNavigator, useRouteParams } from '../../ui/navigation';
 import { Notice } from '../../ui/Notice';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
+import { ThemeProvider } from '../../ui/theme';
 import { useGetVideoQuery } from './endpoints';
+import { FullScreenPlayer } from './FullScreenPlayer';
 import { PlayerControls } from './PlayerControls';
+import { useUnsentProgress } from './progress-write';
 import { Transcript } from './Transcript';
 import { usePlayback } from './use-playback';
 import { VideoFrame } from './VideoFrame';
@@ -61,12 +64,25 @@ interface VideoPlayerProps {
   refetchVideo(): Promise<unknown>;
 }
 
-function VideoPlayer({ video, isRefetching, refetchVideo }: VideoPlayerProps): ReactElement {
+function VideoPlayer({
+  video: storedVideo,
+  isRefetching,
+  refetchVideo,
+}: VideoPlayerProps): ReactElement {
   const { t } = useTranslation('videos');
+  const video = useUnsentProgress(storedVideo);
   const playback = usePlayback(video);
+  const [isFullScreen, setIsFullScreen] = useState(false);
   const hasTranscript = video.cues.length > 0;
+  if (isFullScreen && playback.status !== 'failed') {
+    return (
+      <ThemeProvider scheme="dark">
+        <FullScreenPlayer video={video} playback={playback} onExit={() => setIsFullScreen(false)} />
+      </ThemeProvider>
+    );
+  }
   return (
-    <>
+    <Screen title={t('lesson')}>
       {playback.status === 'failed' ? (
         <Notice
           tone="urgent"
@@ -83,7 +99,11 @@ function VideoPlayer({ video, isRefetching, refetchVideo }: VideoPlayerProps): R
       ) : (
         <Column gap="none">
           <VideoFrame video={video} playback={playback} />
-          <PlayerControls video={video} playback={playback} />
+          <PlayerControls
+            video={video}
+            playback={playback}
+            onEnterFullScreen={() => setIsFullScreen(true)}
+          />
         </Column>
       )}
       <VideoDescription video={video} isEnded={playback.status === 'ended'} />
@@ -94,7 +114,7 @@ function VideoPlayer({ video, isRefetching, refetchVideo }: VideoPlayerProps): R
           onSeek={playback.seekTo}
         />
       )}
-    </>
+    </Screen>
   );
 }
 
@@ -103,26 +123,28 @@ export function VideoScreen(): ReactElement {
   const { navigate } = useNavigator();
   const { id } = useRouteParams<'Video'>();
   const query = useGetVideoQuery(id);
-  const isLocked = query.isError && toApiFailure(query.error).code === 'premium_required';
+  const failure = query.isError ? toApiFailure(query.error) : undefined;
+  // A loaded video outlives a refetch that fails for lack of a connection.
+  if (query.currentData && (!failure || failure.isRetryable)) {
+    return (
+      <VideoPlayer
+        key={id}
+        video={query.currentData}
+        isRefetching={query.isFetching}
+        refetchVideo={query.refetch}
+      />
+    );
+  }
   return (
     <Screen title={t('lesson')}>
-      {isLocked ? (
+      {failure?.code === 'premium_required' ? (
         <EmptyState
           icon="lock-outline"
           title={t('lockedTitle')}
           action={{ label: t('seePlans'), onPress: () => navigate('Paywall', { reason: 'video' }) }}
         />
       ) : (
-        <QueryView query={query}>
-          {video => (
-            <VideoPlayer
-              key={video.id}
-              video={video}
-              isRefetching={query.isFetching}
-              refetchVideo={query.refetch}
-            />
-          )}
-        </QueryView>
+        <QueryView query={query}>{() => null}</QueryView>
       )}
     </Screen>
   );

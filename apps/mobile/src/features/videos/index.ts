@@ -1,5 +1,6 @@
 import type { AppFeature } from '../../ui/feature';
 import { playerSettingsSlice } from './player-settings-slice';
+import { progressWrite } from './progress-write';
 import { VideoScreen } from './VideoScreen';
 import { VideosScreen } from './VideosScreen';
 
@@ -16,4 +17,5 @@ export const videosFeature: AppFeature = {
     Video: { path: 'videos/:id', getComponent: () => VideoScreen },
   },
   persistedSlices: [playerSettingsSlice],
+  getOutboxHandlers: () => [progressWrite],
 };

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Video } from '@steadykin/domain/videos';
 
 export interface PlayerSettings {
   rate: number;
@@ -34,3 +35,7 @@ export const playerSettingsSlice = createSlice({
 });
 
 export const { playerSettingsChanged } = playerSettingsSlice.actions;
+
+export function getSoundSetting(video: Video): 'hasNarration' | 'hasSound' {
+  return video.isModelWritten ? 'hasNarration' : 'hasSound';
+}

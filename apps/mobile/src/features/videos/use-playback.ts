@@ -3,8 +3,8 @@ import type { VideoDetail } from '@steadykin/domain/videos';
 import { useCallback, useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import type { VideoSurfaceHandle } from '../../platform/playback';
 import { selectIsForeground } from '../../sync/connection';
-import { useAppSelector } from '../../sync/store-types';
-import { useSaveVideoProgressMutation } from './endpoints';
+import { useAppDispatch, useAppSelector } from '../../sync/store-types';
+import { saveProgress } from './progress-write';
 
 const SAVE_INTERVAL_MS = 10_000;
 
@@ -22,29 +22,33 @@ export interface Playback {
   handleError(): void;
 }
 
+export interface PlayerProps {
+  video: VideoDetail;
+  playback: Playback;
+}
+
 /** Saves the position at intervals while playing, and whenever playback stops or the screen closes. */
 function useProgressSaving(video: VideoDetail, positionSec: number, isPlaying: boolean): void {
-  const [saveVideoProgress] = useSaveVideoProgressMutation();
+  const dispatch = useAppDispatch();
   // Merely opening a video must not overwrite a later position from another device.
   const finalPositionSec = useRef<number | undefined>(video.positionSec);
 
-  const saveProgress = useEffectEvent(async (isFinal: boolean) => {
+  const savePosition = useEffectEvent((isFinal: boolean) => {
     const wholeSec = Math.floor(positionSec);
     if (wholeSec === finalPositionSec.current) return;
     finalPositionSec.current = isFinal ? wholeSec : undefined;
-    const { error } = await saveVideoProgress({ id: video.id, positionSec: wholeSec, isFinal });
-    if (error) finalPositionSec.current = undefined;
+    dispatch(saveProgress(video, wholeSec, isFinal));
   });
 
   useEffect(() => {
     if (!isPlaying) {
-      void saveProgress(true);
+      savePosition(true);
       return undefined;
     }
-    const timer = setInterval(() => void saveProgress(false), SAVE_INTERVAL_MS);
+    const timer = setInterval(() => savePosition(false), SAVE_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [isPlaying]);
-  useEffect(() => () => void saveProgress(true), []);
+  useEffect(() => () => savePosition(true), []);
 }
 
 export function usePlayback(video: VideoDetail): Playback {

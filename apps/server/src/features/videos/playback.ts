@@ -4,8 +4,9 @@ import {
   parseCaptions,
   type VideoDetail,
   type VideoProgress,
+  type VideoProgressRequest,
 } from '@steadykin/domain/videos';
-import { and, eq, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { ApiError, createNotFoundError } from '../../platform/api-error';
 import type { Caller } from '../../platform/caller';
 import type { ServerContext } from '../../platform/context';
@@ -13,6 +14,9 @@ import { getSingleRow } from '../../platform/database/connection';
 import { hasPremiumAccess } from '../subscriptions/premium-access';
 import { videoProgress, videos } from './tables';
 import { selectVideoRows, toVideo, type VideoRow } from './video-records';
+
+/** Transit time makes the order of two saves uncertain within this interval. */
+const ORDERING_TOLERANCE_SEC = 60;
 
 async function getWatchableRow(
   context: ServerContext,
@@ -50,24 +54,31 @@ export async function getVideoDetail(
   };
 }
 
-/** The latest position wins. A video stays completed while it is watched again. */
+/** The most recently watched position wins, whenever it arrives. Completion is permanent. */
 export async function saveVideoProgress(
   context: ServerContext,
   user: Caller,
   videoId: string,
-  positionSec: number
+  { positionSec, ageSec }: VideoProgressRequest
 ): Promise<VideoProgress> {
   const { durationSec } = await getWatchableRow(context, user, videoId);
-  const progress = {
-    ...getPlaybackProgress(positionSec, durationSec),
-    updatedAt: context.getNow().toISOString(),
-  };
+  const progress = getPlaybackProgress(positionSec, durationSec);
+  const watchedAtMs = context.getNow().getTime() - ageSec * 1000;
+  const updatedAt = new Date(watchedAtMs).toISOString();
+  const isSuperseded = gt(
+    videoProgress.updatedAt,
+    new Date(watchedAtMs + ORDERING_TOLERANCE_SEC * 1000).toISOString()
+  );
   const rows = await context.db
     .insert(videoProgress)
-    .values({ ...progress, userId: user.id, videoId })
+    .values({ ...progress, updatedAt, userId: user.id, videoId })
     .onConflictDoUpdate({
       target: [videoProgress.userId, videoProgress.videoId],
-      set: { ...progress, completed: sql`${videoProgress.completed} or ${progress.completed}` },
+      set: {
+        positionSec: sql`case when ${isSuperseded} then ${videoProgress.positionSec} else ${progress.positionSec} end`,
+        completed: sql`${videoProgress.completed} or ${progress.completed}`,
+        updatedAt: sql`greatest(${videoProgress.updatedAt}, ${updatedAt})`,
+      },
     })
     .returning();
   return getSingleRow(rows);

@@ -40,8 +40,7 @@ export function createVideoRoutes(context: ServerContext): Route[] {
       params: idParamsSchema,
       body: videoProgressRequestSchema,
       response: videoProgressSchema,
-      handle: ({ user, params, body }) =>
-        saveVideoProgress(context, user, params.id, body.positionSec),
+      handle: ({ user, params, body }) => saveVideoProgress(context, user, params.id, body),
     }),
   ];
 }

@@ -1,4 +1,6 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { press, renderScreen } from '../../../../../../test/app/component';
 
 const VIDEO = {
@@ -57,4 +59,41 @@ test('a failed video keeps its transcript, and Retry loads a new URL', async () 
   await waitFor(() =>
     expect(getPlayerProps()).toMatchObject({ source: { uri: url }, paused: false })
   );
+});
+
+async function dragSeekBar(endFraction: number, endState: State) {
+  const width = 200;
+  const x = endFraction * width;
+  await act(async () =>
+    fireEvent(screen.getByLabelText('Position in the lesson'), 'layout', {
+      nativeEvent: { layout: { width } },
+    })
+  );
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('seek-drag'), [
+      { state: State.BEGAN, x: 0 },
+      { state: State.ACTIVE, x },
+      { state: endState, x },
+    ])
+  );
+}
+
+test('dragging the seek bar seeks to where the drag ends', async () => {
+  await renderPlayer();
+  await dragSeekBar(0.5, State.END);
+  expect(screen.getByLabelText('Position in the lesson')).toHaveAccessibilityValue({ now: 35 });
+});
+
+test('a cancelled drag leaves the position', async () => {
+  await renderPlayer();
+  await dragSeekBar(0.5, State.CANCELLED);
+  expect(screen.getByLabelText('Position in the lesson')).toHaveAccessibilityValue({ now: 0 });
+});
+
+test('playback continues from its position in full screen', async () => {
+  await renderPlayer();
+  await press('Play');
+  await act(async () => getPlayerProps().onProgress({ currentTime: 6 }));
+  await press('Full screen');
+  expect(getPlayerProps()).toMatchObject({ source: { startPosition: 6000 }, paused: false });
 });

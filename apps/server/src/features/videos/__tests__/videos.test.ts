@@ -115,6 +115,17 @@ describe('progress', () => {
     });
   });
 
+  test('a position that waited offline does not replace a more recent one', async () => {
+    const user = await server.createUser();
+    const { id } = await findVideo(user, false);
+    await saveProgress(user, id, 40);
+    const { data } = await user.api.put(`/videos/${id}/progress`, {
+      positionSec: 10,
+      ageSec: 3600,
+    });
+    expect(data.positionSec).toBe(40);
+  });
+
   test('the video to continue is the latest unfinished one', async () => {
     const user = await server.createUser({ isPremium: true });
     const [older, newer, finished] = await listVideos(user);
