@@ -10,27 +10,57 @@ const listScheduledTips = () =>
   );
 
 async function launchWithAlertsOn() {
-  await launchApp({ account: await createAccount(), path: 'notifications/settings' });
+  const account = await createAccount();
+  await launchApp({ account, path: 'notifications/settings' });
   await press('Turn on alerts');
   await waitFor(() => expect(listScheduledTips().length).toBeGreaterThanOrEqual(7));
+  return account;
 }
 
-test('an inbox row opens its subject and becomes read', async () => {
-  const account = await createAccount();
+async function insertNotification(userId: string, title: string, path: string | null) {
   const [{ id }] = await queryDatabase(
     `insert into notifications (user_id, kind, dedupe_id, title, body, path)
-     values ($1, 'system', 'e2e', 'New lessons', 'Take a look', 'videos') returning id`,
-    [account.user.id]
+     values ($1, 'system', $2, $2, 'Take a look', $3) returning id`,
+    [userId, title, path]
   );
-  await launchApp({ account });
-  await press(/^Notifications, \d unread/);
-  await press(/^New, New lessons/);
-  expect(await screen.findByLabelText(/^Giving time to answer/)).toBeOnTheScreen();
-  await waitFor(async () =>
+  return id;
+}
+
+const waitUntilRead = (id: string) =>
+  waitFor(async () =>
     expect(await queryDatabase('select read from notifications where id = $1', [id])).toEqual([
       { read: true },
     ])
   );
+
+test('an inbox row opens its subject and becomes read', async () => {
+  const account = await createAccount();
+  const id = await insertNotification(account.user.id, 'New lessons', 'videos');
+  await launchApp({ account });
+  await press(/^Notifications, \d unread/);
+  await press(/^New, New lessons/);
+  expect(await screen.findByLabelText(/^Giving time to answer/)).toBeOnTheScreen();
+  await waitUntilRead(id);
+});
+
+test('a row that was read offline is marked read on reconnection', async () => {
+  const account = await createAccount();
+  const id = await insertNotification(account.user.id, 'Holiday hours', null);
+  await launchApp({ account, path: 'notifications' });
+  await screen.findByLabelText(/^New, Holiday hours/);
+  await setOnline(false);
+  await press(/^New, Holiday hours/);
+  expect(screen.getByLabelText(/^Holiday hours/)).toBeOnTheScreen();
+  await setOnline(true);
+  await waitUntilRead(id);
+});
+
+test("pressing a scheduled tip marks the tip's inbox row read", async () => {
+  const { user } = await launchWithAlertsOn();
+  const { notification } = listScheduledTips().at(-1);
+  const id = await insertNotification(user.id, 'Tip', notification.data.path);
+  await act(async () => notificationCenter.pressNotification(notification));
+  await waitUntilRead(id);
 });
 
 test('a tip that the device scheduled opens offline', async () => {

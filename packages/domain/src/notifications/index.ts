@@ -70,6 +70,8 @@ export const DEFAULT_NOTIFICATION_PREFERENCES: NotificationPreferences = {
 
 export const REMINDER_TIME_FIELDS = { tip: 'tipMinute', path: 'studyMinute' } as const;
 
+export const subjectReadRequestSchema = z.object({ path: z.string().min(1).max(500) });
+
 export const pushTokenRequestSchema = z.object({ token: createSingleLineSchema(1, 1000) });
 
 /** What a push service carries. Its text is safe for a lock screen. */

@@ -2,7 +2,8 @@ import type { Notification } from '@steadykin/domain/notifications';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../i18n/error-text';
-import { Button, IconButton } from '../../ui/Button';
+import { useAppDispatch, useAppSelector } from '../../sync/store-types';
+import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
 import { useNavigator } from '../../ui/navigation';
@@ -12,38 +13,40 @@ import { useToast } from '../../ui/toast';
 import {
   useListNotificationsInfiniteQuery,
   useMarkAllNotificationsReadMutation,
-  useMarkNotificationReadMutation,
 } from './endpoints';
 import { NotificationRow } from './NotificationRow';
-import { useOpenNotification } from './use-open-notification';
+import { readWrite } from './read-write';
+import { useOpenSubject } from './use-open-notification';
 
 export function NotificationsScreen(): ReactElement {
   const { t } = useTranslation('notifications');
   const { navigate } = useNavigator();
   const showToast = useToast();
   const getErrorText = useErrorText();
-  const openNotification = useOpenNotification();
+  const dispatch = useAppDispatch();
+  const openSubject = useOpenSubject();
   const query = useListNotificationsInfiniteQuery();
-  const [markRead] = useMarkNotificationReadMutation();
   const [markAllRead, { isLoading: isMarkingAll }] = useMarkAllNotificationsReadMutation();
-  const items = query.currentData?.pages.flatMap(page => page.items) ?? [];
+  const unsentReadIds = useAppSelector(readWrite.selectEntries).map(
+    entry => entry.payload.notificationId
+  );
+  const items = (query.currentData?.pages.flatMap(page => page.items) ?? []).map(item =>
+    unsentReadIds.includes(item.id) ? { ...item, read: true } : item
+  );
 
   const openSettings = (): void => navigate('NotificationSettings');
   const reportFailure = ({ error }: { error?: unknown }): void => {
     if (error) showToast(getErrorText(error));
   };
   function openRow({ id, path, read }: Notification): void {
-    if (path) openNotification({ notificationId: read ? null : id, path });
-    else if (!read) void markRead(id).then(reportFailure);
+    if (!read) dispatch(readWrite.enqueue({ notificationId: id, path }));
+    if (path) openSubject(path);
   }
 
   return (
     <Screen
       title={t('title')}
       isScrollable={false}
-      headerAction={
-        <IconButton icon="cog-outline" label={t('settings.title')} onPress={openSettings} />
-      }
       footer={
         items.some(item => !item.read) && (
           <Button
@@ -64,6 +67,17 @@ export function NotificationsScreen(): ReactElement {
         )}
         pagination={query}
         onRefresh={query.refetch}
+        ListHeaderComponent={
+          items.length > 0 ? (
+            <Button
+              variant="text"
+              icon="cog-outline"
+              label={t('settings.title')}
+              onPress={openSettings}
+              style={{ alignSelf: 'flex-end' }}
+            />
+          ) : null
+        }
         ListEmptyComponent={
           <QueryView query={query}>
             {() => (

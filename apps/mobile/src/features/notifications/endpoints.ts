@@ -20,10 +20,6 @@ export const notificationsApi = api
         query: () => ({ url: '/notifications/summary' }),
         providesTags: ['Inbox'],
       }),
-      markNotificationRead: build.mutation<void, string>({
-        query: id => ({ method: 'post', url: `/notifications/${id}/read` }),
-        invalidatesTags: ['Inbox'],
-      }),
       markAllNotificationsRead: build.mutation<void, void>({
         query: () => ({ method: 'post', url: '/notifications/read-all' }),
         invalidatesTags: ['Inbox'],
@@ -78,7 +74,6 @@ export function saveNotificationPreferences(
 export const {
   useListNotificationsInfiniteQuery,
   useGetInboxSummaryQuery,
-  useMarkNotificationReadMutation,
   useMarkAllNotificationsReadMutation,
   useGetNotificationPreferencesQuery,
   useRegisterPushTokenMutation,

@@ -5,6 +5,7 @@ import type { AppFeature } from '../../ui/feature';
 import { NotificationEffects } from './NotificationEffects';
 import { NotificationSettingsScreen } from './NotificationSettingsScreen';
 import { NotificationsScreen } from './NotificationsScreen';
+import { readWrite } from './read-write';
 
 declare module '../../ui/navigation' {
   interface RouteParams {
@@ -29,6 +30,7 @@ export const notificationsFeature: AppFeature = {
       getComponent: () => NotificationSettingsScreen,
     },
   },
+  getOutboxHandlers: () => [readWrite],
   startListeners: cancelAlertsOnSignOut,
   SessionEffects: NotificationEffects,
 };

@@ -1,24 +1,29 @@
 import { useLinkTo } from '@react-navigation/native';
-import { useCallback } from 'react';
 import type { AlertPress } from '../../platform/notifications';
-import { useMarkNotificationReadMutation } from './endpoints';
+import { useAppDispatch } from '../../sync/store-types';
+import { readWrite } from './read-write';
 
 const INBOX_PATH = '/notifications';
 
-/** Returns a function that marks a notification read and opens its subject, or else the inbox. */
-export function useOpenNotification(): (press: AlertPress) => void {
+/** Returns a function that opens a notification's subject, or else the inbox. */
+export function useOpenSubject(): (path: string | null) => void {
   const linkTo = useLinkTo();
-  const [markRead] = useMarkNotificationReadMutation();
-  return useCallback(
-    ({ notificationId, path }) => {
-      if (notificationId) void markRead(notificationId);
-      try {
-        linkTo(path ? `/${path.replace(/^\//, '')}` : INBOX_PATH);
-      } catch {
-        // The path names a screen that this version of the app does not have.
-        linkTo(INBOX_PATH);
-      }
-    },
-    [linkTo, markRead]
-  );
+  return path => {
+    try {
+      linkTo(path ? `/${path.replace(/^\//, '')}` : INBOX_PATH);
+    } catch {
+      // The path names a screen that this version of the app does not have.
+      linkTo(INBOX_PATH);
+    }
+  };
+}
+
+/** Returns a function that marks a notification read and opens its subject. */
+export function useOpenNotification(): (press: AlertPress) => void {
+  const dispatch = useAppDispatch();
+  const openSubject = useOpenSubject();
+  return press => {
+    if (press.notificationId || press.path) dispatch(readWrite.enqueue(press));
+    openSubject(press.path);
+  };
 }

@@ -86,14 +86,16 @@ export async function markNotificationRead(
   signalInboxChange(context, ownerId);
 }
 
+/** With `subjectPath`, marks only the notifications that link to it. */
 export async function markAllNotificationsRead(
   context: ServerContext,
-  ownerId: string
+  ownerId: string,
+  subjectPath?: string
 ): Promise<void> {
   await context.db
     .update(notifications)
     .set(READ_STATE)
-    .where(and(eq(userId, ownerId), not(read)));
+    .where(and(eq(userId, ownerId), not(read), subjectPath ? eq(path, subjectPath) : undefined));
   signalInboxChange(context, ownerId);
 }
 

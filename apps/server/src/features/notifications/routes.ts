@@ -5,6 +5,7 @@ import {
   notificationPreferencesSchema,
   notificationSchema,
   pushTokenRequestSchema,
+  subjectReadRequestSchema,
 } from '@steadykin/domain/notifications';
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
@@ -48,6 +49,14 @@ export function createNotificationRoutes(context: ServerContext): Route[] {
       summary: 'Mark every notification read',
       access: 'member',
       handle: ({ user }) => markAllNotificationsRead(context, user.id),
+    }),
+    defineRoute({
+      method: 'post',
+      path: '/notifications/read-subject',
+      summary: 'Mark the notifications that link to one deep link path read',
+      access: 'member',
+      body: subjectReadRequestSchema,
+      handle: ({ user, body }) => markAllNotificationsRead(context, user.id, body.path),
     }),
     defineRoute({
       method: 'get',
