@@ -16,6 +16,7 @@ import { useToast } from '../../ui/toast';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { useOpenUrl } from '../../ui/use-open-url';
 import { newsApi, useGetNewsItemQuery } from './endpoints';
+import { Byline } from './NewsRow';
 
 function ArticleActions({ item }: { item: NewsItem }): ReactElement {
   const { t } = useTranslation('news');
@@ -51,9 +52,7 @@ function ArticleSummary({ item, onRetry }: { item: NewsItem; onRetry(): void }):
       <AppText variant="title" direction={getTextDirection(item.title)}>
         {item.title}
       </AppText>
-      <AppText variant="caption" color="muted">
-        {`${item.sourceName} · ${formatDate(item.publishedAt)}`}
-      </AppText>
+      <Byline sourceName={item.sourceName} dateText={formatDate(item.publishedAt)} />
       {item.summary ? (
         <AppText variant="bodyLarge" direction={getTextDirection(item.summary)}>
           {item.summary}

@@ -3,9 +3,29 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../i18n/format';
 import { AppText, getTextDirection } from '../../ui/AppText';
+import { Row } from '../../ui/layout';
 import { useNavigator } from '../../ui/navigation';
 import { SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+
+/** Separate texts, because in Arabic a date's leading number would join a Latin source name. */
+export function Byline({
+  sourceName,
+  dateText,
+}: {
+  sourceName: string;
+  dateText: string;
+}): ReactElement {
+  return (
+    <Row wraps gap="xs">
+      {[sourceName, '·', dateText].map((text, index) => (
+        <AppText key={index} variant="caption" color="muted">
+          {text}
+        </AppText>
+      ))}
+    </Row>
+  );
+}
 
 interface NewsRowProps {
   item: NewsItem;
@@ -16,10 +36,10 @@ interface NewsRowProps {
 export function NewsRow({ item, showsSummary }: NewsRowProps): ReactElement {
   const { navigate } = useNavigator();
   const { formatRelativeTime } = useFormatters();
-  const byline = `${item.sourceName} · ${formatRelativeTime(item.publishedAt)}`;
+  const dateText = formatRelativeTime(item.publishedAt);
   return (
     <Touchable
-      label={`${item.title}, ${byline}`}
+      label={`${item.title}, ${item.sourceName} · ${dateText}`}
       onPress={() => navigate('NewsItem', { id: item.id })}
       style={styles.row}
     >
@@ -35,9 +55,7 @@ export function NewsRow({ item, showsSummary }: NewsRowProps): ReactElement {
           {item.summary}
         </AppText>
       ) : null}
-      <AppText variant="caption" color="muted">
-        {byline}
-      </AppText>
+      <Byline sourceName={item.sourceName} dateText={dateText} />
     </Touchable>
   );
 }
