@@ -106,7 +106,8 @@ export function PaywallScreen(): ReactElement {
   const { formatPrice } = useFormatters();
   const showToast = useToast();
   const offersQuery = useListPlanOffersQuery();
-  const { data: status } = useGetPremiumStatusQuery();
+  const statusQuery = useGetPremiumStatusQuery();
+  const status = statusQuery.data;
   const [selectedPlan, setSelectedPlan] = useState<Plan>('yearly');
   const { activeAction, errorCode, purchasePlan, restorePurchase } = usePurchaseFlow(() => {
     showToast(t('unlocked'));
@@ -116,7 +117,8 @@ export function PaywallScreen(): ReactElement {
 
   const offers = offersQuery.data ?? [];
   const selectedOffer = offers.find(offer => offer.plan === selectedPlan) ?? offers[0];
-  const footer = billing && selectedOffer && !status?.isPremium && (
+  // While the status is unknown, the account may already be billed through another app store.
+  const footer = billing && selectedOffer && status?.isPremium === false && (
     <>
       {errorCode && (
         <Notice
@@ -146,7 +148,7 @@ export function PaywallScreen(): ReactElement {
       ) : (
         <>
           <Introduction />
-          <QueryView query={offersQuery}>
+          <QueryView<unknown> query={status ? offersQuery : statusQuery}>
             {() =>
               billing && selectedOffer ? (
                 <Column gap="sm">

@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { press, renderScreen } from '../../../../../../test/app/component';
 
+const routes = {
+  'GET /subscription': { isPremium: false, state: null, plan: null, expiresAt: null },
+};
+
 function createBilling(status: string) {
   return {
     getPlans: async () => [{ plan: 'monthly', priceMinor: 799, currency: 'USD' }],
@@ -10,8 +14,14 @@ function createBilling(status: string) {
 }
 
 test('without billing the Paywall says that plans are not on sale', async () => {
-  await renderScreen('premium');
+  await renderScreen('premium', { routes });
   await screen.findByText(/Plans are not on sale/);
+  expect(screen.queryByLabelText('Subscribe')).toBeNull();
+});
+
+test('nothing is sold while the subscription status is unknown', async () => {
+  await renderScreen('premium', { services: { billing: createBilling('purchased') } });
+  await screen.findByText("This didn't load");
   expect(screen.queryByLabelText('Subscribe')).toBeNull();
 });
 
@@ -19,7 +29,10 @@ test.each([
   ['declined', /turned down the payment/],
   ['timed_out', /took too long/],
 ])('a purchase that is %s shows an error and sends no receipt', async (status, message) => {
-  const { api } = await renderScreen('premium', { services: { billing: createBilling(status) } });
+  const { api } = await renderScreen('premium', {
+    routes,
+    services: { billing: createBilling(status) },
+  });
   await press('Subscribe');
   await screen.findByText(message);
   expect(api.requests.map(request => request.route)).not.toContain('POST /subscription');
