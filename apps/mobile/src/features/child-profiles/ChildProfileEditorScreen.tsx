@@ -19,7 +19,7 @@ import { FormTextField, useSchemaForm } from '../../ui/form';
 import { RowGroup } from '../../ui/ListRow';
 import { useRouteParams } from '../../ui/navigation';
 import { SelectRow } from '../../ui/OptionSheet';
-import { Skeleton } from '../../ui/QueryView';
+import { ErrorState, Skeleton } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { FieldError } from '../../ui/TextField';
 import { useCloseEditor } from '../../ui/use-close-editor';
@@ -141,16 +141,14 @@ function ChildProfileForm({ profile }: { profile: ChildProfile | undefined }): R
 export function ChildProfileEditorScreen(): ReactElement {
   const { t } = useTranslation(['child-profiles', 'common']);
   const id = useRouteParams<'ChildProfileEditor'>()?.id;
-  const { isLoading } = useChildProfilesStatus();
+  const { isLoading, error, refetch } = useChildProfilesStatus();
   const profile = useRetainedValue(useChildProfiles().find(candidate => candidate.id === id));
   if (profile || !id) return <ChildProfileForm profile={profile} />;
-  return (
-    <Screen title={t('editTitle')}>
-      {isLoading ? (
-        <Skeleton />
-      ) : (
-        <EmptyState icon="account-question-outline" title={t('common:errors.not_found')} />
-      )}
-    </Screen>
-  );
+
+  function renderMissingProfile(): ReactElement {
+    if (isLoading) return <Skeleton />;
+    if (error) return <ErrorState error={error} onRetry={refetch} />;
+    return <EmptyState icon="account-question-outline" title={t('common:errors.not_found')} />;
+  }
+  return <Screen title={t('editTitle')}>{renderMissingProfile()}</Screen>;
 }

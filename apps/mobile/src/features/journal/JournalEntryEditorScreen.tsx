@@ -17,7 +17,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { FormTextField, useSchemaForm } from '../../ui/form';
 import { RowGroup } from '../../ui/ListRow';
 import { useRouteParams } from '../../ui/navigation';
-import { Skeleton } from '../../ui/QueryView';
+import { ErrorState, Skeleton } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { FieldError } from '../../ui/TextField';
 import { useToast } from '../../ui/toast';
@@ -25,7 +25,6 @@ import { useCloseEditor } from '../../ui/use-close-editor';
 import { useFormDraft } from '../../ui/use-form-draft';
 import { useRetainedValue } from '../../ui/use-retained-value';
 import { ChildPicker } from '../child-profiles/ChildPicker';
-import { useChildProfilesStatus } from '../child-profiles/endpoints';
 import { useSelectedChild } from '../child-profiles/use-selected-child';
 import { ChipField } from './ChipField';
 import { createEntryFormSchema, type EntryFormValues } from './entry-form-schema';
@@ -183,20 +182,17 @@ function SavedEntryEditor({
   childId: string | undefined;
 }): ReactElement {
   const { t } = useTranslation(['journal', 'common']);
-  const profilesStatus = useChildProfilesStatus();
   const [child] = useSelectedChild(childId);
-  const { entries, isLoading } = useJournal(child?.id);
+  const { entries, isLoading, error, refetch } = useJournal(child?.id);
   const entry = useRetainedValue(entries.find(candidate => candidate.id === id));
   if (entry) return <JournalEntryForm entry={entry} />;
-  return (
-    <Screen title={t('editor.editTitle')}>
-      {isLoading || profilesStatus.isLoading ? (
-        <Skeleton />
-      ) : (
-        <EmptyState icon="notebook-outline" title={t('common:errors.not_found')} />
-      )}
-    </Screen>
-  );
+
+  function renderMissingEntry(): ReactElement {
+    if (isLoading) return <Skeleton />;
+    if (error) return <ErrorState error={error} onRetry={refetch} />;
+    return <EmptyState icon="notebook-outline" title={t('common:errors.not_found')} />;
+  }
+  return <Screen title={t('editor.editTitle')}>{renderMissingEntry()}</Screen>;
 }
 
 export function JournalEntryEditorScreen(): ReactElement {

@@ -22,7 +22,7 @@ import { ErrorState, Skeleton } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { ChildPicker } from '../child-profiles/ChildPicker';
-import { childProfileWriter, useChildProfilesStatus } from '../child-profiles/endpoints';
+import { childProfileWriter } from '../child-profiles/endpoints';
 import { useSelectedChild } from '../child-profiles/use-selected-child';
 import { getCurrentLocalDate } from './journal-entry';
 import { createPatternCharts } from './journal-text';
@@ -40,7 +40,6 @@ export function JournalPatternsScreen(): ReactElement {
   const language = useLanguage();
   const dispatch = useAppDispatch();
   const { navigate } = useNavigator();
-  const profilesStatus = useChildProfilesStatus();
   const [child, selectChild] = useSelectedChild(useRouteParams<'JournalPatterns'>()?.childId);
   const [weekCount, setWeekCount] = useState<number>(PERIODS[0].weekCount);
   const [chosenKind, setChosenKind] = useState<JournalKind>();
@@ -53,9 +52,7 @@ export function JournalPatternsScreen(): ReactElement {
   const patterns = computeJournalPatterns(entries, kind, range);
 
   function renderCharts(): ReactElement {
-    if (isLoading || profilesStatus.isLoading) return <Skeleton />;
-    if (profilesStatus.error)
-      return <ErrorState error={profilesStatus.error} onRetry={profilesStatus.refetch} />;
+    if (isLoading) return <Skeleton />;
     if (error) return <ErrorState error={error} onRetry={refetch} />;
     if (!patterns.hasEnoughEntries) {
       return (

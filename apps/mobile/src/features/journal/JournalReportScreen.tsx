@@ -17,11 +17,10 @@ import { Row, Section } from '../../ui/layout';
 import { ChoiceRow, RowGroup } from '../../ui/ListRow';
 import { useRouteParams } from '../../ui/navigation';
 import { Notice } from '../../ui/Notice';
-import { Skeleton } from '../../ui/QueryView';
+import { ErrorState, Skeleton } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { FieldError } from '../../ui/TextField';
 import { ChildPicker } from '../child-profiles/ChildPicker';
-import { useChildProfilesStatus } from '../child-profiles/endpoints';
 import { PrintActions } from '../child-profiles/PrintActions';
 import { useSelectedChild } from '../child-profiles/use-selected-child';
 import { getCurrentLocalDate, KIND_STYLES } from './journal-entry';
@@ -42,7 +41,6 @@ function findRangeError({
 export function JournalReportScreen(): ReactElement {
   const { t } = useTranslation('journal');
   const language = useLanguage();
-  const profilesStatus = useChildProfilesStatus();
   const [child, selectChild] = useSelectedChild(useRouteParams<'JournalReport'>()?.childId);
   const [range, setRange] = useState(() =>
     createRangeOfWeeks(getCurrentLocalDate(), DEFAULT_WEEK_COUNT)
@@ -50,7 +48,7 @@ export function JournalReportScreen(): ReactElement {
   const [includesNotes, setIncludesNotes] = useState(true);
   const rangeError = findRangeError(range);
   const journal = useJournal(child?.id, rangeError ? undefined : range.fromDate);
-  const isLoading = journal.isLoading || profilesStatus.isLoading;
+  const { isLoading } = journal;
   const entries = journal.entries
     .filter(entry => isDateInRange(getEntryDate(entry), range))
     .reverse();
@@ -64,6 +62,7 @@ export function JournalReportScreen(): ReactElement {
 
   function renderCounts(): ReactElement {
     if (isLoading) return <Skeleton cardCount={1} />;
+    if (journal.error) return <ErrorState error={journal.error} onRetry={journal.refetch} />;
     if (entries.length === 0) return <AppText color="muted">{t('report.noEntries')}</AppText>;
     return (
       <Row wraps>

@@ -10,7 +10,6 @@ import { useNavigator } from '../../ui/navigation';
 import { ErrorState, Skeleton } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { ChildPicker } from '../child-profiles/ChildPicker';
-import { useChildProfilesStatus } from '../child-profiles/endpoints';
 import { RejectedWrites } from '../child-profiles/RejectedWrites';
 import { useSelectedChild } from '../child-profiles/use-selected-child';
 import { journalWriter } from './endpoints';
@@ -21,7 +20,6 @@ import { useJournal } from './use-journal';
 export function JournalScreen(): ReactElement {
   const { t } = useTranslation('journal');
   const { navigate } = useNavigator();
-  const profilesStatus = useChildProfilesStatus();
   const [child, selectChild] = useSelectedChild(undefined);
   const journal = useJournal(child?.id);
   const rows = journal.entries.map((entry, index, entries) => {
@@ -30,9 +28,7 @@ export function JournalScreen(): ReactElement {
   });
 
   function renderEmptyList(): ReactElement {
-    if (profilesStatus.isLoading || journal.isLoading) return <Skeleton cardCount={2} />;
-    if (profilesStatus.error)
-      return <ErrorState error={profilesStatus.error} onRetry={profilesStatus.refetch} />;
+    if (journal.isLoading) return <Skeleton cardCount={2} />;
     if (journal.error) return <ErrorState error={journal.error} onRetry={journal.refetch} />;
     return <EmptyState icon="notebook-outline" title={t('empty.title')} text={t('empty.text')} />;
   }
@@ -44,7 +40,7 @@ export function JournalScreen(): ReactElement {
         keyExtractor={({ entry }) => entry.id}
         renderItem={({ item }) => <JournalEntryRow {...item} />}
         pagination={journal.pagination}
-        onRefresh={() => Promise.all([profilesStatus.refetch(), journal.refetch()])}
+        onRefresh={journal.refetch}
         ListEmptyComponent={renderEmptyList()}
         ListHeaderComponent={
           <Column>

@@ -3,7 +3,7 @@ import { getEntryDate, type JournalEntry } from '@steadykin/domain/journal';
 import { useEffect, useMemo } from 'react';
 import { selectIsOnline } from '../../sync/connection';
 import { useAppSelector } from '../../sync/store-types';
-import { selectSyncedProfiles } from '../child-profiles/endpoints';
+import { selectSyncedProfiles, useChildProfilesStatus } from '../child-profiles/endpoints';
 import { applyWrites, listWrites } from '../child-profiles/record-writes';
 import { journalApi, journalWriter } from './endpoints';
 import { UNASSIGNED_CHILD_ID } from './unassigned-entries-slice';
@@ -34,6 +34,7 @@ function compareNewestFirst(left: JournalEntry, right: JournalEntry): number {
 /** With `fromDate`, loads older pages until every entry since that date is present. */
 export function useJournal(childId: string | undefined, fromDate?: string): Journal {
   const isOnline = useAppSelector(selectIsOnline);
+  const profilesStatus = useChildProfilesStatus();
   const unsentEntries = useAppSelector(journalWriter.selectEntries);
   const unassignedEntries = useAppSelector(state => state.unassignedJournalEntries);
   const syncedChildId = useAppSelector(selectSyncedProfiles)?.find(({ id }) => id === childId)?.id;
@@ -64,9 +65,9 @@ export function useJournal(childId: string | undefined, fromDate?: string): Jour
   return {
     entries,
     isComplete,
-    isLoading: !isComplete && canFetch,
-    error: isFirstPageMissing ? query.error : undefined,
+    isLoading: profilesStatus.isLoading || (!isComplete && canFetch),
+    error: profilesStatus.error ?? (isFirstPageMissing ? query.error : undefined),
     pagination: query,
-    refetch: () => syncedChildId && query.refetch(),
+    refetch: () => Promise.all([profilesStatus.refetch(), syncedChildId && query.refetch()]),
   };
 }

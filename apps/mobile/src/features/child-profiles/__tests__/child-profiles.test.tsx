@@ -1,6 +1,6 @@
 import { childProfileInputSchema } from '@steadykin/domain/child-profiles';
 import { screen, waitFor } from '@testing-library/react-native';
-import { press, renderScreen } from '../../../../../../test/app/component';
+import { closeApp, press, renderScreen, typeText } from '../../../../../../test/app/component';
 
 const PROFILE = { id: 'child', ...childProfileInputSchema.parse({ nickname: 'Mia' }) };
 
@@ -30,4 +30,12 @@ test('a deleted profile disappears before the server is reached', async () => {
   await press('Delete this profile');
   await press('Delete');
   expect(await screen.findByText('Tell us about your child')).toBeOnTheScreen();
+});
+
+test('an unsaved profile is restored after a restart', async () => {
+  await renderScreen('children/edit');
+  await typeText('Nickname', 'Leo');
+  await closeApp();
+  await renderScreen('children/edit');
+  expect(await screen.findByLabelText('Nickname')).toHaveDisplayValue('Leo');
 });
