@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Documents } from '@steadykin/mobile/src/platform/documents';
 import { screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
-import { createAccount, launchApp, press, typeText } from '../app/e2e';
+import { createAccount, launchApp, press, restartApp, typeText } from '../app/e2e';
 
 async function launchAsStaff(path: string, documents?: Documents) {
   const account = await createAccount({ isStaff: true });
@@ -149,4 +149,11 @@ test('a video over 2 GB is refused without an upload', async () => {
 test('a member who opens an admin link stays outside Admin', async () => {
   await launchApp({ account: await createAccount(), path: 'admin/feedback' });
   expect(screen.queryByText('Handled')).toBeNull();
+});
+
+test('an unpublished record survives a restart', async () => {
+  await launchAsStaff('admin/new/flashcards');
+  await typeText('Front', 'Half written');
+  await restartApp('admin/new/flashcards');
+  expect(await screen.findByDisplayValue('Half written')).toBeOnTheScreen();
 });

@@ -28,7 +28,18 @@ export type ImportRequest = z.infer<typeof importRequestSchema>;
 
 const rowProblemSchema = z.object({
   column: z.string().optional(),
-  code: z.enum(['required', 'invalid', 'too_long', 'too_short', 'repeated', 'unreadable', 'other']),
+  code: z.enum([
+    'required',
+    'invalid',
+    'invalid_date',
+    'too_long',
+    'too_short',
+    'repeated',
+    'unreadable',
+    'other',
+  ]),
+  /** The start of the rejected cell. */
+  value: z.string().optional(),
   /** The importer's own description, for the code `other`. */
   detail: z.string().optional(),
 });

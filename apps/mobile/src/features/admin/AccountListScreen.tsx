@@ -14,8 +14,7 @@ import { RowGroup } from '../../ui/ListRow';
 import { ErrorNotice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
-import { SearchField } from '../../ui/TextField';
-import { useDebouncedValue } from '../../ui/use-debounced-value';
+import { DebouncedSearchField } from '../../ui/DebouncedSearchField';
 import { useGrantPremiumMutation, useListAdminAccountsInfiniteQuery } from './endpoints';
 import { PagedList } from './PagedList';
 import { useSuspensionToggle } from './use-suspension';
@@ -117,14 +116,14 @@ function AccountCard({
 
 export function AccountListScreen(): ReactElement {
   const { t } = useTranslation(['admin', 'common']);
-  const [text, setText] = useState('');
+  const [searchText, setSearchText] = useState('');
   const [state, setState] = useState<'granted' | 'suspended'>('granted');
   const [accountToGrant, setAccountToGrant] = useState<AdminAccount>();
-  const address = useDebouncedValue(text.trim()) || undefined;
+  const address = searchText || undefined;
   const query = useListAdminAccountsInfiniteQuery({ address, state });
   const controls = (
     <>
-      <SearchField label={t('accounts.search')} value={text} onChangeText={setText} />
+      <DebouncedSearchField label={t('accounts.search')} onSearch={setSearchText} />
       {!address && (
         <ChipBar>
           {(['granted', 'suspended'] as const).map(value => (

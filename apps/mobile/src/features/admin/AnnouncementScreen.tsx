@@ -11,6 +11,7 @@ import { ErrorNotice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useToast } from '../../ui/toast';
 import { useCloseEditor } from '../../ui/use-close-editor';
+import { useFormDraft } from '../../ui/use-form-draft';
 import { useSendAnnouncementMutation } from './endpoints';
 import { isBlank } from './form/fields';
 import { ProblemSummary, SchemaFields } from './form/SchemaFields';
@@ -24,6 +25,7 @@ export function AnnouncementScreen(): ReactElement {
   const [id] = useState(createId);
   const [sendAnnouncement, { error, isLoading }] = useSendAnnouncementMutation();
   const draftForm = useDraftForm('announcement', announcementSchema, { roles: [...ROLES] });
+  useFormDraft('admin/announcement', draftForm.form);
   const closeEditor = useCloseEditor(!isBlank([draftForm.draft.title, draftForm.draft.body]));
 
   async function confirmAndSend(values: RecordValues): Promise<void> {

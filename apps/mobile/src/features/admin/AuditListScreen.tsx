@@ -36,10 +36,14 @@ function AuditCard({
           {title}
         </AppText>
       ) : null}
-      <AppText
-        variant="caption"
-        color="muted"
-      >{`${actorName ?? t('audit.deletedAccount')} · ${formatDateTime(createdAt)}`}</AppText>
+      <Row isSpaced wraps>
+        <AppText variant="caption" color="muted">
+          {actorName ?? t('audit.deletedAccount')}
+        </AppText>
+        <AppText variant="caption" color="muted">
+          {formatDateTime(createdAt)}
+        </AppText>
+      </Row>
     </Card>
   );
 }

@@ -7,7 +7,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/format';
-import { AppText } from '../../ui/AppText';
+import { AppText, getTextDirection } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Chip, Tag } from '../../ui/Chip';
@@ -69,6 +69,7 @@ function OrderCard({ order, onShip }: { order: Order; onShip(): void }): ReactEl
   const [cancelOrder, { isLoading }] = useCancelAdminOrderMutation();
   const { id, state, shippingAddressText, trackingNumber } = order;
   const title = t('orders.number', { number: order.orderNumber });
+  const addressText = shippingAddressText ?? t('audit.deletedAccount');
 
   async function confirmCancellation(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -98,8 +99,8 @@ function OrderCard({ order, onShip }: { order: Order; onShip(): void }): ReactEl
       <Divider />
       <Row align="flex-start">
         <Icon name="map-marker-outline" size={20} color="muted" />
-        <AppText selectable variant="caption">
-          {shippingAddressText ?? t('audit.deletedAccount')}
+        <AppText selectable variant="caption" direction={getTextDirection(addressText)}>
+          {addressText}
         </AppText>
       </Row>
       {trackingNumber ? (

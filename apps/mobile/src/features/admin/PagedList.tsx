@@ -3,14 +3,13 @@ import type { RecordSort } from '@steadykin/domain/admin';
 import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipBar } from '../../ui/Chip';
+import { DebouncedSearchField } from '../../ui/DebouncedSearchField';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { OptionSheet, type Option } from '../../ui/OptionSheet';
 import { QueryView, type QueryResult } from '../../ui/QueryView';
-import { SearchField } from '../../ui/TextField';
 import { SPACING } from '../../ui/tokens';
-import { useDebouncedValue } from '../../ui/use-debounced-value';
 
 interface PagedListProps<Item> {
   query: QueryResult<{ pages: Page<Item>[] }> &
@@ -76,10 +75,10 @@ export function useListFilters<Sort extends RecordSort>(
   sorts: readonly [Sort, ...Sort[]]
 ): ListFilters<Sort> {
   const { t } = useTranslation('admin');
-  const [text, setText] = useState('');
+  const [searchText, setSearchText] = useState('');
   const [sort, setSort] = useState(sorts[0]);
   const [isSorting, setIsSorting] = useState(false);
-  const q = useDebouncedValue(text.trim()) || undefined;
+  const q = searchText || undefined;
   const getSortLabel = (value: RecordSort): string => t(`sorts.${value}`);
   const options: Option<Sort>[] = sorts.map(value => ({ value, label: getSortLabel(value) }));
   return {
@@ -87,7 +86,7 @@ export function useListFilters<Sort extends RecordSort>(
     sort,
     renderControls: (searchLabel, chips) => (
       <>
-        <SearchField label={searchLabel} value={text} onChangeText={setText} />
+        <DebouncedSearchField label={searchLabel} onSearch={setSearchText} />
         <ChipBar>
           <Chip label={getSortLabel(sort)} icon="sort" hasMenu onPress={() => setIsSorting(true)} />
           {chips}

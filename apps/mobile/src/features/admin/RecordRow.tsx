@@ -96,7 +96,12 @@ export function RecordRow({
           <AppText variant="bodyStrong" numberOfLines={2} direction={getTextDirection(title)}>
             {title}
           </AppText>
-          <AppText variant="caption" color="muted" numberOfLines={2}>
+          <AppText
+            variant="caption"
+            color="muted"
+            numberOfLines={2}
+            direction={details.body || details.addressText ? getTextDirection(caption) : undefined}
+          >
             {caption}
           </AppText>
           {tags.length > 0 && (

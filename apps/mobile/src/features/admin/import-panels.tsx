@@ -41,7 +41,7 @@ export function ImportCounts({ report }: { report: ImportReport }): ReactElement
         <Card
           key={name}
           tone={report[name] > 0 ? COUNT_TONES[name] : undefined}
-          style={{ flexGrow: 1, flexBasis: 150, padding: SPACING.md }}
+          style={{ flexGrow: 1, flexBasis: 136, padding: SPACING.md }}
         >
           <Row accessible align="baseline" wraps>
             <AppText variant="title" role="none">
@@ -115,11 +115,11 @@ export function RowReportCard({ row }: { row: RowReport }): ReactElement {
         </AppText>
       ) : null}
       <Column gap="none">
-        {problems.map(({ column, code, detail }, index) => (
+        {problems.map(({ column, code, value, detail }, index) => (
           <AppText key={index} variant="caption" color={isSkipped ? 'urgent' : 'pending'}>
             {code === 'other'
               ? detail
-              : t(`rowProblems.${code}`, { column: column && getColumnLabel(t, column) })}
+              : t(`rowProblems.${code}`, { column: column && getColumnLabel(t, column), value })}
           </AppText>
         ))}
       </Column>

@@ -15,6 +15,7 @@ import { createId } from '../../platform/ids';
 import { toApiFailure } from '../../sync/http';
 import { useToast } from '../../ui/toast';
 import { useCloseEditor } from '../../ui/use-close-editor';
+import { useFormDraft } from '../../ui/use-form-draft';
 import {
   useCreateAdminRecordMutation,
   useLazyGetAdminRecordQuery,
@@ -63,6 +64,10 @@ export function useRecordEditor(type: RecordType, record: AdminRecord | undefine
     { ...record?.mediaUrls, ...base?.mediaUrls }
   );
   const { form, fields, values } = draftForm;
+  // The version in the key, and the omitted stock, keep a restored draft from undoing later changes.
+  useFormDraft(`admin/${type}/${base ? `${id}/${base.version}` : 'new'}`, form, {
+    omittedField: base ? 'stock' : undefined,
+  });
   const [initialValues] = useState(values);
   const hasChanges = !isSameValue(
     values,

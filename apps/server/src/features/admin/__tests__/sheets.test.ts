@@ -3,7 +3,7 @@ import ExcelJS from 'exceljs';
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 import { useTestServer, type TestUser } from '../../../../../../test/server/test-server';
-import { escapeFormula, unescapeFormula } from '../sheets/cells';
+import { escapeFormula, parseOptionIndex, unescapeFormula } from '../sheets/cells';
 import { createRecord, QUESTION, uploadFile } from './fixtures';
 
 const server = useTestServer();
@@ -179,4 +179,32 @@ test('a provider list is located by postcode', async () => {
 
 test('an empty file is refused', async () => {
   expect((await importSheet('tips', '\n')).error.code).toBe('invalid_spreadsheet');
+});
+
+test('a date with two readings follows the order that another row proves', async () => {
+  await importSheet('tips', 'Tip,Date\nDay or month first,4/2/2031\nMonth first,3/14/2031');
+  expect(await exportSheet('tips')).toContain('"Day or month first","all","2031-04-02"');
+});
+
+test('a date with two readings is skipped when no row proves an order', async () => {
+  expect((await importSheet('tips', 'Tip,Date\nUnproven,4/2/2031')).rows).toMatchObject([
+    { problems: [{ column: 'date', code: 'invalid_date', value: '4/2/2031' }] },
+  ]);
+});
+
+test('an audience can be written as the app names it', async () => {
+  await importSheet('tips', 'Tip,Audience\nPlural audience,Specialists');
+  expect(await exportSheet('tips')).toContain('"Plural audience","specialist"');
+});
+
+test('the correct answer can be given by its text', () => {
+  expect(parseOptionIndex('latency', QUESTION.options)).toBe(2);
+});
+
+test("a number that is one option's index and another's text is not converted", () => {
+  expect(parseOptionIndex('2', ['2', '4', '6', '8'])).toBe('2');
+});
+
+test.each(['c.', 'Ｃ'])('the correct answer %s is option C', cell => {
+  expect(parseOptionIndex(cell, QUESTION.options)).toBe(2);
 });

@@ -11,11 +11,17 @@ import { inArray, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Database } from '../../../platform/database/connection';
 import { createTitleSortKey } from '../../../platform/database/title-indexes';
-import { cleanCell, readTable, type TableRecord } from '../../../platform/spreadsheet';
+import {
+  cleanCell,
+  readTable,
+  type TableLayout,
+  type TableRecord,
+} from '../../../platform/spreadsheet';
 import { findRows, selectValues } from '../record-rows';
 import { RECORD_STORES } from '../record-stores';
 import { saveChanges } from '../record-writes';
 import { escapeFormula, unescapeFormula } from './cells';
+import { detectDateOrder, normalizeDate, type DateOrder } from './dates';
 import {
   addRowReport,
   addSampleTitle,
@@ -25,6 +31,7 @@ import {
 import { formatCells, getColumnPath, parseCells, SHEET_COLUMNS, type SheetCells } from './layouts';
 
 const BATCH_SIZE = 500;
+const MAX_QUOTED_VALUE_LENGTH = 40;
 const TITLE_COLUMNS: Record<SheetType, string> = {
   tips: 'text',
   flashcards: 'front',
@@ -68,7 +75,8 @@ function describeIssue(type: SheetType, cells: SheetCells, issue: z.core.$ZodIss
   if (column && !cells[column]) return { column, code: 'required' };
   if (issue.code === 'too_big' && issue.origin === 'string') return { column, code: 'too_long' };
   if (issue.code === 'too_small' && issue.origin === 'string') return { column, code: 'too_short' };
-  return { column, code: 'invalid' };
+  const value = column && cells[column]?.slice(0, MAX_QUOTED_VALUE_LENGTH);
+  return { column, code: column === 'date' ? 'invalid_date' : 'invalid', value };
 }
 
 /** Loads the records that the batch names by id, or might repeat. */
@@ -136,6 +144,20 @@ async function importBatch(run: ImportRun, batch: SheetRecord[]): Promise<void> 
   if (!isDryRun && newRows.length > 0) await db.insert(RECORD_STORES[type].table).values(newRows);
 }
 
+/** Returns undefined when no date in the sheet proves an order, or when two dates disagree. */
+async function readDateOrder(
+  path: string,
+  layout: TableLayout<string>
+): Promise<DateOrder | undefined> {
+  if (!('date' in layout.aliases)) return undefined;
+  const orders = new Set<DateOrder>();
+  for await (const { values } of readTable(path, layout)) {
+    const order = detectDateOrder(values.date ?? '');
+    if (order) orders.add(order);
+  }
+  return orders.size === 1 ? [...orders][0] : undefined;
+}
+
 /** A row with the id of a record updates it. Any other row is added, unless an equal record exists. */
 export async function importRecords(
   db: Database,
@@ -156,8 +178,11 @@ export async function importRecords(
   const aliases = Object.fromEntries(
     Object.entries(headerByColumn).map(([name, header]) => [name, [header]])
   );
+  const layout = { aliases, requiredColumns: Object.keys(aliases) };
+  const dateOrder = await readDateOrder(path, layout);
   const batch: SheetRecord[] = [];
-  for await (const record of readTable(path, { aliases, requiredColumns: Object.keys(aliases) })) {
+  for await (const record of readTable(path, layout)) {
+    record.values.date &&= normalizeDate(record.values.date, dateOrder);
     if (batch.push(record) === BATCH_SIZE) await importBatch(run, batch.splice(0));
   }
   await importBatch(run, batch);

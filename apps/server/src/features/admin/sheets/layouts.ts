@@ -1,6 +1,13 @@
 import { LANGUAGES } from '@steadykin/domain';
 import type { RecordValues, SheetType } from '@steadykin/domain/admin';
-import { parseBoolean, parseKeyword, parseNumber, parseOptionIndex } from './cells';
+import {
+  normalizeTypedValue,
+  OPTION_LETTERS,
+  parseBoolean,
+  parseKeyword,
+  parseNumber,
+  parseOptionIndex,
+} from './cells';
 
 export interface SheetColumn {
   name: string;
@@ -9,21 +16,36 @@ export interface SheetColumn {
   aliases?: string[];
   isRequired?: boolean;
   /** Receives '' for an empty cell. A result of undefined leaves the value unset. */
-  parse?(cell: string): unknown;
+  parse?(cell: string, cells: SheetCells): unknown;
   format?(value: unknown): string;
 }
 
 export type SheetCells = Record<string, string>;
 
-const OPTION_LETTERS = ['A', 'B', 'C', 'D'];
+const LANGUAGE_HEADERS = {
+  es: ['spanish', 'español'],
+  pt: ['portuguese', 'português'],
+  fr: ['french', 'français'],
+  ar: ['arabic', 'العربية'],
+  zh: ['chinese', '简体中文'],
+};
 
 const parseOptionalText = (cell: string): string | undefined => cell || undefined;
 
+/** Also accepts the plural, which is how the app names an audience. */
+function parseAudience(cell: string): string {
+  const keyword = parseKeyword(cell);
+  return ['', 'everyone'].includes(keyword) ? 'all' : keyword.replace(/s$/, '');
+}
+
 const TASK_CODE_COLUMN: SheetColumn = {
   name: 'taskCode',
-  aliases: ['task', 'code'],
+  aliases: ['task', 'exam task', 'code'],
   isRequired: true,
-  parse: cell => cell.toUpperCase().replace(/^([A-Z])[-. ]?0?(\d+)$/, '$1.$2'),
+  parse: cell =>
+    normalizeTypedValue(cell)
+      .toUpperCase()
+      .replace(/^([A-Z])[-. ]?0?(\d+)$/, '$1.$2'),
 };
 
 export const SHEET_COLUMNS: Record<SheetType, SheetColumn[]> = {
@@ -34,12 +56,12 @@ export const SHEET_COLUMNS: Record<SheetType, SheetColumn[]> = {
       aliases: ['text en', 'tip', 'english'],
       isRequired: true,
     },
-    { name: 'audience', parse: cell => parseKeyword(cell) || 'all' },
+    { name: 'audience', parse: parseAudience },
     { name: 'date', parse: cell => cell || null },
     ...LANGUAGES.filter(language => language !== 'en').map(language => ({
       name: `text_${language}`,
       path: ['text', language],
-      aliases: [language],
+      aliases: [language, ...LANGUAGE_HEADERS[language]],
       parse: parseOptionalText,
     })),
   ],
@@ -62,7 +84,11 @@ export const SHEET_COLUMNS: Record<SheetType, SheetColumn[]> = {
       path: ['correctIndex'],
       aliases: ['correct answer', 'answer', 'key'],
       isRequired: true,
-      parse: parseOptionIndex,
+      parse: (cell, cells) =>
+        parseOptionIndex(
+          cell,
+          OPTION_LETTERS.map(letter => cells[`option_${letter}`] ?? '')
+        ),
       format: index => OPTION_LETTERS[Number(index)] ?? '',
     },
     ...OPTION_LETTERS.map((letter, index) => ({
@@ -71,7 +97,11 @@ export const SHEET_COLUMNS: Record<SheetType, SheetColumn[]> = {
       aliases: [`rationale ${letter}`, `explanation ${index + 1}`],
       isRequired: true,
     })),
-    { name: 'pool', aliases: ['mode'], parse: cell => parseKeyword(cell) || 'practice' },
+    {
+      name: 'pool',
+      aliases: ['mode'],
+      parse: cell => parseKeyword(cell).replace(/_exam$/, '') || 'practice',
+    },
     { name: 'premium', parse: parseBoolean },
     { name: 'xLabel', path: ['graph', 'xLabel'], parse: parseOptionalText },
     { name: 'yLabel', path: ['graph', 'yLabel'], parse: parseOptionalText },
@@ -119,7 +149,7 @@ export function parseCells(type: SheetType, cells: SheetCells): RecordValues {
   const values: RecordValues = {};
   for (const column of SHEET_COLUMNS[type]) {
     const cell = cells[column.name] ?? '';
-    const value = column.parse ? column.parse(cell) : cell;
+    const value = column.parse ? column.parse(cell, cells) : cell;
     if (value === undefined) continue;
     const [field = column.name, childKey] = getColumnPath(column);
     if (childKey === undefined) values[field] = value;
