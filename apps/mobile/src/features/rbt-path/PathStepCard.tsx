@@ -56,7 +56,7 @@ export function PathStepCard({
           onPress={onToggleExpanded}
           style={styles.title}
         >
-          <Column gap="none" grows>
+          <Column gap="none" align="flex-start" grows>
             <AppText variant="caption" color="muted">
               {caption}
             </AppText>

@@ -1,8 +1,8 @@
 import type { Page } from '@steadykin/domain';
 import type { PathStep } from '@steadykin/domain/rbt-path';
 import { api } from '../../sync/api';
-import { ignoreNotFound } from '../../sync/ignore-not-found';
-import { defineOutboxWrite } from '../../sync/outbox';
+import { applyCacheUpdate } from '../../sync/apply-cache-update';
+import { defineOutboxWrite, ignoreNotFound } from '../../sync/outbox';
 
 const pathApi = api.enhanceEndpoints({ addTagTypes: ['PathSteps'] }).injectEndpoints({
   endpoints: build => ({
@@ -28,19 +28,16 @@ export function applyStepChange(steps: PathStep[], { stepId, doneAt }: StepChang
 export const stepProgressWrite = defineOutboxWrite<StepChange, unknown>({
   kind: 'path_step_progress',
   send: ({ stepId, doneAt }, sendRequest) =>
-    ignoreNotFound(
-      sendRequest({
-        method: 'put',
-        url: `/path-steps/${stepId}/progress`,
-        data: { isDone: doneAt !== null },
-      })
-    ),
-  onSent(change, _result, { dispatch }) {
-    dispatch(
-      pathApi.util.updateQueryData('listPathSteps', undefined, steps =>
-        applyStepChange(steps, change)
-      )
+    sendRequest({
+      method: 'put',
+      url: `/path-steps/${stepId}/progress`,
+      data: { isDone: doneAt !== null },
+    }).catch(ignoreNotFound),
+  onSent(change, _result, store) {
+    const patchSteps = pathApi.util.updateQueryData('listPathSteps', undefined, steps =>
+      applyStepChange(steps, change)
     );
-    dispatch(pathApi.util.invalidateTags(['PathSteps', 'Home']));
+    applyCacheUpdate(store, ['listPathSteps'], () => store.dispatch(patchSteps));
+    store.dispatch(pathApi.util.invalidateTags(['PathSteps', 'Home']));
   },
 });

@@ -13,7 +13,7 @@ import { ListRow, RowGroup } from '../../ui/ListRow';
 import { useNavigator } from '../../ui/navigation';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { useOpenAttempts, useStartAttempt } from './exam-session';
+import { useOpenMockId, useStartAttempt } from './exam-session';
 import { PremiumNotice } from './parts';
 import { useStudyProgress } from './use-study-progress';
 
@@ -23,9 +23,7 @@ export function MockExamScreen(): ReactElement {
   const { replace } = useNavigator();
   const { startAttempt, isStarting } = useStartAttempt();
   const progress = useStudyProgress().currentData;
-  const openMockId =
-    useOpenAttempts().find(({ attempt }) => attempt.mode === 'mock')?.attempt.id ??
-    progress?.openMockId;
+  const openMockId = useOpenMockId(progress);
   const hasRepeats =
     progress !== undefined && !openMockId && progress.unseenMockQuestionCount < MOCK_QUESTION_COUNT;
 

@@ -8,6 +8,7 @@ import { Button, IconButton } from '../../ui/Button';
 import { useConfirm } from '../../ui/confirm';
 import { EmptyState } from '../../ui/EmptyState';
 import { Row } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Screen } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
@@ -22,18 +23,31 @@ import { examSessionChanged, type ExamSession } from './slices';
 const EXPIRY_POLL_INTERVAL_MS = 2000;
 
 /** The device never ends an attempt on its own clock: it waits for the server to expire it. */
-function TimeUpState({ attemptId }: { attemptId: string }): ReactElement {
+function TimeUpState({
+  attemptId,
+  onContinue,
+}: {
+  attemptId: string;
+  onContinue(): void;
+}): ReactElement {
   const { t } = useTranslation('rbt-study');
   const isOnline = useAppSelector(selectIsOnline);
   studyApi.endpoints.getExam.useQuerySubscription(attemptId, {
     pollingInterval: isOnline ? EXPIRY_POLL_INTERVAL_MS : 0,
   });
   return (
-    <EmptyState
-      icon="timer-sand-complete"
-      title={t('mock.timeUp')}
-      text={t(isOnline ? 'result.scoring' : 'result.waiting')}
-    />
+    <>
+      <EmptyState
+        icon="timer-sand-complete"
+        title={t('mock.timeUp')}
+        text={t(isOnline ? 'result.scoring' : 'result.waiting')}
+      />
+      {!isOnline && (
+        <Notice icon="clock-alert-outline" text={t('mock.clockChanged')}>
+          <Button variant="outlined" label={t('mock.keepGoing')} onPress={onContinue} />
+        </Notice>
+      )}
+    </>
   );
 }
 
@@ -47,7 +61,11 @@ export function MockRunner({
   const { t } = useTranslation(['rbt-study', 'common']);
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const [isTimeUp, setIsTimeUp] = useState(false);
+  const isOnline = useAppSelector(selectIsOnline);
+  const [isTimerAtZero, setIsTimerAtZero] = useState(false);
+  // Offline, a phone clock set ahead cannot be told from a real expiry. The server decides later.
+  const [isContinuingOffline, setIsContinuingOffline] = useState(false);
+  const isTimeUp = isTimerAtZero && (isOnline || !isContinuingOffline);
   const [isGridOpen, setIsGridOpen] = useState(false);
   const { questionIndex, flags } = session;
   const answers = mergeAnswers(attempt, session);
@@ -91,7 +109,7 @@ export function MockRunner({
   const footer = (
     <>
       <Row isSpaced>
-        {attempt.endsAt && <ExamTimer endsAt={attempt.endsAt} onTimeUpChange={setIsTimeUp} />}
+        {attempt.endsAt && <ExamTimer endsAt={attempt.endsAt} onTimeUpChange={setIsTimerAtZero} />}
         {!isTimeUp && (
           <Row>
             <IconButton
@@ -141,7 +159,9 @@ export function MockRunner({
     >
       <QuestionScrollView key={questionIndex}>
         <ProgressBar fraction={answeredCount / totalCount} label={answeredText} />
-        {isTimeUp && <TimeUpState attemptId={attempt.id} />}
+        {isTimeUp && (
+          <TimeUpState attemptId={attempt.id} onContinue={() => setIsContinuingOffline(true)} />
+        )}
         {!isTimeUp && question && (
           <QuestionView
             hidesTask

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/format';
 import { AppText } from '../../ui/AppText';
 import { Icon, type IconName } from '../../ui/Icon';
@@ -8,7 +9,8 @@ import { useTheme } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 
-const CELL_SIZE = 52;
+const CELL_HEIGHT = 52;
+const COLUMN_COUNT = 5;
 
 export interface NumberCell {
   number: number;
@@ -29,33 +31,38 @@ export function NumberGrid({
   const { colors } = useTheme();
   const { formatNumber } = useFormatters();
   return (
-    <Row wraps>
+    <Row wraps gap="none" style={styles.grid}>
       {cells.map(({ number, label, tone, icon }) => {
         const content = tone ? TONE_COLORS[tone].content : 'text';
         const backgroundColor = colors[tone ? TONE_COLORS[tone].container : 'surface'];
         return (
-          <Touchable
-            key={number}
-            label={label}
-            onPress={() => onSelect(number)}
-            style={{
-              minWidth: CELL_SIZE,
-              minHeight: CELL_SIZE,
-              padding: SPACING.xs,
-              alignItems: 'center',
-              borderRadius: RADIUS.small,
-              borderWidth: 1,
-              borderColor: tone ? backgroundColor : colors.outline,
-              backgroundColor,
-            }}
-          >
-            <AppText variant="label" color={content}>
-              {formatNumber(number)}
-            </AppText>
-            {icon && <Icon name={icon} size={16} color={content} />}
-          </Touchable>
+          <View key={number} style={styles.slot}>
+            <Touchable
+              label={label}
+              onPress={() => onSelect(number)}
+              style={{
+                minHeight: CELL_HEIGHT,
+                padding: SPACING.xs,
+                alignItems: 'center',
+                borderRadius: RADIUS.small,
+                borderWidth: 1,
+                borderColor: tone ? backgroundColor : colors.outline,
+                backgroundColor,
+              }}
+            >
+              <AppText variant="label" color={content}>
+                {formatNumber(number)}
+              </AppText>
+              {icon && <Icon name={icon} size={16} color={content} />}
+            </Touchable>
+          </View>
         );
       })}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { margin: -SPACING.xs },
+  slot: { width: `${100 / COLUMN_COUNT}%`, padding: SPACING.xs },
+});

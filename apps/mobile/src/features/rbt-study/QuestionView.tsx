@@ -66,13 +66,16 @@ function SelectableOption({
       onPress={onPress}
       style={[styles.option, isChosen && styles.chosenOption]}
     >
-      <AppText variant="bodyStrong" color={color} style={styles.marker}>
-        {letter}
-      </AppText>
+      {isChosen ? (
+        <Icon name="radiobox-marked" size={22} color="primary" />
+      ) : (
+        <AppText variant="bodyStrong" style={styles.marker}>
+          {letter}
+        </AppText>
+      )}
       <AppText variant="bodyStrong" color={color} direction="ltr" style={styles.optionText}>
         {question.options[optionIndex]}
       </AppText>
-      {isChosen && <Icon name="radiobox-marked" size={22} color="primary" />}
     </Touchable>
   );
 }
@@ -100,7 +103,7 @@ function GradedOption({ question, optionIndex, isChosen }: OptionProps): ReactEl
           {question.options[optionIndex]}
         </AppText>
         {isMarked && (
-          <AppText variant="label" color={color}>
+          <AppText variant="label" color={color} style={styles.verdict}>
             {t(
               isChosen
                 ? isCorrect
@@ -171,6 +174,8 @@ export function QuestionView({
 
 const useStyles = createStyles(colors => ({
   option: {
+    // Exam content is in English, so the letter precedes the text in every interface language.
+    direction: 'ltr',
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: SPACING.md,
@@ -186,4 +191,5 @@ const useStyles = createStyles(colors => ({
   wrongOption: { borderColor: colors.urgent, backgroundColor: colors.urgentContainer },
   marker: { minWidth: 22, flexShrink: 0, textAlign: 'center' },
   optionText: { flex: 1 },
+  verdict: { alignSelf: 'flex-start' },
 }));

@@ -10,7 +10,7 @@ import { ListRow, RowGroup } from '../../ui/ListRow';
 import { useNavigator } from '../../ui/navigation';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
-import { useOpenAttempts } from './exam-session';
+import { useOpenMockId } from './exam-session';
 import { ReadinessCard } from './ReadinessCard';
 import { StudyPlanCard } from './StudyPlanCard';
 import { getEndOfTodayMs, useFlashcards } from './use-flashcards';
@@ -22,9 +22,7 @@ export function RbtStudyScreen(): ReactElement {
   const query = useStudyProgress();
   const collection = useFlashcards().currentData;
   const progress = query.currentData;
-  const openMockId =
-    useOpenAttempts().find(({ attempt }) => attempt.mode === 'mock')?.attempt.id ??
-    progress?.openMockId;
+  const openMockId = useOpenMockId(progress);
   const dueCount = collection
     ? listDueCards(collection.cards, collection.states, getEndOfTodayMs()).length
     : 0;

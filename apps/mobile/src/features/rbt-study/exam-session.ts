@@ -2,6 +2,7 @@ import {
   scoreExamAttempt,
   type ExamAttempt,
   type StartExamRequest,
+  type StudyProgress,
 } from '@steadykin/domain/rbt-study';
 import { useRef } from 'react';
 import { useErrorText } from '../../i18n/error-text';
@@ -10,7 +11,7 @@ import { useAppSelector, type AppState, type AppThunk } from '../../sync/store-t
 import { useNavigator } from '../../ui/navigation';
 import { useToast } from '../../ui/toast';
 import { useStartExamMutation } from './endpoints';
-import { getServerMs, setServerClock } from './server-clock';
+import { createForegroundTimestamp, getServerMs, setServerClock } from './server-clock';
 import { EMPTY_SESSION, examSessionChanged, type ExamSession } from './slices';
 import { answerWrite, submitWrite } from './writes';
 
@@ -61,7 +62,13 @@ export function answerQuestion(
       Math.max(serverMs, ...previousTimes.map(time => (time ? Date.parse(time) + 1 : 0)))
     ).toISOString();
     dispatch(
-      answerWrite.enqueue({ attemptId: attempt.id, questionIndex, optionIndex, answeredAt })
+      answerWrite.enqueue({
+        attemptId: attempt.id,
+        questionIndex,
+        optionIndex,
+        answeredAt,
+        timestamp: createForegroundTimestamp(),
+      })
     );
     dispatch(
       examSessionChanged({
@@ -92,6 +99,12 @@ export function useOpenAttempts(): { attempt: ExamAttempt; answers: (number | nu
       attempt,
       answers: mergeAnswers(attempt, sessions[attempt.id] ?? EMPTY_SESSION),
     }));
+}
+
+/** The running mock, whether this device or only the server knows of it. */
+export function useOpenMockId(progress: StudyProgress | undefined): string | undefined {
+  const storedMock = useOpenAttempts().find(({ attempt }) => attempt.mode === 'mock');
+  return storedMock?.attempt.id ?? progress?.openMockId ?? undefined;
 }
 
 export function useHasUnsentAnswers(attemptId: string): boolean {

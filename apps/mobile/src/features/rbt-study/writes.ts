@@ -1,4 +1,3 @@
-import { QueryStatus } from '@reduxjs/toolkit/query';
 import type {
   ExamAttempt,
   ExamSummary,
@@ -6,19 +5,24 @@ import type {
   FlashcardState,
   ReviewResult,
 } from '@steadykin/domain/rbt-study';
-import { ignoreNotFound } from '../../sync/ignore-not-found';
-import { defineOutboxWrite } from '../../sync/outbox';
-import type { AppState, AppStore } from '../../sync/store-types';
+import { applyCacheUpdate } from '../../sync/apply-cache-update';
+import { defineOutboxWrite, ignoreNotFound } from '../../sync/outbox';
+import type { AppStore } from '../../sync/store-types';
 import { studyApi } from './endpoints';
+import { measureAgeMs, type ForegroundTimestamp } from './server-clock';
 import { attemptReceived, type LocalAnswer } from './slices';
 
 export const answerWrite = defineOutboxWrite<
-  LocalAnswer & { attemptId: string; questionIndex: number },
+  LocalAnswer & { attemptId: string; questionIndex: number; timestamp: ForegroundTimestamp },
   ExamSummary
 >({
   kind: 'exam_answer',
-  send: ({ attemptId, questionIndex, ...data }, sendRequest) =>
-    sendRequest({ method: 'put', url: `/exams/${attemptId}/answers/${questionIndex}`, data }),
+  send: ({ attemptId, questionIndex, timestamp, ...answer }, sendRequest) =>
+    sendRequest({
+      method: 'put',
+      url: `/exams/${attemptId}/answers/${questionIndex}`,
+      data: { ...answer, ageMs: measureAgeMs(timestamp) },
+    }),
   onSent(_answer, attempt, { dispatch }) {
     if (attempt.state !== 'in_progress')
       dispatch(studyApi.util.invalidateTags(['Exam', 'StudyProgress']));
@@ -30,10 +34,15 @@ export const submitWrite = defineOutboxWrite<{ attemptId: string }, ExamAttempt>
   send: ({ attemptId }, sendRequest) =>
     sendRequest({ method: 'post', url: `/exams/${attemptId}/submit`, params: { keys: 'omit' } }),
   onSent({ attemptId }, attempt, { dispatch }) {
+    // A practice set includes its keys, so a review that was opened offline continues from it.
+    const endpointNames =
+      attempt.mode === 'practice'
+        ? (['getExam', 'getExamWithKeys'] as const)
+        : (['getExam'] as const);
     dispatch(
-      studyApi.util.upsertQueryEntries([
-        { endpointName: 'getExam', arg: attemptId, value: attempt },
-      ])
+      studyApi.util.upsertQueryEntries(
+        endpointNames.map(endpointName => ({ endpointName, arg: attemptId, value: attempt }))
+      )
     );
     dispatch(attemptReceived(attempt));
     dispatch(studyApi.util.invalidateTags(['Exam', 'StudyProgress']));
@@ -47,36 +56,21 @@ export interface ReviewChange {
   isUndo?: boolean;
 }
 
-function selectIsFetchingStates({ api }: AppState): boolean {
-  return Object.values(api.queries).some(
-    query => query?.endpointName === 'getFlashcardStates' && query.status === QueryStatus.pending
-  );
-}
-
 function storeCardState(cardId: string, { state }: ReviewResult, store: AppStore): void {
   const patchStates = studyApi.util.updateQueryData('getFlashcardStates', undefined, states => {
     if (state) states[cardId] = state;
     else delete states[cardId];
   });
-  store.dispatch(patchStates);
-  if (!selectIsFetchingStates(store.getState())) return;
-  // A fetch that began before this write can restore the older state, so patch again after it.
-  const unsubscribe = store.subscribe(() => {
-    if (selectIsFetchingStates(store.getState())) return;
-    unsubscribe();
-    store.dispatch(patchStates);
-  });
+  applyCacheUpdate(store, ['getFlashcardStates'], () => store.dispatch(patchStates));
 }
 
 export const reviewWrite = defineOutboxWrite<ReviewChange, ReviewResult | undefined>({
   kind: 'flashcard_review',
   send({ review: { cardId, ...data }, isUndo }, sendRequest) {
     const url = `/flashcards/${cardId}/reviews`;
-    return ignoreNotFound(
-      sendRequest<ReviewResult>(
-        isUndo ? { method: 'delete', url: `${url}/${data.id}` } : { method: 'post', url, data }
-      )
-    );
+    return sendRequest<ReviewResult>(
+      isUndo ? { method: 'delete', url: `${url}/${data.id}` } : { method: 'post', url, data }
+    ).catch(ignoreNotFound);
   },
   onSent: ({ review }, result, store) =>
     storeCardState(review.cardId, result ?? { state: null }, store),
