@@ -6,15 +6,14 @@ import { StyleSheet } from 'react-native';
 import { selectIsOnline } from '../../sync/connection';
 import { useAppSelector } from '../../sync/store-types';
 import { Button } from '../../ui/Button';
+import { DebouncedSearchField } from '../../ui/DebouncedSearchField';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { useNavigator } from '../../ui/navigation';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
-import { SearchField } from '../../ui/TextField';
 import { RADIUS, SPACING } from '../../ui/tokens';
-import { useDebouncedValue } from '../../ui/use-debounced-value';
 import { matchesFilters } from './cache-updates';
 import { ContributionMenu } from './ContributionMenu';
 import { useListPostsInfiniteQuery, useSearchPostsInfiniteQuery } from './endpoints';
@@ -28,13 +27,12 @@ const DEFAULT_FILTERS: PostFilters = { sort: 'newest' };
 // Lets the last card scroll clear of the floating button, also at 200% text.
 const FLOATING_BUTTON_CLEARANCE = 96;
 
-function Feed(): ReactElement {
+function Feed({ onReset }: { onReset(): void }): ReactElement {
   const { t } = useTranslation('community');
   const { navigate } = useNavigator();
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
-  const [searchText, setSearchText] = useState('');
+  const [q, setQ] = useState('');
   const [menuPost, setMenuPost] = useState<Post>();
-  const q = useDebouncedValue(searchText.trim());
   const isOnline = useAppSelector(selectIsOnline);
   const unsentWrites = useAppSelector(selectUnsentWrites);
 
@@ -50,18 +48,13 @@ function Feed(): ReactElement {
     [pages, unsentWrites, filters, q]
   );
 
-  function clearFilters(): void {
-    setFilters(DEFAULT_FILTERS);
-    setSearchText('');
-  }
-
   const isFiltered = Boolean(q || filters.topic || filters.role || filters.language);
   const emptyState = isFiltered ? (
     <EmptyState
       icon="text-search"
       title={t('feed.noMatchesTitle')}
       text={t('feed.noMatchesText')}
-      action={{ label: t('feed.showAll'), onPress: clearFilters }}
+      action={{ label: t('feed.showAll'), onPress: onReset }}
     />
   ) : (
     <EmptyState
@@ -74,7 +67,7 @@ function Feed(): ReactElement {
   return (
     <Screen title={t('feed.title')} isScrollable={false}>
       <Column gap="xs" style={styles.controls}>
-        <SearchField label={t('feed.search')} value={searchText} onChangeText={setSearchText} />
+        <DebouncedSearchField label={t('feed.search')} onSearch={setQ} />
         <FeedFilters filters={filters} onChange={setFilters} />
       </Column>
       <List
@@ -108,9 +101,16 @@ function Feed(): ReactElement {
   );
 }
 
-/** Publishing resets the filters and the scroll position, so that the new post is in view. */
+/** A new `key` resets the search, filters and scroll position. After publishing, that shows the post. */
 export function CommunityScreen(): ReactElement {
-  return <Feed key={useAppSelector(state => state.communityDrafts.publishedPostCount)} />;
+  const publishedPostCount = useAppSelector(state => state.communityDrafts.publishedPostCount);
+  const [resetCount, setResetCount] = useState(0);
+  return (
+    <Feed
+      key={`${publishedPostCount}/${resetCount}`}
+      onReset={() => setResetCount(resetCount + 1)}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,11 @@
 import type { Page } from '@steadykin/domain';
 import type { Comment, Post, PostFilters } from '@steadykin/domain/community';
+import { applyCacheUpdate } from '../../sync/apply-cache-update';
 import type { AppState, AppStore } from '../../sync/store-types';
 import { communityApi } from './endpoints';
 
 const FEED_ENDPOINTS = ['listPosts', 'searchPosts'] as const;
-const READ_ENDPOINTS: (string | undefined)[] = [...FEED_ENDPOINTS, 'getPost', 'listComments'];
+const READ_ENDPOINTS = [...FEED_ENDPOINTS, 'getPost', 'listComments'];
 
 /** `AppState` is typed without the tags that features add. */
 type CommunityState = Parameters<ReturnType<typeof communityApi.endpoints.getPost.select>>[0];
@@ -107,28 +108,6 @@ export function removeCachedComment(store: AppStore, postId: string, id: string)
   );
 }
 
-function selectPendingRequestIds(state: AppState): (string | undefined)[] {
-  return Object.values(state.api.queries)
-    .filter(query => query?.status === 'pending' && READ_ENDPOINTS.includes(query.endpointName))
-    .map(query => query?.requestId);
-}
-
-/**
- * Runs an idempotent update now, and again as each read in flight settles: its response may
- * predate the write, and would otherwise undo it.
- */
-export function applyCacheUpdate(store: AppStore, updateCache: () => void): void {
-  const ownerId = store.getState().session.user?.id;
-  let staleRequestIds = selectPendingRequestIds(store.getState());
-  updateCache();
-  if (staleRequestIds.length === 0) return;
-
-  const unsubscribe = store.subscribe(() => {
-    const state = store.getState();
-    const remainingIds = selectPendingRequestIds(state).filter(id => staleRequestIds.includes(id));
-    if (remainingIds.length === staleRequestIds.length) return;
-    staleRequestIds = remainingIds;
-    if (remainingIds.length === 0) unsubscribe();
-    if (state.session.user?.id === ownerId) updateCache();
-  });
+export function applyCommunityUpdate(store: AppStore, updateCache: () => void): void {
+  applyCacheUpdate(store, READ_ENDPOINTS, updateCache);
 }

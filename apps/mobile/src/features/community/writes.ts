@@ -9,7 +9,7 @@ import { defineOutboxWrite, ignoreNotFound } from '../../sync/outbox';
 import {
   addCachedComment,
   addCachedPost,
-  applyCacheUpdate,
+  applyCommunityUpdate,
   removeCachedComment,
   removeCachedPost,
   updateCachedPost,
@@ -28,7 +28,7 @@ export const createPostWrite = defineOutboxWrite<Post, Post>({
       timeout: imageUrl ? UPLOAD_TIMEOUT_MS : undefined,
     }),
   onSent: (_payload, post, store) =>
-    applyCacheUpdate(store, () =>
+    applyCommunityUpdate(store, () =>
       post.status === 'deleted' ? removeCachedPost(store, post.id) : addCachedPost(store, post)
     ),
 });
@@ -37,7 +37,8 @@ export const deletePostWrite = defineOutboxWrite<{ id: string }, unknown>({
   kind: 'community/deletePost',
   send: ({ id }, sendRequest) =>
     sendRequest({ method: 'delete', url: `/posts/${id}` }).catch(ignoreNotFound),
-  onSent: ({ id }, _result, store) => applyCacheUpdate(store, () => removeCachedPost(store, id)),
+  onSent: ({ id }, _result, store) =>
+    applyCommunityUpdate(store, () => removeCachedPost(store, id)),
 });
 
 export const likeWrite = defineOutboxWrite<
@@ -51,7 +52,7 @@ export const likeWrite = defineOutboxWrite<
       url: `/posts/${postId}/like`,
     }).catch(ignoreNotFound),
   onSent: ({ postId }, likeState, store) =>
-    applyCacheUpdate(store, () =>
+    applyCommunityUpdate(store, () =>
       likeState ? updateCachedPost(store, postId, likeState) : removeCachedPost(store, postId)
     ),
 });
@@ -61,7 +62,7 @@ export const createCommentWrite = defineOutboxWrite<Comment, CreatedComment>({
   send: ({ id, postId, body }, sendRequest) =>
     sendRequest({ method: 'post', url: `/posts/${postId}/comments`, data: { id, body } }),
   onSent: (_payload, { postCommentCount, ...comment }, store) =>
-    applyCacheUpdate(store, () => {
+    applyCommunityUpdate(store, () => {
       if (comment.status !== 'deleted') addCachedComment(store, comment);
       updateCachedPost(store, comment.postId, { commentCount: postCommentCount });
     }),
@@ -76,7 +77,7 @@ export const deleteCommentWrite = defineOutboxWrite<
   send: ({ id }, sendRequest) =>
     sendRequest<CommentCount>({ method: 'delete', url: `/comments/${id}` }).catch(ignoreNotFound),
   onSent: ({ id, postId }, result, store) =>
-    applyCacheUpdate(store, () => {
+    applyCommunityUpdate(store, () => {
       removeCachedComment(store, postId, id);
       if (result) updateCachedPost(store, postId, { commentCount: result.postCommentCount });
     }),
