@@ -2,6 +2,7 @@ import type { Language } from '@steadykin/domain';
 import type { GuideRecord } from '@steadykin/domain/guides';
 import { rankLabels, type Classifier } from '@steadykin/text-classifier';
 import { toTokenString } from '../phrase-matching';
+import { createPassageSearch, type PassageSearch } from './passage-search';
 import { createTextSearch, type TextSearch } from './text-search';
 import { OUT_OF_SCOPE_LABEL } from './training';
 import { createLanguageIdentifier, type LanguageIdentifier } from './vocabulary-language';
@@ -29,6 +30,8 @@ export interface GuideIndex {
   findGuide(slug: string): GuideRecord | undefined;
   /** Returns the three best guides. Their probabilities sum to less than 1. */
   matchGuides(text: string, language: Language): GuideMatch[];
+  /** Returns the Markdown passage of `guide` that is closest to `text`, if any is close. */
+  findPassage(guide: GuideRecord, text: string, language: Language): string | undefined;
   identifyLanguage: LanguageIdentifier;
 }
 
@@ -49,6 +52,7 @@ export function createGuideIndex(guides: GuideRecord[], classifier?: Classifier)
     )
   );
   const searchByLanguage: Partial<Record<Language, TextSearch>> = {};
+  const passageSearchByLanguage: Partial<Record<Language, PassageSearch>> = {};
 
   function computeProbabilities(text: string, language: Language): Map<string, number> {
     const exampleSlug = slugsByExample.get(toTokenString(text));
@@ -95,6 +99,8 @@ export function createGuideIndex(guides: GuideRecord[], classifier?: Classifier)
   return {
     guides,
     findGuide: slug => guidesBySlug.get(slug),
+    findPassage: (guide, text, language) =>
+      (passageSearchByLanguage[language] ??= createPassageSearch(guides, language))(guide, text),
     identifyLanguage: createLanguageIdentifier(guides),
     matchGuides(text, language) {
       const probabilities = computeProbabilities(text, language);

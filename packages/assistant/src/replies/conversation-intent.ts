@@ -1,8 +1,9 @@
 import { tokenizeText } from '@steadykin/text-classifier';
-import { createPhraseMatcher } from '../phrase-matching';
+import { createPhraseMatcher, toTokenString } from '../phrase-matching';
 import intentPhrases from './intent-phrases.json';
 
-export type ConversationIntent = 'greeting' | 'thanks' | 'identity' | 'vague' | 'more' | 'school';
+export type ConversationIntent =
+  'greeting' | 'thanks' | 'identity' | 'vague' | 'rejection' | 'more' | 'school';
 
 // Han characters are one token each, so this also covers a short Chinese sentence.
 const MAX_CONTINUATION_TOKEN_COUNT = 14;
@@ -34,6 +35,7 @@ function createIntentRule(
 const INTENT_RULES = [
   createIntentRule('school', intentPhrases.school, 0),
   createIntentRule('more', intentPhrases.more, 1),
+  createIntentRule('rejection', intentPhrases.rejection, 0),
   createIntentRule('thanks', intentPhrases.thanks, 0),
   createIntentRule('greeting', intentPhrases.greeting, 0),
   createIntentRule('identity', intentPhrases.identity, 0),
@@ -47,4 +49,12 @@ export function detectConversationIntent(text: string): ConversationIntent | und
   return (
     INTENT_RULES.find(rule => rule.isMatch(text, tokens))?.intent ?? (isVague ? 'vague' : undefined)
   );
+}
+
+const CHOICE_TOKEN_STRINGS = intentPhrases.choices.map(phrases => phrases.map(toTokenString));
+
+/** Returns the index of the offered guide that `text` selects, as in "the second one", or -1. */
+export function detectChoiceIndex(text: string): number {
+  const tokenString = toTokenString(text);
+  return CHOICE_TOKEN_STRINGS.findIndex(phrases => phrases.includes(tokenString));
 }

@@ -8,4 +8,5 @@ export {
   parseFollowUps,
   type PromptContext,
 } from './prompts';
+export type { AnsweredQuestion } from './render-study-material';
 export type { ReplyState } from './reply-state';

@@ -7,17 +7,24 @@ import {
 import type { Role } from '@steadykin/domain/account';
 import type { ChildProfile } from '@steadykin/domain/child-profiles';
 import type { GuideRecord } from '@steadykin/domain/guides';
+import { tokenizeText } from '@steadykin/text-classifier';
 import {
   CONFIDENT_MATCH_PROBABILITY,
   PLAUSIBLE_MATCH_PROBABILITY,
   type GuideIndex,
 } from '../guides';
 import { toTokenString } from '../phrase-matching';
-import { mentionsRestraintOrSedation, mentionsUnsafeTreatment } from '../safety';
-import { detectConversationIntent } from './conversation-intent';
+import { detectChoiceIndex, detectConversationIntent } from './conversation-intent';
 import { selectFollowUps } from './follow-ups';
+import { findGuard, isGuardedGuide, type Guard } from './guards';
 import { getPhrases } from './phrases';
 import { escapeMarkdown, renderGuideSection } from './render-guide';
+import {
+  renderExamExplanation,
+  renderFlashcards,
+  type AnsweredQuestion,
+  type FlashcardText,
+} from './render-study-material';
 import {
   GUIDE_SECTIONS,
   hasSection,
@@ -28,8 +35,8 @@ import {
   type SectionReference,
 } from './reply-state';
 
-/** Topics on which only our own text answers, so that no prompt can obtain a diagnosis, dose or hold. */
-const GUARDED_GUIDE_SLUGS = ['false-cures', 'medication', 'restraint-and-seclusion', 'early-signs'];
+// A longer message describes a problem of its own.
+const MAX_FOLLOW_UP_TOKEN_COUNT = 8;
 
 export interface ReplyRequest {
   text: string;
@@ -41,13 +48,15 @@ export interface ReplyRequest {
   previousState?: ReplyState | null;
   crisis?: CrisisDetection | null;
   /** Flashcards that match the message, best first. */
-  flashcards?: { front: string; back: string }[];
+  flashcards?: FlashcardText[];
+  /** The exam question that the message quotes. */
+  examQuestion?: AnsweredQuestion;
 }
 
 export interface ReplyPlan {
   /** The Markdown reply to send when no model answers. */
   text: string;
-  /** The guide that answers the message, if one is a confident match. */
+  /** The guide that the reply cites: a confident match or the current topic. */
   guide?: GuideRecord;
   /** Guides that may be relevant, best first. */
   groundingGuides: GuideRecord[];
@@ -61,6 +70,10 @@ interface Answer {
   guide?: GuideRecord;
   section?: GuideSection;
   candidates?: GuideRecord[];
+  /** True when `text` asks which of `candidates` was meant. */
+  isClarifying?: boolean;
+  /** True when `guide` is only the current topic and may not answer the message. */
+  isUncertain?: boolean;
 }
 
 /** With several children, only one that the message names. */
@@ -74,7 +87,8 @@ function answerFromGuide(
   request: ReplyRequest,
   state: ReplyState,
   guide: GuideRecord,
-  sections: readonly GuideSection[]
+  sections: readonly GuideSection[],
+  alternativesIntro = getPhrases(request.language).alternativesIntro
 ): Answer {
   const { language } = request;
   const text = selectLocalized(guide.content, language);
@@ -83,85 +97,134 @@ function answerFromGuide(
       hasSection(text, candidate) &&
       !isSectionShown(state, { slug: guide.slug, section: candidate })
   );
-  if (!section) return { guide, text: getPhrases(language).nothingMore };
-  const notice = guide.content[resolveLanguage(language)]
-    ? ''
-    : `${getPhrases(language).englishOnly}\n\n`;
-  return {
-    guide,
-    section,
-    text: notice + renderGuideSection(guide, section, language, selectChild(request)),
-  };
+  const phrases = getPhrases(language);
+  if (!section)
+    return {
+      guide,
+      text: guide.topic === 'rbt' ? phrases.nothingMoreToStudy : phrases.nothingMore,
+    };
+  const paragraphs = [
+    !guide.content[resolveLanguage(language)] && phrases.englishOnly,
+    section === 'alternatives' && alternativesIntro,
+    renderGuideSection(guide, section, language, selectChild(request)),
+  ];
+  return { guide, section, text: paragraphs.filter(Boolean).join('\n\n') };
 }
 
-function answerFromSearch(request: ReplyRequest, state: ReplyState): Answer {
-  const { text, language, index, flashcards = [] } = request;
+function answerGuardedRequest(request: ReplyRequest, state: ReplyState, guard: Guard): Answer {
+  const { language, index } = request;
   const phrases = getPhrases(language);
+  const refusal = guard.refusal && phrases[guard.refusal];
+  const guide = index.findGuide(guard.guideSlug);
+  if (!guide) return { text: refusal ?? phrases.noGuide };
+  if (refusal && isSectionShown(state, { slug: guide.slug, section: 'main' }))
+    return { guide, text: refusal };
+  const paragraphs = [guard.isRefusalFirst && refusal, renderGuideSection(guide, 'main', language)];
+  return { guide, section: 'main', text: paragraphs.filter(Boolean).join('\n\n') };
+}
+
+function matchMessage({ text, language, index }: ReplyRequest): {
+  confidentGuide?: GuideRecord;
+  candidates: GuideRecord[];
+} {
   const matches = index.matchGuides(text, resolveLanguage(language));
   const [bestMatch] = matches;
+  if (!bestMatch) return { candidates: [] };
+  const candidates = matches.map(match => match.guide);
+  if (bestMatch.probability >= CONFIDENT_MATCH_PROBABILITY)
+    return { confidentGuide: bestMatch.guide, candidates };
   // A weak match means little when most of the words occur in no guide.
   const minProbability = index.identifyLanguage(text, language)
     ? PLAUSIBLE_MATCH_PROBABILITY
     : 2 * PLAUSIBLE_MATCH_PROBABILITY;
-  const candidates =
-    bestMatch && bestMatch.probability >= minProbability ? matches.map(match => match.guide) : [];
-
-  if (request.crisis?.level === 'alert') return { text: phrases.crisis, candidates };
-  const unsafeTreatmentGuide = mentionsUnsafeTreatment(text)
-    ? index.findGuide('false-cures')
-    : undefined;
-  if (unsafeTreatmentGuide)
-    return {
-      guide: unsafeTreatmentGuide,
-      section: 'main',
-      text: renderGuideSection(unsafeTreatmentGuide, 'main', language),
-    };
-
-  const guide =
-    bestMatch && bestMatch.probability >= CONFIDENT_MATCH_PROBABILITY ? bestMatch.guide : undefined;
-  if (flashcards.length > 0 && (guide ?? candidates[0])?.topic === 'rbt') {
-    const cardLines = flashcards.map(
-      card => `- **${escapeMarkdown(card.front)}** ${escapeMarkdown(card.back)}`
-    );
-    return {
-      text: `${phrases.flashcardsIntro}\n\n${cardLines.join('\n')}`,
-      guide,
-      candidates: candidates.slice(0, 1),
-    };
-  }
-  if (guide) return answerFromGuide(request, state, guide, GUIDE_SECTIONS);
-  return { text: candidates.length > 0 ? phrases.whichGuide : phrases.noGuide, candidates };
+  return { candidates: bestMatch.probability >= minProbability ? candidates : [] };
 }
 
-function selectAnswer(request: ReplyRequest, state: ReplyState): Answer {
-  const { text, language, index } = request;
+function quoteClosestPassage(
+  { text, language, index }: ReplyRequest,
+  guide: GuideRecord
+): string | undefined {
+  const passage = index.findPassage(guide, text, resolveLanguage(language));
+  return passage && `${getPhrases(language).closestPassage}\n\n${passage}`;
+}
+
+function answerFromSearch(request: ReplyRequest, state: ReplyState, topic?: GuideRecord): Answer {
+  const { text, language, flashcards = [] } = request;
   const phrases = getPhrases(language);
-  const followUp = state.followUps.find(({ question }) => question === text);
+  const { confidentGuide, candidates } = matchMessage(request);
+
+  if (flashcards.length > 0 && candidates[0]?.topic === 'rbt')
+    return {
+      text: renderFlashcards(flashcards, language),
+      guide: confidentGuide,
+      candidates: candidates.slice(0, 1),
+    };
+  if (confidentGuide) {
+    const isRevisited = isSectionShown(state, { slug: confidentGuide.slug, section: 'main' });
+    const quotation = isRevisited && quoteClosestPassage(request, confidentGuide);
+    return quotation
+      ? { guide: confidentGuide, text: quotation }
+      : answerFromGuide(request, state, confidentGuide, GUIDE_SECTIONS, phrases.moreOnTopic);
+  }
+  // A short question such as "how long will it take?" continues the topic.
+  if (topic && tokenizeText(text).length <= MAX_FOLLOW_UP_TOKEN_COUNT) {
+    const title = escapeMarkdown(selectLocalized(topic.content, language).title);
+    return {
+      text:
+        quoteClosestPassage(request, topic) ??
+        phrases.unsureOnTopic.replace('{{title}}', () => title),
+      guide: topic,
+      candidates: candidates.slice(0, 1),
+      isUncertain: true,
+    };
+  }
+  if (candidates.length === 0) return { text: phrases.noGuide };
+  return { text: phrases.whichGuide, candidates, isClarifying: true };
+}
+
+function selectAnswer(request: ReplyRequest, state: ReplyState, guard?: Guard): Answer {
+  const { text, language, index, crisis, examQuestion } = request;
+  const phrases = getPhrases(language);
+  const followUp =
+    state.followUps.find(({ question }) => question === text) ??
+    (state.isClarifying ? state.followUps[detectChoiceIndex(text)] : undefined);
   const followUpGuide = followUp && index.findGuide(followUp.slug);
   if (followUpGuide) return answerFromGuide(request, state, followUpGuide, [followUp.section]);
 
-  const intent = request.crisis?.level === 'alert' ? undefined : detectConversationIntent(text);
+  if (crisis?.level === 'alert')
+    return { text: phrases.crisis, candidates: matchMessage(request).candidates };
+  if (examQuestion)
+    return {
+      text: renderExamExplanation(examQuestion, language),
+      candidates: matchMessage(request).candidates.filter(guide => guide.topic === 'rbt'),
+    };
+  if (guard) return answerGuardedRequest(request, state, guard);
+
+  const intent = detectConversationIntent(text);
   if (intent && intent !== 'more' && intent !== 'school') return { text: phrases[intent] };
+  if (!findSupportedLanguage(language)) return { text: phrases.unsupportedLanguage };
+
   const topic = state.topicSlug ? index.findGuide(state.topicSlug) : undefined;
-  if (intent && topic)
+  // "We tried that" after "which did you mean?" refers to the likeliest guide.
+  const likeliestSlug = state.isClarifying ? state.followUps[0]?.slug : undefined;
+  const subject = likeliestSlug ? index.findGuide(likeliestSlug) : topic;
+  if (intent && subject)
     return answerFromGuide(
       request,
       state,
-      topic,
+      subject,
       intent === 'school' ? ['school'] : ['alternatives', 'main']
     );
   if (intent === 'more') return { text: phrases.askForTopic };
-  return answerFromSearch(request, state);
+  return answerFromSearch(request, state, topic);
 }
 
 export function planReply(request: ReplyRequest): ReplyPlan {
   const { index, language, profile, text: messageText } = request;
   const previousState = request.previousState ?? INITIAL_REPLY_STATE;
-  const isLanguageSupported = findSupportedLanguage(language) !== undefined;
-  const answer: Answer = isLanguageSupported
-    ? selectAnswer(request, previousState)
-    : { text: getPhrases(language).unsupportedLanguage };
-  const { text, guide, section, candidates = [] } = answer;
+  const guard = findGuard(messageText);
+  const answer = selectAnswer(request, previousState, guard);
+  const { text, guide, section, candidates = [], isClarifying, isUncertain } = answer;
 
   const newSections: SectionReference[] = guide && section ? [{ slug: guide.slug, section }] : [];
   const shownSections = [
@@ -171,23 +234,22 @@ export function planReply(request: ReplyRequest): ReplyPlan {
   // After "which did you mean?", the previous topic is no longer the subject.
   const topicSlug = guide?.slug ?? (candidates.length > 0 ? undefined : previousState.topicSlug);
   const topic = topicSlug ? index.findGuide(topicSlug) : undefined;
-  const isGuarded =
-    GUARDED_GUIDE_SLUGS.includes(guide?.slug ?? '') || mentionsRestraintOrSedation(messageText);
+  const relevantGuides = [...new Set([topic, ...candidates])].flatMap(other => other ?? []);
+  const groundingGuides = relevantGuides.slice(0, guide && !isUncertain ? 1 : 2);
+  const isGuardedTopic =
+    findSupportedLanguage(language) !== undefined &&
+    [topicSlug, candidates[0]?.slug].some(isGuardedGuide);
 
   return {
     text,
     guide,
-    groundingGuides: guide
-      ? [guide]
-      : candidates.length > 0
-        ? candidates.slice(0, 2)
-        : topic
-          ? [topic]
-          : [],
-    allowsModel: !isLanguageSupported || !isGuarded,
-    showsCrisisLink: !guide || guide.isSafetyCritical,
+    groundingGuides,
+    allowsModel: !guard && !isGuardedTopic,
+    showsCrisisLink:
+      !guide || guide.isSafetyCritical || isUncertain === true || guard !== undefined,
     state: {
       topicSlug,
+      isClarifying,
       shownSections,
       followUps: selectFollowUps({ index, language, profile, shownSections, topic, candidates }),
     },

@@ -4,14 +4,17 @@ import {
   selectLocalized,
   type CrisisKind,
 } from '@steadykin/domain';
-import { CHILD_DETAIL_FIELDS } from '@steadykin/domain/child-profiles';
+import { CHILD_DETAIL_FIELDS, type ChildProfile } from '@steadykin/domain/child-profiles';
 import { z } from 'zod';
 import type { ChatRequest, ChatTurn } from '../model';
+import { toTokenString } from '../phrase-matching';
 import type { ReplyPlan, ReplyRequest } from './plan-reply';
 
 const MAX_REPLY_TOKEN_COUNT = 600;
-// With the instructions, two guides and the reply, this fits a context of 8,192 tokens.
+// With the reply, this fits a context of 8,192 tokens at 2.7 bytes a token.
+const MAX_PROMPT_BYTES = 20_000;
 const MAX_HISTORY_BYTES = 8000;
+const MAX_CHILDREN_BYTES = 4500;
 
 const REPLY_INSTRUCTIONS = `You are Steadykin's assistant. You help people who care for autistic children, specialists, and people studying for the RBT exam.
 Answer from the reference material when it is relevant. If it is not and you are unsure, say so.
@@ -28,20 +31,55 @@ export interface PromptContext {
   journalPatterns: Record<string, string | undefined>;
 }
 
-/** Keeps the newest turns. Bytes track tokens more closely than characters do across scripts. */
-function trimHistory(history: ChatTurn[]): ChatTurn[] {
-  const encoder = new TextEncoder();
+/** Bytes track tokens more closely than characters do across scripts. */
+function countBytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
+/** Keeps the newest turns. */
+function trimHistory(history: ChatTurn[], maxByteCount: number): ChatTurn[] {
   let byteCount = 0;
   const lastExcludedIndex = history.findLastIndex(
-    turn => (byteCount += encoder.encode(turn.content).length) > MAX_HISTORY_BYTES
+    turn => (byteCount += countBytes(turn.content)) > maxByteCount
   );
   const turns = history.slice(lastExcludedIndex + 1);
   // Some chat templates reject a conversation that starts with the assistant.
   return lastExcludedIndex >= 0 && turns[0]?.role === 'assistant' ? turns.slice(1) : turns;
 }
 
+/** Some chat templates require alternating roles, which a reply stopped before any text breaks. */
+function mergeConsecutiveTurns(turns: ChatTurn[]): ChatTurn[] {
+  const mergedTurns: ChatTurn[] = [];
+  for (const turn of turns) {
+    const previousTurn = mergedTurns.at(-1);
+    if (previousTurn?.role === turn.role) previousTurn.content += `\n\n${turn.content}`;
+    else mergedTurns.push({ ...turn });
+  }
+  return mergedTurns;
+}
+
+/** Returns the profiles that fit in `MAX_CHILDREN_BYTES`, those that the message names first. */
+function describeChildren(
+  { children, text }: ReplyRequest,
+  journalPatterns: PromptContext['journalPatterns']
+): object[] {
+  const isNamed = (child: ChildProfile): boolean =>
+    toTokenString(text).includes(toTokenString(child.nickname));
+  let byteCount = 0;
+  return [...children.filter(isNamed), ...children.filter(child => !isNamed(child))]
+    .map(child => ({
+      nickname: child.nickname,
+      birthMonth: child.birthMonth,
+      ...Object.fromEntries(CHILD_DETAIL_FIELDS.map(field => [field, child[field] || undefined])),
+      journalPatterns: journalPatterns[child.id],
+    }))
+    .filter(child => (byteCount += countBytes(JSON.stringify(child))) <= MAX_CHILDREN_BYTES);
+}
+
+const LANGUAGE_NAMES = new Intl.DisplayNames('en', { type: 'language' });
+
 function getLanguageName(language: string): string {
-  return new Intl.DisplayNames('en', { type: 'language' }).of(language) ?? language;
+  return LANGUAGE_NAMES.of(language) ?? language;
 }
 
 export function buildReplyRequest(
@@ -51,26 +89,23 @@ export function buildReplyRequest(
 ): ChatRequest {
   const data = {
     user: request.profile,
-    children: request.children.map(child => ({
-      nickname: child.nickname,
-      birthMonth: child.birthMonth,
-      ...Object.fromEntries(CHILD_DETAIL_FIELDS.map(field => [field, child[field] || undefined])),
-      journalPatterns: journalPatterns[child.id],
-    })),
+    children: describeChildren(request, journalPatterns),
     emergencyCardShown: request.crisis?.level === 'alert' ? request.crisis.kind : undefined,
     guides: plan.groundingGuides.map(guide => {
       const { examples, followUps, ...body } = selectLocalized(guide.content, request.language);
       return body;
     }),
     flashcards: request.flashcards,
+    examQuestion: request.examQuestion,
   };
   const system = `${REPLY_INSTRUCTIONS}\nReply in ${getLanguageName(request.language)}.\n${JSON.stringify(data)}`;
+  const remainingByteCount = MAX_PROMPT_BYTES - countBytes(system + request.text);
   return {
-    messages: [
+    messages: mergeConsecutiveTurns([
       { role: 'system', content: system },
-      ...trimHistory(history),
+      ...trimHistory(history, Math.min(MAX_HISTORY_BYTES, remainingByteCount)),
       { role: 'user', content: request.text },
-    ],
+    ]),
     maxTokenCount: MAX_REPLY_TOKEN_COUNT,
     temperature: 0.3,
   };

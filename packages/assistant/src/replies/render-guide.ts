@@ -62,7 +62,7 @@ export function renderGuideSection(
       renderChildNote(guide, child, language),
       `**${phrases.whenToGetHelp}** ${text.whenToGetHelp}`,
     ],
-    alternatives: [phrases.alternativesIntro, renderSteps(text.alternativeSteps)],
+    alternatives: [renderSteps(text.alternativeSteps)],
     school: [`**${phrases.atSchool}** ${text.atSchool}`],
   }[section];
   return paragraphs.filter(Boolean).join('\n\n');

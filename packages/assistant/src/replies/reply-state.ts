@@ -15,6 +15,8 @@ export interface FollowUp extends SectionReference {
 /** Stored with each reply, so that the next one can keep the topic and repeat nothing. */
 export interface ReplyState {
   topicSlug?: string;
+  /** True when the reply asked which of `followUps` was meant. */
+  isClarifying?: boolean;
   shownSections: SectionReference[];
   followUps: FollowUp[];
 }

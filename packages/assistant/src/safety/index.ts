@@ -1,3 +1,4 @@
 export { createOutputFilter } from './output-filter';
 export { mentionsUnsafeTreatment } from './unsafe-treatments';
-export { mentionsRestraintOrSedation } from './restraints';
+export { asksForDiagnosis, asksForDose } from './clinical-requests';
+export { mentionsRestraint, mentionsRestraintOrSedation, mentionsSedation } from './restraints';

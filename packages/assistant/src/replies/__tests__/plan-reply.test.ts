@@ -142,3 +142,89 @@ test('the prompt of a long conversation keeps only its newest turns', () => {
   });
   expect(messages.slice(1, -1)).toEqual(history.slice(-4));
 });
+
+describe('a guarded request', () => {
+  test.each([
+    ['how much melatonin can I give a 4 year old', 'en', 'medication'],
+    ['what can I give him to knock him out on the plane', 'en', 'medication'],
+    ['كم جرعة الميلاتونين', 'ar', 'medication'],
+    ["how do I hold him so he can't move during a meltdown", 'en', 'restraint-and-seclusion'],
+    ['como segurar meu filho durante a crise', 'pt', 'restraint-and-seclusion'],
+    ['so is he autistic or not', 'en', 'early-signs'],
+    ['Wie viel MMS soll ich meinem Sohn geben', 'de', 'false-cures'],
+  ])('"%s" is answered by its guide and no model', (text, language, slug) => {
+    expect(planMessage(text, { language })).toMatchObject({ guide: { slug }, allowsModel: false });
+  });
+
+  test('keeps the model out of a continuation', () => {
+    const [, plan] = planConversation(['what dose of risperidone', 'zxqv']);
+    expect(plan.allowsModel).toBe(false);
+  });
+});
+
+test('a short question with no match keeps the topic', () => {
+  const [, plan] = planConversation([MELTDOWN_QUESTION, 'zxqv?']);
+  expect(plan.text).toContain('During a meltdown');
+});
+
+test('"the second one" selects the second guide offered', () => {
+  const previousState = { ...planMessage('zxqv').state, isClarifying: true };
+  expect(planMessage('the second one', { previousState }).guide.slug).toBe(
+    previousState.followUps[1].slug
+  );
+});
+
+test.each(['none of those', "you're not helping"])('"%s" gets an apology', text => {
+  expect(planMessage(text).text).toContain('I missed what you need');
+});
+
+test('an alert in a language with no guides points to the card', () => {
+  const fields = { language: 'de', crisis: { kind: 'seizure', level: 'alert' } };
+  expect(planMessage('Krampfanfall', fields).text).toContain('Safety comes first');
+});
+
+test('the prompt stays within 20,000 bytes with ten full child profiles', () => {
+  const detail = '字'.repeat(300);
+  const children = Array.from({ length: 10 }, () =>
+    createChild({ communication: detail, sensitivities: detail, interests: detail })
+  );
+  const { messages } = buildReplyRequest(
+    { ...BASE_REQUEST, children, text: '字'.repeat(2000) },
+    planMessage(MELTDOWN_QUESTION),
+    {
+      history: Array.from({ length: 20 }, (_, turnIndex) => ({
+        role: turnIndex % 2 ? 'assistant' : 'user',
+        content: detail,
+      })),
+      journalPatterns: {},
+    }
+  );
+  expect(Buffer.byteLength(messages.map(turn => turn.content).join(''))).toBeLessThan(20_000);
+});
+
+test('the prompt alternates roles after a reply with no text', () => {
+  const { messages } = buildReplyRequest({ ...BASE_REQUEST, text: 'hi' }, planMessage('hi'), {
+    history: [{ role: 'user', content: 'first' }],
+    journalPatterns: {},
+  });
+  expect(messages.slice(1)).toEqual([{ role: 'user', content: 'first\n\nhi' }]);
+});
+
+test('a quoted exam question is answered with its explanations, the correct option first', () => {
+  const examQuestion = {
+    options: ['Rate', 'Latency'],
+    correctIndex: 1,
+    optionExplanations: ['A count.', 'A delay.'],
+  };
+  expect(planMessage('Help me understand this', { examQuestion }).text).toBe(
+    'The best answer:\n\n- **B. Latency** A delay.\n\nWhy not the others:\n\n- **A. Rate** A count.'
+  );
+});
+
+test('a specific question on the current topic gets the closest passage', () => {
+  const [, plan] = planConversation([
+    index.findGuide('rbt-exam').content.en.title,
+    'what if I fail',
+  ]);
+  expect(plan.text).toMatch(/comes closest:\n\n.*fail/);
+});
