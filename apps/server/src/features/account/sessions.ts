@@ -27,14 +27,12 @@ export async function createSession(
   deviceName?: string
 ): Promise<string> {
   const token = randomBytes(32).toString('base64url');
-  await db
-    .insert(sessions)
-    .values({
-      userId,
-      deviceName,
-      tokenHash: hashToken(token),
-      lastUsedAt: getNow().toISOString(),
-    });
+  await db.insert(sessions).values({
+    userId,
+    deviceName,
+    tokenHash: hashToken(token),
+    lastUsedAt: getNow().toISOString(),
+  });
   return token;
 }
 
@@ -82,7 +80,7 @@ export async function revokeSession(
     .where(and(eq(sessions.id, sessionId), eq(sessions.userId, userId)))
     .returning({ id: sessions.id });
   if (rows.length === 0) throw createNotFoundError('Session', sessionId);
-  io.in(getSessionRoom(sessionId)).disconnectSockets(true);
+  io.in(getSessionRoom(sessionId.toLowerCase())).disconnectSockets(true);
 }
 
 export async function deleteExpiredSessions({ db, getNow }: ServerContext): Promise<void> {

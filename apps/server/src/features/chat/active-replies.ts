@@ -34,6 +34,7 @@ export interface ActiveReplies {
 export function createActiveReplies({ db, logger }: ServerContext): ActiveReplies {
   const registry = new Set<RegisteredReply>();
   let isHeartbeatPending = false;
+  let isClosed = false;
 
   const heartbeatTimer = setInterval(() => {
     if (registry.size === 0 || isHeartbeatPending) return;
@@ -56,6 +57,7 @@ export function createActiveReplies({ db, logger }: ServerContext): ActiveReplie
     abortReplies,
     async runReply(owner, produceReply) {
       const controller = new AbortController();
+      if (isClosed) controller.abort('failed' satisfies AbortReason);
       const reply = { ...owner, id: crypto.randomUUID(), text: '', signal: controller.signal };
       // A stopped reply is stored first, so that the next one sees it in the history.
       const stoppedReplies = [...registry].filter(
@@ -69,8 +71,13 @@ export function createActiveReplies({ db, logger }: ServerContext): ActiveReplie
       await completion.finally(() => registry.delete(registered));
     },
     async drainReplies(timeoutMs) {
-      const abortTimer = setTimeout(() => abortReplies('failed', () => true), timeoutMs);
-      await Promise.allSettled([...registry].map(({ completion }) => completion));
+      const abortTimer = setTimeout(() => {
+        isClosed = true;
+        abortReplies('failed', () => true);
+      }, timeoutMs);
+      // A reply can start while earlier ones finish.
+      while (registry.size > 0)
+        await Promise.allSettled([...registry].map(({ completion }) => completion));
       clearTimeout(abortTimer);
       clearInterval(heartbeatTimer);
     },

@@ -1,8 +1,9 @@
 import { getLocalDate, getNextLocalMidnight } from '@steadykin/domain';
 import { FREE_DAILY_MESSAGE_LIMIT } from '@steadykin/domain/chat';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Caller } from '../../platform/caller';
 import type { Database } from '../../platform/database/connection';
+import { cacheStatement } from '../../platform/database/statements';
 import { messageUsage } from './tables';
 
 export interface Allowance {
@@ -14,23 +15,18 @@ export interface Allowance {
  * A new day needs a later local date and the end of the counted day in the zone that began it,
  * so a change of time zone is followed without granting extra messages.
  */
-function isNewDay(user: Caller, now: Date): SQL<boolean> {
-  return sql`(${getLocalDate(now, user.timeZone)} > ${messageUsage.localDate} and ${now.toISOString()} >= ${messageUsage.resetsAt})`;
+function isNewDay(localDate: string | Placeholder, now: string | Placeholder): SQL<boolean> {
+  return sql`(${localDate} > ${messageUsage.localDate} and ${now} >= ${messageUsage.resetsAt})`;
 }
 
-/** Counts one message and returns true, or returns false at the limit. The row lock makes it exact. */
-export async function consumeMessageAllowance(
-  db: Database,
-  user: Caller,
-  now: Date
-): Promise<boolean> {
-  const isReset = isNewDay(user, now);
-  const rows = await db
+const getConsumeStatement = cacheStatement(db => {
+  const isReset = isNewDay(sql.placeholder('localDate'), sql.placeholder('now'));
+  return db
     .insert(messageUsage)
     .values({
-      userId: user.id,
-      localDate: getLocalDate(now, user.timeZone),
-      resetsAt: getNextLocalMidnight(now, user.timeZone).toISOString(),
+      userId: sql.placeholder('userId'),
+      localDate: sql.placeholder('localDate'),
+      resetsAt: sql.placeholder('resetsAt'),
       messageCount: 1,
     })
     .onConflictDoUpdate({
@@ -42,8 +38,31 @@ export async function consumeMessageAllowance(
       },
       setWhere: sql`${isReset} or ${messageUsage.messageCount} < ${FREE_DAILY_MESSAGE_LIMIT}`,
     })
-    .returning({ userId: messageUsage.userId });
+    .returning({ userId: messageUsage.userId })
+    .prepare('consume_message_allowance');
+});
+
+/** Counts one message and returns true, or returns false at the limit. The row lock makes it exact. */
+export async function consumeMessageAllowance(
+  db: Database,
+  user: Caller,
+  now: Date
+): Promise<boolean> {
+  const rows = await getConsumeStatement(db).execute({
+    userId: user.id,
+    now: now.toISOString(),
+    localDate: getLocalDate(now, user.timeZone),
+    resetsAt: getNextLocalMidnight(now, user.timeZone).toISOString(),
+  });
   return rows.length > 0;
+}
+
+/** Reverses `consumeMessageAllowance` for a message that was not stored. */
+export async function refundMessageAllowance(db: Database, userId: string): Promise<void> {
+  await db
+    .update(messageUsage)
+    .set({ messageCount: sql`greatest(${messageUsage.messageCount} - 1, 0)` })
+    .where(eq(messageUsage.userId, userId));
 }
 
 export async function getMessageAllowance(
@@ -55,7 +74,7 @@ export async function getMessageAllowance(
     .select({
       messageCount: messageUsage.messageCount,
       resetsAt: messageUsage.resetsAt,
-      isReset: isNewDay(user, now),
+      isReset: isNewDay(getLocalDate(now, user.timeZone), now.toISOString()),
     })
     .from(messageUsage)
     .where(eq(messageUsage.userId, user.id));

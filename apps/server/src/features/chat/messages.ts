@@ -2,6 +2,7 @@ import type { Page, PageQuery } from '@steadykin/domain';
 import { and, desc, eq, inArray, lt, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Database } from '../../platform/database/connection';
+import { cacheStatement } from '../../platform/database/statements';
 import { createPage, decodeCursor } from '../../platform/pagination';
 import { conversations, messages } from './tables';
 
@@ -58,6 +59,15 @@ export async function listMessages(
   return { ...page, items: page.items.reverse() };
 }
 
+export async function hasMessage(
+  db: Database,
+  conversationId: string,
+  id: string
+): Promise<boolean> {
+  const isMessage = and(eq(messages.conversationId, conversationId), eq(messages.id, id));
+  return (await db.$count(messages, isMessage)) > 0;
+}
+
 function createTitle(text: string): string {
   const characters = [...text.replace(/\s+/g, ' ')];
   return characters.length > MAX_TITLE_LENGTH
@@ -65,22 +75,59 @@ function createTitle(text: string): string {
     : characters.join('');
 }
 
-/** Stores a user message with its empty reply, and titles the conversation if it has no title. */
-export async function insertExchange(
-  db: Database,
-  question: NewMessage,
-  reply: NewMessage
-): Promise<MessageRow[]> {
+/** The columns of a reply before its first chunk. */
+export const EMPTY_REPLY = {
+  sender: 'assistant',
+  text: '',
+  status: 'streaming',
+  showsCrisisLink: true,
+} as const;
+
+const getExchangeStatement = cacheStatement(db => {
+  const conversationId = sql.placeholder('conversationId');
+  const language = sql.placeholder('language');
   const updatedConversation = db.$with('updated_conversation').as(
     db
       .update(conversations)
       .set({
         updatedAt: sql`now()`,
-        title: sql`coalesce(nullif(${conversations.title}, ''), ${createTitle(question.text)})`,
+        title: sql`coalesce(nullif(${conversations.title}, ''), ${sql.placeholder('title')})`,
       })
-      .where(eq(conversations.id, question.conversationId))
+      .where(eq(conversations.id, conversationId))
   );
-  return db.with(updatedConversation).insert(messages).values([question, reply]).returning();
+  return db
+    .with(updatedConversation)
+    .insert(messages)
+    .values([
+      {
+        id: sql.placeholder('id'),
+        conversationId,
+        language,
+        sender: 'user',
+        status: 'complete',
+        text: sql.placeholder('text'),
+        // The column's own encoder would store a null parameter as JSON null.
+        crisis: sql`${sql.placeholder('crisisJson')}::jsonb`,
+      },
+      { ...EMPTY_REPLY, id: sql.placeholder('replyId'), conversationId, language },
+    ])
+    .returning()
+    .prepare('insert_chat_exchange');
+});
+
+/** Stores a user message with its empty reply, and titles the conversation if it has no title. */
+export async function insertExchange(
+  db: Database,
+  question: Pick<NewMessage, 'id' | 'conversationId' | 'text' | 'language' | 'crisis'>,
+  replyId: string
+): Promise<[question: MessageRow, emptyReply: MessageRow]> {
+  const rows = await getExchangeStatement(db).execute({
+    ...question,
+    replyId,
+    title: createTitle(question.text),
+    crisisJson: question.crisis ? JSON.stringify(question.crisis) : null,
+  });
+  return rows as [MessageRow, MessageRow];
 }
 
 /** Returns undefined unless `messageId` is a failed or stopped reply, so a double retry starts one. */

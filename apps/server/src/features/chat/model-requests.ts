@@ -5,10 +5,11 @@ import {
   parseCrisisOpinion,
   parseFollowUps,
 } from '@steadykin/assistant/replies';
-import { createOutputFilter } from '@steadykin/assistant/safety';
+import { createOutputFilter, mentionsUnsafeTreatment } from '@steadykin/assistant/safety';
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
 import type { ClientSocket } from '../../platform/socket/events';
+import type { ActiveReply } from './active-replies';
 import type { MessageRow } from './messages';
 import { messages } from './tables';
 
@@ -42,17 +43,18 @@ export async function requestCrisisOpinion(
 export async function requestFollowUps(
   { chatModel, logger }: ServerContext,
   question: MessageRow,
-  replyText: string
+  reply: ActiveReply
 ): Promise<string[] | undefined> {
   if (!chatModel) return undefined;
   try {
-    const request = buildFollowUpRequest(question.text, replyText, question.language);
+    const request = buildFollowUpRequest(question.text, reply.text, question.language);
     const followUps = parseFollowUps(
       await collectCompletion(chatModel, {
         ...request,
-        signal: AbortSignal.timeout(FOLLOW_UP_TIMEOUT_MS),
+        signal: AbortSignal.any([reply.signal, AbortSignal.timeout(FOLLOW_UP_TIMEOUT_MS)]),
       })
     );
+    if (followUps.some(mentionsUnsafeTreatment)) return undefined;
     const filter = createOutputFilter({ phoneNumber: '…', dose: '…' });
     return followUps.map(followUp => filter.pushDelta(followUp) + filter.flush());
   } catch (error) {

@@ -1,5 +1,5 @@
 import type { GuideIndex } from '@steadykin/assistant/guides';
-import type { ReplyRequest } from '@steadykin/assistant/replies';
+import { planReply, type ReplyPlan, type ReplyRequest } from '@steadykin/assistant/replies';
 import type { ChildProfile } from '@steadykin/domain/child-profiles';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { ApiError, createNotFoundError } from '../../platform/api-error';
@@ -9,6 +9,7 @@ import { detectLanguage } from '../../platform/language-detection';
 import { createAuthenticator } from '../account/sessions';
 import { childProfiles } from '../child-profiles/tables';
 import { createGuideIndexLoader } from '../guides/guide-index-store';
+import { findQuotedQuestion } from './exam-question-search';
 import { findMatchingFlashcards } from './flashcard-search';
 import type { MessageRow } from './messages';
 import { conversations, messages } from './tables';
@@ -88,17 +89,12 @@ export function detectMessageLanguage(
   return index.identifyLanguage(text, preferredLanguage) ?? detectLanguage(text, preferredLanguage);
 }
 
-export async function createReplyRequest(
-  context: ServerContext,
-  inputs: ReplyInputs,
-  question: Pick<MessageRow, 'text' | 'language' | 'crisis'>
-): Promise<ReplyRequest> {
-  const { user, history, children, index } = inputs;
-  const { text, language, crisis } = question;
-  // Flashcards are exam content, which exists only in English.
-  const isExamQuestion =
-    language === 'en' && index.matchGuides(text, 'en')[0]?.guide.topic === 'rbt';
-  return {
+export async function prepareReply(
+  { db }: ServerContext,
+  { user, history, children, index }: ReplyInputs,
+  { text, language, crisis }: Pick<MessageRow, 'text' | 'language' | 'crisis'>
+): Promise<{ request: ReplyRequest; plan: ReplyPlan }> {
+  const request: ReplyRequest = {
     text,
     language,
     crisis,
@@ -106,6 +102,13 @@ export async function createReplyRequest(
     children,
     profile: { role: user.role, interests: user.interests },
     previousState: history.findLast(message => message.replyState)?.replyState,
-    flashcards: isExamQuestion ? await findMatchingFlashcards(context.db, text) : undefined,
+    examQuestion: await findQuotedQuestion(db, user.id, text),
   };
+  const plan = planReply(request);
+  // Flashcards are exam content, which exists only in English.
+  const isExamTopic =
+    language === 'en' && plan.groundingGuides.some(({ topic }) => topic === 'rbt');
+  if (!isExamTopic) return { request, plan };
+  const requestWithFlashcards = { ...request, flashcards: await findMatchingFlashcards(db, text) };
+  return { request: requestWithFlashcards, plan: planReply(requestWithFlashcards) };
 }

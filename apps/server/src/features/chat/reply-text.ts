@@ -65,6 +65,12 @@ function toChatTurns(history: MessageRow[]): ChatTurn[] {
     .map(message => ({ role: message.sender, content: message.text }));
 }
 
+/** A chat server answers HTTP 400 when the prompt exceeds its context. */
+function isContextOverflow(error: unknown): boolean {
+  if (!(error instanceof Error)) return false;
+  return ('status' in error && error.status === 400) || isContextOverflow(error.cause);
+}
+
 /** The model answers where it may. The guide answers otherwise, and when no model produces any text. */
 export async function* streamReplyText(
   context: ServerContext,
@@ -95,6 +101,8 @@ export async function* streamReplyText(
       return;
     } catch (error) {
       if (hasOutput || signal.aborted) throw error;
+      if (history.length > 0 && isContextOverflow(error))
+        return yield* streamReplyText(context, request, plan, [], signal);
       context.logger.warn({ error }, 'chat model failed; the guide answers');
     }
   }

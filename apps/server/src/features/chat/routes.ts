@@ -71,7 +71,9 @@ export function createChatRoutes(context: ServerContext, activeReplies: ActiveRe
       params: idParamsSchema,
       async handle({ user, params }) {
         await deleteConversation(db, user.id, params.id);
-        activeReplies.abortReplies('stopped', reply => reply.conversationId === params.id);
+        const conversationId = params.id.toLowerCase();
+        activeReplies.abortReplies('stopped', reply => reply.conversationId === conversationId);
+        context.io.serverSideEmit('chat:stop', user.id, { conversationId });
       },
     }),
     defineRoute({

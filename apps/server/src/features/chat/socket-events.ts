@@ -7,8 +7,13 @@ import {
   type ChatRetry,
   type ChatSend,
 } from '@steadykin/domain/protocol';
-import { ApiError } from '../../platform/api-error';
+import { ApiError, createNotFoundError } from '../../platform/api-error';
 import type { ServerContext } from '../../platform/context';
+import {
+  getErrorCode,
+  SQLSTATE_FOREIGN_KEY_VIOLATION,
+  SQLSTATE_UNIQUE_VIOLATION,
+} from '../../platform/database/errors';
 import type { RateLimit } from '../../platform/rate-limits';
 import {
   defineSocketEvent,
@@ -17,13 +22,18 @@ import {
 } from '../../platform/socket/events';
 import { hasPremiumAccess } from '../subscriptions/premium-access';
 import type { ActiveReplies, ActiveReply } from './active-replies';
-import { consumeMessageAllowance, getMessageAllowance } from './message-limit';
 import {
+  consumeMessageAllowance,
+  getMessageAllowance,
+  refundMessageAllowance,
+} from './message-limit';
+import {
+  EMPTY_REPLY,
   failAbandonedReplies,
+  hasMessage,
   insertExchange,
   replaceReply,
   type MessageRow,
-  type NewMessage,
 } from './messages';
 import { createReplyInputLoader, detectMessageLanguage } from './reply-inputs';
 import { streamReply } from './stream-reply';
@@ -31,18 +41,6 @@ import { streamReply } from './stream-reply';
 const CHAT_EVENT_LIMIT: RateLimit = { name: 'chat events', maxCount: 240, windowSec: 60 };
 // Retry does not spend the daily allowance, so it needs a limit of its own.
 const RETRY_LIMIT: RateLimit = { name: 'chat retries', maxCount: 60, windowSec: 3600 };
-
-function createEmptyReply(reply: ActiveReply, language: string): NewMessage {
-  return {
-    id: reply.id,
-    conversationId: reply.conversationId,
-    sender: 'assistant',
-    text: '',
-    language,
-    status: 'streaming',
-    showsCrisisLink: true,
-  };
-}
 
 function emitStart(socket: ClientSocket, conversationId: string, rows: MessageRow[]): void {
   socket.emit('chat:start', {
@@ -72,29 +70,46 @@ export function createChatSocketEvents(
       loadReplyInputs(socket.data.token, reply.userId, conversationId),
       hasPremiumAccess(context, reply.userId),
     ]);
-    if (inputs.history.some(message => message.id === id))
+    if (inputs.history.some(message => message.id === id.toLowerCase()))
       return emitStart(socket, conversationId, inputs.history);
 
-    const language = detectMessageLanguage(inputs, text, payload.language);
-    const rows = await db.transaction(async transaction => {
-      if (
-        !isPremium &&
-        !(await consumeMessageAllowance(transaction, inputs.user, context.getNow()))
-      )
-        return [];
-      return insertExchange(
-        transaction,
-        { id, conversationId, sender: 'user', text, language, crisis, status: 'complete' },
-        createEmptyReply(reply, language)
-      );
-    });
-    const [question] = rows;
-    if (!question) {
+    if (!isPremium && !(await consumeMessageAllowance(db, inputs.user, context.getNow()))) {
       const { resetsAt } = await getMessageAllowance(db, inputs.user, context.getNow());
       return void socket.emit('chat:limit', { conversationId, resetsAt });
     }
+
+    const language = detectMessageLanguage(inputs, text, payload.language);
+    let rows: [MessageRow, MessageRow];
+    try {
+      rows = await insertExchange(db, { id, conversationId, text, language, crisis }, reply.id);
+    } catch (error) {
+      if (!isPremium) await refundMessageAllowance(db, reply.userId);
+      return handleInsertError(socket, conversationId, id, error);
+    }
+    const [question, emptyReply] = rows;
     emitStart(socket, conversationId, rows);
-    await streamReply(context, { socket, reply, question, inputs });
+    await streamReply(context, { socket, reply, question, emptyReply, inputs });
+  }
+
+  /** Answers a replay that the loaded history did not show, and throws for any other failure. */
+  async function handleInsertError(
+    socket: ClientSocket,
+    conversationId: string,
+    id: string,
+    error: unknown
+  ): Promise<void> {
+    const code = getErrorCode(error);
+    if (code === SQLSTATE_FOREIGN_KEY_VIOLATION)
+      throw createNotFoundError('Conversation', conversationId);
+    if (code !== SQLSTATE_UNIQUE_VIOLATION) throw error;
+    if (!(await hasMessage(db, conversationId, id)))
+      throw new ApiError(409, 'id_conflict', `id must be unused; received ${id}`);
+    const { history } = await loadReplyInputs(
+      socket.data.token,
+      socket.data.user.id,
+      conversationId
+    );
+    emitStart(socket, conversationId, history);
   }
 
   async function retryReply(
@@ -106,9 +121,15 @@ export function createChatSocketEvents(
     const inputs = await loadReplyInputs(socket.data.token, reply.userId, conversationId);
     await failAbandonedReplies(db, conversationId);
     const question = inputs.history.at(-2);
-    const isLatestReply = inputs.history.at(-1)?.id === messageId && question?.sender === 'user';
+    const isLatestReply =
+      inputs.history.at(-1)?.id === messageId.toLowerCase() && question?.sender === 'user';
     const row = isLatestReply
-      ? await replaceReply(db, messageId, createEmptyReply(reply, question.language))
+      ? await replaceReply(db, messageId, {
+          ...EMPTY_REPLY,
+          id: reply.id,
+          conversationId,
+          language: question.language,
+        })
       : undefined;
     if (!question || !row)
       throw new ApiError(
@@ -121,6 +142,7 @@ export function createChatSocketEvents(
       socket,
       reply,
       question,
+      emptyReply: row,
       inputs: { ...inputs, history: inputs.history.slice(0, -2) },
     });
   }
@@ -133,8 +155,8 @@ export function createChatSocketEvents(
       'stopped',
       reply =>
         reply.userId === userId &&
-        reply.conversationId === (target.conversationId ?? reply.conversationId) &&
-        reply.id === (target.messageId ?? reply.id)
+        reply.conversationId === (target.conversationId?.toLowerCase() ?? reply.conversationId) &&
+        reply.id === (target.messageId?.toLowerCase() ?? reply.id)
     );
   }
   io.on('chat:stop', stopReplies);
@@ -153,7 +175,7 @@ export function createChatSocketEvents(
         activeReplies.runReply(
           {
             userId: socket.data.user.id,
-            conversationId: payload.conversationId,
+            conversationId: payload.conversationId.toLowerCase(),
             socketId: socket.id,
           },
           reply => produceReply(socket, reply, payload)

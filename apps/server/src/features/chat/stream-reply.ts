@@ -1,4 +1,4 @@
-import { planReply, type ReplyPlan } from '@steadykin/assistant/replies';
+import type { ReplyPlan } from '@steadykin/assistant/replies';
 import { selectLocalized } from '@steadykin/domain';
 import { messageSchema } from '@steadykin/domain/chat';
 import { eq } from 'drizzle-orm';
@@ -7,7 +7,7 @@ import type { ClientSocket } from '../../platform/socket/events';
 import type { AbortReason, ActiveReply } from './active-replies';
 import type { MessageRow, NewMessage } from './messages';
 import { requestCrisisOpinion, requestFollowUps } from './model-requests';
-import { createReplyRequest, type ReplyInputs } from './reply-inputs';
+import { prepareReply, type ReplyInputs } from './reply-inputs';
 import { streamReplyText, type ReplyDelta } from './reply-text';
 import { messages } from './tables';
 
@@ -15,6 +15,8 @@ interface ReplyJob {
   socket: ClientSocket;
   reply: ActiveReply;
   question: MessageRow;
+  /** The reply as it was stored before its first chunk. */
+  emptyReply: MessageRow;
   /** `history` must end before `question`. */
   inputs: ReplyInputs;
 }
@@ -27,7 +29,7 @@ async function describeCompletedReply(
 ): Promise<Partial<NewMessage>> {
   const modelFollowUps =
     origin === 'model' && !plan.guide
-      ? await requestFollowUps(context, question, reply.text)
+      ? await requestFollowUps(context, question, reply)
       : undefined;
   return {
     status: 'complete',
@@ -44,8 +46,7 @@ async function generateReply(context: ServerContext, job: ReplyJob): Promise<Par
   const { socket, reply, question, inputs } = job;
   let origin: ReplyDelta['origin'] | undefined;
   try {
-    const request = await createReplyRequest(context, inputs, question);
-    const plan = planReply(request);
+    const { request, plan } = await prepareReply(context, inputs, question);
     for await (const delta of streamReplyText(
       context,
       request,
@@ -69,15 +70,30 @@ async function generateReply(context: ServerContext, job: ReplyJob): Promise<Par
   }
 }
 
+/** If the write fails, returns the reply as failed, which is how it is read once its heartbeat expires. */
+async function storeReply(
+  { db, logger }: ServerContext,
+  { reply, emptyReply }: ReplyJob,
+  result: Partial<NewMessage>
+): Promise<MessageRow | undefined> {
+  const text = reply.text.toWellFormed();
+  try {
+    const rows = await db
+      .update(messages)
+      .set({ ...result, text })
+      .where(eq(messages.id, reply.id))
+      .returning();
+    return rows[0];
+  } catch (error) {
+    logger.error({ error }, 'storing the reply failed');
+    return { ...emptyReply, text, status: 'failed' };
+  }
+}
+
 /** Streams the reply to the socket, stores how it ended, and then reports that. */
 export async function streamReply(context: ServerContext, job: ReplyJob): Promise<void> {
-  const { socket, reply } = job;
-  const result = await generateReply(context, job);
-  const [row] = await context.db
-    .update(messages)
-    .set({ ...result, text: reply.text.toWellFormed() })
-    .where(eq(messages.id, reply.id))
-    .returning();
+  const { socket } = job;
+  const row = await storeReply(context, job, await generateReply(context, job));
   // The conversation was deleted meanwhile.
   if (!row) return;
 

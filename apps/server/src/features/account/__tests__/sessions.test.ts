@@ -39,6 +39,14 @@ describe('signing out', () => {
     expect(await disconnection).toBe('io server disconnect');
   });
 
+  test('by an upper-case session id closes its sockets', async () => {
+    const user = await server.createUser();
+    const [session] = (await user.api.get('/me/sessions')).data.items;
+    const disconnection = waitForEvent(await user.connectSocket(), 'disconnect');
+    await user.api.delete(`/me/sessions/${session.id.toUpperCase()}`);
+    expect(await disconnection).toBe('io server disconnect');
+  });
+
   test("cannot target another user's session", async () => {
     const [owner, stranger] = await Promise.all([server.createUser(), server.createUser()]);
     const [session] = (await owner.api.get('/me/sessions')).data.items;

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { openChat } from '../../../../../../test/server/chat-client';
 import { waitForEvent } from '../../../../../../test/server/clients';
 import { useTestServer } from '../../../../../../test/server/test-server';
+import { findQuotedQuestion } from '../exam-question-search';
 
 const server = useTestServer();
 const MELTDOWN_QUESTION = 'How do I handle meltdowns?';
@@ -111,5 +112,25 @@ describe.concurrent('a bad chat:send', () => {
     chat.emitSend('hello', { id });
     await waitForEvent(chat.socket, 'chat:start');
     expect(await chat.listMessages()).toHaveLength(2);
+  });
+});
+
+describe.concurrent('a quoted exam question', () => {
+  async function findFirstQuestion(mode: string) {
+    const user = await server.createUser({ isPremium: true });
+    const attempt = (await user.api.post('/exams', { mode })).data;
+    await user.api.put(`/exams/${attempt.id}/answers/0`, { optionIndex: 0 });
+    const { stem, options } = attempt.questions[0];
+    const optionLines = options.map((option, index) => `${'ABCD'[index]}. ${option}`);
+    const draft = ['Help me understand this RBT exam question:', stem, ...optionLines].join('\n');
+    return findQuotedQuestion(server.db, user.id, draft);
+  }
+
+  test('is found once it is answered in practice', async () => {
+    expect((await findFirstQuestion('practice')).optionExplanations).toHaveLength(4);
+  });
+
+  test('is not found during a mock exam', async () => {
+    expect(await findFirstQuestion('mock')).toBeUndefined();
   });
 });

@@ -102,3 +102,23 @@ test("after moving west, the allowance resets at the new zone's midnight", async
     await consumeMessageAllowance(server.db, movedUser, new Date('2027-01-11T05:00:00Z'))
   ).toBe(true);
 });
+
+test('concurrent sends of one id are all acknowledged and count once', async () => {
+  const user = await server.createUser();
+  const chat = await openChat(user);
+  const id = crypto.randomUUID();
+  for (let index = 0; index < 3; index++) chat.emitSend('hello', { id });
+  await vi.waitFor(
+    () => expect(chat.events.filter(event => event.name === 'chat:start')).toHaveLength(3),
+    20_000
+  );
+  expect(await getRemainingCount(user)).toBe(19);
+});
+
+test("the id of another user's message is a conflict", async () => {
+  const owner = await openChat(await server.createUser());
+  const [{ id }] = (await owner.sendMessage('hello', 'chat:start')).messages;
+  const stranger = await openChat(await server.createUser());
+  stranger.emitSend('hello', { id });
+  expect((await waitForEvent(stranger.socket, 'chat:error')).error.code).toBe('id_conflict');
+});

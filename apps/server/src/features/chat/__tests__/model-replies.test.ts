@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { openChat } from '../../../../../../test/server/chat-client';
 import { waitForEvent } from '../../../../../../test/server/clients';
@@ -130,15 +131,13 @@ describe('the reply', () => {
 
   test('is read as failed once its process has stopped the heartbeat', async () => {
     const chat = await openNewChat();
-    await server.db
-      .insert(messages)
-      .values({
-        conversationId: chat.conversationId,
-        sender: 'assistant',
-        text: 'Stay',
-        status: 'streaming',
-        heartbeatAt: '2020-01-01T00:00:00Z',
-      });
+    await server.db.insert(messages).values({
+      conversationId: chat.conversationId,
+      sender: 'assistant',
+      text: 'Stay',
+      status: 'streaming',
+      heartbeatAt: '2020-01-01T00:00:00Z',
+    });
     expect((await chat.listMessages())[0].status).toBe('failed');
   });
 
@@ -194,4 +193,34 @@ test("the model's second opinion raises an alert that the detector missed", asyn
     kind: 'seizure',
     level: 'alert',
   });
+});
+
+test('a prompt that exceeds the context is sent again without the history', async () => {
+  const chat = await openNewChat();
+  await chat.sendMessage(QUESTION);
+  chatServer.script = request =>
+    request.messages.length > 2 ? { status: 400 } : { deltas: ['Short.'] };
+  expect((await chat.sendMessage('we tried that')).message.text).toBe('Short.');
+});
+
+test("the model's follow-ups are dropped when one names an unsafe treatment", async () => {
+  scriptReply({ deltas: ['Hello.'] }, { followUps: ['Where can I buy MMS?', 'Two?', 'Three?'] });
+  expect((await (await openNewChat()).sendMessage('hello')).followUps).not.toContain('Two?');
+});
+
+test('a reply that cannot be stored is reported as failed', async () => {
+  await server.db.execute(
+    sql`alter table messages add constraint reject_text check (text <> 'Unstorable.')`
+  );
+  scriptReply({ deltas: ['Unstorable.'] });
+  const { message } = await (await openNewChat()).sendMessage(QUESTION, 'chat:error');
+  expect(message).toMatchObject({ text: 'Unstorable.', status: 'failed' });
+});
+
+test('chat:stop accepts an upper-case conversation id', async () => {
+  scriptReply({ deltas: ['Stay '], ending: 'stall' });
+  const chat = await openNewChat();
+  await chat.sendMessage(QUESTION, 'chat:chunk');
+  chat.socket.emit('chat:stop', { conversationId: chat.conversationId.toUpperCase() });
+  expect((await waitForEvent(chat.socket, 'chat:done')).message.status).toBe('stopped');
 });
