@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
+import { DebouncedSearchField } from '../../ui/DebouncedSearchField';
 import { EmptyState } from '../../ui/EmptyState';
 import { Icon } from '../../ui/Icon';
 import { Section } from '../../ui/layout';
 import { RowGroup } from '../../ui/ListRow';
 import { useNavigator } from '../../ui/navigation';
 import { Screen } from '../../ui/Screen';
-import { SearchField } from '../../ui/TextField';
 import { SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 
@@ -82,7 +82,7 @@ export function HelpCenterScreen(): ReactElement {
         />
       }
     >
-      <SearchField label={t('search')} value={query} onChangeText={setQuery} />
+      <DebouncedSearchField label={t('search')} onSearch={setQuery} />
       {groups.length === 0 && (
         <EmptyState icon="magnify" title={t('noMatches.title')} text={t('noMatches.text')} />
       )}

@@ -15,6 +15,7 @@ import { ErrorNotice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useToast } from '../../ui/toast';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
+import { useFormDraft } from '../../ui/use-form-draft';
 import { AreaField } from '../account/AreaField';
 import { useUpdateUserMutation } from '../account/endpoints';
 import { CountryRow, InterestsField, RoleField } from '../account/profile-fields';
@@ -35,7 +36,7 @@ function ProfileForm({ user }: { user: User }): ReactElement {
   const showToast = useToast();
   const [updateUser, { error, isLoading, isSuccess }] = useUpdateUserMutation();
   const { displayName, role, country, interests, areaName, lat, lng } = user;
-  const { control, handleSubmit, formState } = useSchemaForm(profileFormSchema, {
+  const form = useSchemaForm(profileFormSchema, {
     displayName,
     role,
     country,
@@ -45,7 +46,9 @@ function ProfileForm({ user }: { user: User }): ReactElement {
         ? null
         : { name: areaName ?? t('account:area.deviceArea'), lat, lng },
   });
+  const { control, handleSubmit, formState } = form;
   const selectedCountry = useWatch({ control, name: 'country' });
+  useFormDraft('profile', form, { isSubmitted: isSuccess });
   useDiscardGuard(formState.isDirty && !isSuccess);
 
   // An effect, so that the discard guard is lifted before the screen closes.

@@ -1,11 +1,11 @@
-import { screen } from '@testing-library/react-native';
-import { press, renderScreen, typeText } from '../../../../../../test/app/component';
+import { screen, waitFor } from '@testing-library/react-native';
+import { closeApp, press, renderScreen, typeText } from '../../../../../../test/app/component';
 
 test('search keeps only the questions whose text matches', async () => {
   await renderScreen('help-center');
   await typeText('Search for help', 'PASSWORD');
+  await waitFor(() => expect(screen.queryByText('How do I cancel Premium?')).toBeNull());
   expect(screen.getByText(/I lost my phone/)).toBeOnTheScreen();
-  expect(screen.queryByText('How do I cancel Premium?')).toBeNull();
 });
 
 test('a line break in the subject is explained, and the message is kept', async () => {
@@ -27,4 +27,14 @@ test('feedback that is retried after a failure keeps its id', async () => {
   await screen.findByText('Thank you');
   const [first, second] = api.requests.filter(request => request.route === 'POST /feedback');
   expect(second.body).toEqual({ id: first.body.id, kind: 'suggestion', rating: 4, text: '' });
+});
+
+test('a sent message is not restored as a draft', async () => {
+  await renderScreen('contact?subject=Order', { routes: { 'POST /feedback': {} } });
+  await typeText('How can we help?', 'My order is late');
+  await press('Send message');
+  await screen.findByText('We got your message');
+  await closeApp();
+  await renderScreen('contact?subject=Order');
+  expect(await screen.findByLabelText('How can we help?')).toHaveDisplayValue('');
 });
