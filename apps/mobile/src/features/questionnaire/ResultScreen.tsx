@@ -30,6 +30,8 @@ import { SummaryButton } from './SummaryButton';
 const CDC_MILESTONES_URL = 'https://www.cdc.gov/act-early/milestones/index.html';
 const VALIDATED_SCREENER_URL = 'https://www.mchatscreen.com/';
 const VALIDATED_SCREENER_MAX_AGE_MONTHS = 30;
+/** Three labels share one row. */
+const MAX_BAND_FONT_SCALE = 1.3;
 
 /** Repeats the headline as a picture, so it is hidden from screen readers. */
 function BandScale({ selectedBand }: { selectedBand: Band }): ReactElement {
@@ -52,6 +54,7 @@ function BandScale({ selectedBand }: { selectedBand: Band }): ReactElement {
               variant={isSelected ? 'label' : 'caption'}
               color={isSelected ? 'text' : 'muted'}
               isCentered
+              maxFontSizeMultiplier={MAX_BAND_FONT_SCALE}
             >
               {t(`bands.${band}`)}
             </AppText>

@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { listChoices } from '@steadykin/assistant/call';
 import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
@@ -23,8 +22,6 @@ import { CallerLine, ExchangeLines } from './CallTranscript';
 import { LanguagePackOffer } from './LanguagePackOffer';
 import { ReplyButtons } from './ReplyButtons';
 
-const MIN_CIRCLE_SIZE = 56;
-const MAX_CIRCLE_SIZE = 260;
 /** The height of everything but the circle, on a turn with one row of replies. */
 const CONTENT_HEIGHT = 660;
 
@@ -52,13 +49,16 @@ function SpeechProblemNotice({
   snapshot,
 }: Omit<ActiveCallProps, 'childPicker'>): ReactElement {
   const { t } = useTranslation('voice-call');
-  if (snapshot.speechProblem === 'permission_denied')
+  const { speechProblem, exchanges } = snapshot;
+  // A caller who has replied without speech needs the room more than a way to fix it.
+  const offersFix = exchanges.length <= 1;
+  if (offersFix && speechProblem === 'permission_denied')
     return <PermissionNotice text={t('permissionDenied')} />;
-  if (snapshot.speechProblem === 'missing_language')
+  if (offersFix && speechProblem === 'missing_language')
     return <LanguagePackOffer onInstalled={() => void call.refreshSpeechInput()} />;
   return (
     <AppText variant="caption" color="muted" isCentered>
-      {t(snapshot.speechProblem === 'unavailable' ? 'speechUnavailable' : 'disclaimer')}
+      {t(speechProblem ? 'speechUnavailable' : 'disclaimer')}
     </AppText>
   );
 }
@@ -96,6 +96,7 @@ export function ActiveCall({ call, snapshot, childPicker }: ActiveCallProps): Re
       title={t('title')}
       onBack={null}
       isScrollable={false}
+      showsConnectionBadge={false}
       headerAction={
         <>
           <CallClock startedAtMs={call.startedAtMs} />
@@ -130,7 +131,7 @@ export function ActiveCall({ call, snapshot, childPicker }: ActiveCallProps): Re
           status={status}
           isMuted={isMuted}
           isBreathing={isBreathing}
-          size={Math.min(Math.max(freeHeight, MIN_CIRCLE_SIZE), MAX_CIRCLE_SIZE)}
+          freeHeight={freeHeight}
           onInterrupt={() => call.interruptSpeech()}
         />
         {status === 'paused' && (
@@ -143,7 +144,7 @@ export function ActiveCall({ call, snapshot, childPicker }: ActiveCallProps): Re
           {partialText ? <CallerLine text={partialText} /> : null}
         </Card>
         <ReplyButtons
-          choices={listChoices(state)}
+          state={state}
           onSelect={choice => call.submitInput({ source: 'tap', choice })}
         />
         {state.crisis && <CrisisAlertCard detection={state.crisis} />}

@@ -12,7 +12,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 import { AppText } from '../../ui/AppText';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import type { CallStatus } from './call-snapshot';
@@ -21,6 +21,10 @@ const BREATH_DURATION_MS = { in: 4000, out: 6000 };
 const BREATH_SCALE = { in: 1, out: 0.68 };
 const RESTING_SCALE = 0.92;
 const PULSE_DURATION_MS = 2200;
+const MAX_CIRCLE_SIZE = 260;
+/** With less room than this, a small circle sits beside the status instead of above it. */
+const MIN_STACKED_CIRCLE_SIZE = 96;
+const COMPACT_CIRCLE_SIZE = 56;
 const EASING = Easing.inOut(Easing.sin);
 
 type Breath = 'in' | 'out';
@@ -29,7 +33,8 @@ interface CallIndicatorProps {
   status: CallStatus;
   isMuted: boolean;
   isBreathing: boolean;
-  size: number;
+  /** The height that the rest of the screen leaves for the circle. */
+  freeHeight: number;
   onInterrupt(): void;
 }
 
@@ -69,7 +74,7 @@ export function CallIndicator({
   status,
   isMuted,
   isBreathing,
-  size,
+  freeHeight,
   onInterrupt,
 }: CallIndicatorProps): ReactElement {
   const { t } = useTranslation('voice-call');
@@ -98,20 +103,28 @@ export function CallIndicator({
   const statusText = t(status === 'waiting' && isMuted ? 'status.muted' : `status.${status}`);
   const isSpeaking = status === 'speaking';
   const hintText = isSpeaking ? t('interrupt') : breath && statusText;
+  const isCompact = freeHeight < MIN_STACKED_CIRCLE_SIZE;
+  const Container = isCompact ? Row : Column;
   return (
-    <Column gap="none" align="center">
+    <Container gap={isCompact ? 'sm' : 'none'} align="center">
       <Animated.View
         aria-hidden
         style={[animatedStyle, !isActive && !breath && styles.inactiveCircle]}
       >
-        <GlowingCircle size={size} />
+        <GlowingCircle
+          size={isCompact ? COMPACT_CIRCLE_SIZE : Math.min(freeHeight, MAX_CIRCLE_SIZE)}
+        />
       </Animated.View>
-      <AppText variant="title" isCentered>
-        {breath ? t(`breath.${breath}`) : statusText}
-      </AppText>
-      <AppText variant="caption" color="muted" isCentered style={styles.hint}>
-        {hintText ?? ''}
-      </AppText>
+      <Column gap="none" grows={isCompact}>
+        <AppText variant="title" isCentered={!isCompact}>
+          {breath ? t(`breath.${breath}`) : statusText}
+        </AppText>
+        {(hintText || !isCompact) && (
+          <AppText variant="caption" color="muted" isCentered={!isCompact} style={styles.hint}>
+            {hintText ?? ''}
+          </AppText>
+        )}
+      </Column>
       {isSpeaking && (
         <Touchable
           label={t('interrupt')}
@@ -119,7 +132,7 @@ export function CallIndicator({
           style={StyleSheet.absoluteFill}
         />
       )}
-    </Column>
+    </Container>
   );
 }
 

@@ -12,9 +12,11 @@ import type { AudioChunk } from '../../platform/voice';
 
 /** Longer than the server's rewording and synthesis timeouts combined. */
 const SENTENCE_TIMEOUT_MS = 4500;
+/** After this long without `call:ready`, the server is reported as unavailable. */
+const JOIN_TIMEOUT_MS = 5000;
 
 interface ConnectionListener {
-  /** `capabilities` changed. */
+  /** `capabilities` or `isJoining` changed. */
   onChange(): void;
   onCallEnded(reason: CallEndReason): void;
 }
@@ -28,6 +30,9 @@ export interface TranscriptListener {
 export class ServerConnection {
   /** Undefined until the server accepts the call, and again after any failure. */
   capabilities: CallReady | undefined;
+  /** True at the start of a call, while the server may still offer to transcribe. */
+  isJoining = true;
+  private joinTimer: ReturnType<typeof setTimeout> | undefined;
   private turnId = 0;
   private sentences: AssistantSentence[] = [];
   private transcriptListener: TranscriptListener | undefined;
@@ -40,6 +45,7 @@ export class ServerConnection {
   ) {}
 
   subscribe(): void {
+    this.joinTimer = setTimeout(this.handleJoinTimeout, JOIN_TIMEOUT_MS);
     this.socket.on('call:ready', this.handleReady);
     this.socket.on('call:thinking', this.handleThinking);
     this.socket.on('call:transcript', this.handleTranscript);
@@ -48,6 +54,7 @@ export class ServerConnection {
   }
 
   close(): void {
+    clearTimeout(this.joinTimer);
     this.socket.off('call:ready', this.handleReady);
     this.socket.off('call:thinking', this.handleThinking);
     this.socket.off('call:transcript', this.handleTranscript);
@@ -104,8 +111,15 @@ export class ServerConnection {
     this.listener.onChange();
   };
 
+  private readonly handleJoinTimeout = (): void => {
+    this.isJoining = false;
+    this.listener.onChange();
+  };
+
   private readonly handleReady = (capabilities: CallReady): void => {
     if (capabilities.id !== this.callId) return;
+    clearTimeout(this.joinTimer);
+    this.isJoining = false;
     this.capabilities = capabilities;
     this.listener.onChange();
   };

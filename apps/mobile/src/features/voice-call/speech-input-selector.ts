@@ -45,7 +45,7 @@ export class SpeechInputSelector {
 
   getProblem(): SpeechProblem | undefined {
     if (this.findInput()) return this.hasPermission === false ? 'permission_denied' : undefined;
-    if (this.availability === undefined) return undefined;
+    if (this.availability === undefined || this.connection.isJoining) return undefined;
     return this.availability === 'missing_language' ? 'missing_language' : 'unavailable';
   }
 

@@ -95,6 +95,14 @@ test('a denied permission is explained', async () => {
   expect(await screen.findByText(/The microphone is off/)).toBeOnTheScreen();
 });
 
+test('the permission notice gives way to a caption after the first reply', async () => {
+  jest.mocked(requestRecordingPermissionsAsync).mockResolvedValueOnce({ granted: false });
+  await renderScreen('call');
+  await screen.findByText(/The microphone is off/);
+  await press("Yes, we're safe");
+  expect(await screen.findByText(/I can't hear you right now/)).toBeOnTheScreen();
+});
+
 test('a word that vanishes from the final result still counts', async () => {
   await renderScreen('call');
   await emitRecognizedText('no');
