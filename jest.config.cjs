@@ -39,6 +39,8 @@ function createProject(platform, name, options) {
 }
 
 module.exports = {
+  // Tests spend much of their time waiting on the server, so no core is left idle.
+  maxWorkers: Math.min(require('node:os').availableParallelism(), 4),
   testTimeout: 240_000,
   projects: ['ios', 'android'].flatMap(platform => [
     createProject(platform, platform, {

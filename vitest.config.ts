@@ -1,7 +1,14 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
+
+// Each test server holds up to 8 connections, and PostgreSQL allows 100 by default.
+const MAX_WORKER_COUNT = 4;
+// These files mock a module, which would leak into files that share a module cache.
+const ISOLATED_TESTS = ['packages/geocoder/src/__tests__/load-index.test.ts'];
 
 export default defineConfig({
   test: {
+    maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
     projects: [
       {
         test: {
@@ -10,6 +17,9 @@ export default defineConfig({
             '{apps/server,apps/mobile/scripts,packages,dev/server}/**/__tests__/**/*.test.ts',
             'test/system/**/*.test.ts',
           ],
+          exclude: ['**/node_modules/**', ...ISOLATED_TESTS],
+          // Loading the server for every file would take longer than the tests.
+          isolate: false,
           globalSetup: 'test/server/global-setup.ts',
           // Inherited by forked workers, which run from TypeScript source.
           execArgv: ['--import', 'tsx'],
@@ -17,6 +27,7 @@ export default defineConfig({
           hookTimeout: 120_000,
         },
       },
+      { test: { name: 'isolated', include: ISOLATED_TESTS } },
       {
         test: {
           name: 'preview',

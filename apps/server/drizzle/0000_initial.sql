@@ -163,7 +163,7 @@ CREATE TABLE "posts" (
 	"image_key" text,
 	"like_count" integer DEFAULT 0 NOT NULL,
 	"comment_count" integer DEFAULT 0 NOT NULL,
-	"search_vector" "tsvector" DEFAULT '' NOT NULL
+	"search_vector" "tsvector"
 );
 --> statement-breakpoint
 CREATE TABLE "translations" (
@@ -639,6 +639,7 @@ CREATE INDEX "posts_liked_by_topic" ON "posts" USING btree ("topic","like_count"
 CREATE INDEX "posts_liked_by_role" ON "posts" USING btree ("author_role","like_count","created_at","id","topic","language");--> statement-breakpoint
 CREATE INDEX "posts_liked_by_language" ON "posts" USING btree ("language","like_count","created_at","id","topic","author_role");--> statement-breakpoint
 CREATE INDEX "posts_search" ON "posts" USING gin ("search_vector") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "posts_unindexed" ON "posts" USING btree ("id") WHERE search_vector is null;--> statement-breakpoint
 CREATE INDEX "posts_author_id_index" ON "posts" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "posts_image_key_index" ON "posts" USING btree ("image_key") WHERE image_key is not null;--> statement-breakpoint
 CREATE INDEX "crisis_numbers_country_index" ON "crisis_numbers" USING btree ("country");--> statement-breakpoint

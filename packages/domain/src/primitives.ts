@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-export const idSchema = z.uuid();
+// PostgreSQL compares UUIDs without case, and JavaScript with it.
+export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 export const instantSchema = z.iso.datetime();
 export const latitudeSchema = z.number().min(-90).max(90);

@@ -57,6 +57,12 @@ const configSchema = z
       .describe('Base URL of the transcription server'),
     STEADYKIN_TRANSCRIPTION_MODEL: z.string().default('default').describe('Transcription model'),
     STEADYKIN_VAD_MODEL_PATH: z.string().optional().describe('Path of the Silero VAD v6 ONNX file'),
+    STEADYKIN_MAX_TRANSCRIBED_CALLS: z.coerce
+      .number()
+      .int()
+      .min(1)
+      .default(20)
+      .describe('Calls that one process transcribes at once'),
     STEADYKIN_SPEECH_URL: httpUrlSchema.optional().describe('Base URL of the speech server'),
     STEADYKIN_SPEECH_MODEL: z.string().default('default').describe('Speech model'),
     STEADYKIN_SPEECH_VOICE: z.string().default('default').describe('Voice of the speech model'),
