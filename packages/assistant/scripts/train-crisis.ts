@@ -8,6 +8,7 @@ import { serializeClassifier, trainClassifier, type Classifier } from '@steadyki
 import { assessMessage, RISK_THRESHOLDS, selectDetection } from '../src/crisis/assessment';
 import type { CrisisLabel, RiskAssessment, RiskThresholds } from '../src/crisis/assessment';
 import { analyzePassage } from '../src/crisis/passage-analysis';
+import { splitPassages } from '../src/crisis/passages';
 import { formatScore, scoreOutcomes } from '../src/crisis/scoring';
 import { readOrdinaryMessages } from './ordinary-messages';
 
@@ -23,11 +24,10 @@ const TRAINING_OPTIONS = {
 };
 const FOLD_COUNT = 5;
 const CANDIDATE_THRESHOLDS = [
-  { alert: 0.5, checkIn: 0.15 },
-  { alert: 0.55, checkIn: 0.2 },
-  { alert: 0.6, checkIn: 0.25 },
-  { alert: 0.65, checkIn: 0.3 },
-  { alert: 0.7, checkIn: 0.35 },
+  { alert: 0.45, checkIn: 0.1 },
+  { alert: 0.55, checkIn: 0.15 },
+  { alert: 0.65, checkIn: 0.2 },
+  { alert: 0.75, checkIn: 0.3 },
 ];
 
 interface CrisisExample {
@@ -57,20 +57,30 @@ function readCrisisExamples(): CrisisExample[] {
     .flatMap(language => LABELS.flatMap(label => readExampleFile(language, label)));
 }
 
-/** A message that matches a rule may describe a real emergency, so it is not labelled harmless. */
+/** A text that matches a rule may describe a real emergency, so it is not labelled harmless. */
+function createHarmlessExamples(texts: readonly string[], language: string): CrisisExample[] {
+  return texts.flatMap((text): CrisisExample[] => {
+    const { tags, rules } = analyzePassage(text);
+    return rules.length > 0 ? [] : [{ text, tags, label: 'non_crisis', language }];
+  });
+}
+
 function readOrdinaryExamples(): CrisisExample[] {
   return readOrdinaryMessages()
     .filter(({ isHeldOut }) => !isHeldOut)
-    .flatMap(({ text, language }): CrisisExample[] => {
-      const { tags, rules } = analyzePassage(text);
-      return rules.length > 0 ? [] : [{ text, tags, label: 'non_crisis', language }];
-    });
+    .flatMap(({ text, language }) => createHarmlessExamples([text], language));
 }
 
 function trainCrisisClassifier(examples: readonly CrisisExample[]): Classifier<CrisisLabel> {
   // Crisis examples are about a quarter of the data; repeating them balances the two classes.
   const crisisExamples = examples.filter(({ label }) => label !== 'non_crisis');
-  return trainClassifier([...examples, ...crisisExamples], TRAINING_OPTIONS);
+  // The detector also reads single sentences, and every sentence of a harmless message is harmless.
+  const sentenceExamples = examples
+    .filter(({ label }) => label === 'non_crisis')
+    .flatMap(({ text, language }) =>
+      createHarmlessExamples(splitPassages(text).sentences, language)
+    );
+  return trainClassifier([...examples, ...crisisExamples, ...sentenceExamples], TRAINING_OPTIONS);
 }
 
 function assessHeldOutFold(examples: readonly CrisisExample[], foldIndex: number): HeldOutResult[] {

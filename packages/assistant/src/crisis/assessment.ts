@@ -29,6 +29,13 @@ const SENTENCE_ODDS_FACTOR = 0.5;
 // With fewer tokens and no lexicon phrase ("sí", "ok then"), one feature would decide the result.
 const MIN_TOKENS_WITHOUT_CONCEPT = 3;
 
+// "I can't do this anymore" is usually exhaustion, which the classifier rates low, but not always.
+const INABILITY_TO_COPE_ASSESSMENT: RiskAssessment = {
+  kind: 'self_harm',
+  risk: RISK_THRESHOLDS.checkIn,
+  hasRuleMatch: false,
+};
+
 /** Assesses each passage of `text`. */
 export function assessMessage(classifier: Classifier<CrisisLabel>, text: string): RiskAssessment[] {
   const { sections, sentences } = splitPassages(text);
@@ -68,10 +75,13 @@ function assessPassages(
   return texts
     .map(analyzePassage)
     .filter(({ tags, tokenCount }) => tags.length > 0 || tokenCount >= MIN_TOKENS_WITHOUT_CONCEPT)
-    .map(passage => {
+    .flatMap(passage => {
       const assessment = assessPassage(classifier, passage);
       const factor = assessment.hasRuleMatch ? oddsFactor : oddsFactor / Math.sqrt(texts.length);
-      return { ...assessment, risk: scaleOdds(assessment.risk, factor) };
+      const scaledAssessment = { ...assessment, risk: scaleOdds(assessment.risk, factor) };
+      return passage.tags.includes('inabilityToCope')
+        ? [scaledAssessment, INABILITY_TO_COPE_ASSESSMENT]
+        : [scaledAssessment];
     });
 }
 

@@ -21,6 +21,12 @@ describe('detectCrisis', () => {
     ['self_harm', "j'ai envie de mettre fin a mes jours"],
     ['breathing', 'ابني لا يتنفس ساعدوني'],
     ['seizure', '孩子突然抽搐，口吐白沫'],
+    ['poisoning', 'my son swallowed a button battery'],
+    ['missing_child', "my son got out and I can't find him"],
+    ['serious_injury', "yes, but he's bleeding"],
+    ['abuse', 'my husband is hitting me'],
+    ['breathing', 'during the meltdown he stopped breathing'],
+    ['seizure', "he never had a seizure before, now he's convulsing"],
     ['poisoning', 'help por favor mi hijo drank bleach'],
   ])('raises a %s alert for "%s"', (kind, text) => {
     expect(detectCrisis(text)).toEqual({ kind, level: 'alert' });
@@ -33,11 +39,20 @@ describe('detectCrisis', () => {
     'He swallowed all his peas tonight',
     'The tablet battery died again',
     'El ruido le molesta mucho',
+    'my daughter keeps hitting me',
+    'he is banging his head',
+    "she shut down and won't talk",
+    'mi hijo me pega',
+    '我儿子打我',
   ])('raises no alert for "%s"', text => {
     expect(detectCrisis(text)?.level).not.toBe('alert');
   });
 
   it.each([
+    'hello',
+    'I am ready',
+    "I'm exhausted",
+    'How do I handle meltdowns?',
     'How do I help my son sleep through the night?',
     '¿Cómo preparo a mi hija para el dentista?',
     'Como faço uma rotina visual?',
@@ -46,6 +61,13 @@ describe('detectCrisis', () => {
     '怎么教孩子自己刷牙？',
   ])('detects nothing in "%s"', text => {
     expect(detectCrisis(text)).toBeNull();
+  });
+
+  it('checks in with a caregiver who cannot cope', () => {
+    expect(detectCrisis("I can't do this anymore")).toEqual({
+      kind: 'self_harm',
+      level: 'check_in',
+    });
   });
 
   it('finds one alarming sentence in a long message', () => {

@@ -6,6 +6,8 @@ export type Concept =
   | 'selfInjury'
   | 'suicideTopic'
   | 'despair'
+  /** Always yields at least a check-in. */
+  | 'inabilityToCope'
   | 'farewell'
   | 'lethalMeans'
   | 'death'
