@@ -2,6 +2,7 @@ import { TIME_STEP_MINUTES, MINUTES_PER_DAY } from '@steadykin/domain/notificati
 import { DateTime } from 'luxon';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useLanguage } from '../../i18n/language';
 import { AppText } from '../../ui/AppText';
 import { Row, Section } from '../../ui/layout';
@@ -13,6 +14,7 @@ import { Touchable } from '../../ui/Touchable';
 
 const DAY_PERIODS = ['morning', 'afternoon', 'evening', 'night'] as const;
 const PERIOD_MINUTES = MINUTES_PER_DAY / DAY_PERIODS.length;
+const MIN_FOUR_COLUMN_WIDTH = 340;
 const MORNING_START_MINUTE = 6 * 60;
 
 function listPeriodMinutes(periodIndex: number): number[] {
@@ -36,6 +38,8 @@ export function TimeRow({ title, minute, note, onChange }: TimeRowProps): ReactE
   const { t } = useTranslation('notifications');
   const styles = useStyles();
   const locale = useLanguage();
+  const { width, fontScale } = useWindowDimensions();
+  const minWidth = width / fontScale < MIN_FOUR_COLUMN_WIDTH ? '48%' : '23%';
   const [isOpen, setIsOpen] = useState(false);
   const formatMinute = (value: number): string =>
     DateTime.fromMillis(value * 60_000, { zone: 'utc', locale }).toLocaleString(
@@ -68,7 +72,7 @@ export function TimeRow({ title, minute, note, onChange }: TimeRowProps): ReactE
                     label={formatMinute(value)}
                     aria-checked={value === minute}
                     onPress={() => selectMinute(value)}
-                    style={[styles.option, value === minute && styles.selectedOption]}
+                    style={[styles.option, { minWidth }, value === minute && styles.selectedOption]}
                   >
                     <AppText
                       variant="label"
@@ -91,7 +95,6 @@ export function TimeRow({ title, minute, note, onChange }: TimeRowProps): ReactE
 const useStyles = createStyles(colors => ({
   option: {
     flexGrow: 1,
-    minWidth: '23%',
     paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.small,
     borderWidth: 1,
