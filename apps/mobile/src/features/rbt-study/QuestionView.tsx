@@ -154,7 +154,8 @@ export function QuestionView({
         {question.stem}
       </AppText>
       {question.graph && <GraphCard graph={question.graph} />}
-      <Column gap="sm" role={onAnswer ? 'radiogroup' : undefined}>
+      {/* Exam content is in English, so the letter is on the left in every interface language. */}
+      <Column gap="sm" role={onAnswer ? 'radiogroup' : undefined} style={{ direction: 'ltr' }}>
         {question.options.map((_option, optionIndex) => {
           const props = { question, optionIndex, isChosen: optionIndex === answer };
           return onAnswer ? (
@@ -174,8 +175,6 @@ export function QuestionView({
 
 const useStyles = createStyles(colors => ({
   option: {
-    // Exam content is in English, so the letter precedes the text in every interface language.
-    direction: 'ltr',
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: SPACING.md,
