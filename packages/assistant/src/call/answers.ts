@@ -1,5 +1,5 @@
 import type { Language } from '@steadykin/domain';
-import type { Answer, DialogueState } from '@steadykin/domain/voice-call';
+import type { Answer, Choice, DialogueState } from '@steadykin/domain/voice-call';
 import { tokenizeText } from '@steadykin/text-classifier';
 import { ANSWER_LEXICONS, type AnswerConcept } from './answer-lexicons';
 import { findPhrases } from './phrase-matching';
@@ -121,9 +121,12 @@ export function interpretAnswer(
   text: string,
   phase: DialogueState['phase'],
   language: Language
-): Answer | undefined {
+): Choice | undefined {
   const utterance = parseUtterance(text, language);
   if (affirmsAny(utterance, 'danger') || utterance.negated.has('safe')) return 'unsafe';
   if (affirmsAny(utterance, 'repeat')) return 'repeat';
+  // A caller who cannot say what is happening gets the general steps.
+  if (phase === 'situation' && affirmsAny(utterance, 'unsure') && isBareAnswer(text, language))
+    return 'other';
   return INTERPRETERS[phase]?.(utterance);
 }

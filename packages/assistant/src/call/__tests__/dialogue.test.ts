@@ -67,6 +67,11 @@ describe('the guide', () => {
     });
   });
 
+  test('uses the general steps when the caller cannot say what is happening', () => {
+    const { state } = runDialogue([...TO_SITUATION, createSpeech("I don't know")]);
+    expect(state).toMatchObject({ phase: 'pain', situation: 'other' });
+  });
+
   test('asks again when the description is unclear', () => {
     expect(runDialogue([...TO_SITUATION, createSpeech("it's bad")]).lineKeys).toEqual([
       'notUnderstood',
