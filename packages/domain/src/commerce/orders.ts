@@ -51,7 +51,7 @@ export const shippingAddressSchema = z
 export type ShippingAddress = z.infer<typeof shippingAddressSchema>;
 
 const cartLineSchema = z.object({
-  productId: idSchema.toLowerCase(),
+  productId: idSchema,
   qty: z.number().int().min(1).max(MAX_ITEM_QUANTITY),
   /** In a request, the price that the buyer saw. It is compared and never charged. */
   priceMinor: priceMinorSchema,

@@ -80,7 +80,7 @@ export async function revokeSession(
     .where(and(eq(sessions.id, sessionId), eq(sessions.userId, userId)))
     .returning({ id: sessions.id });
   if (rows.length === 0) throw createNotFoundError('Session', sessionId);
-  io.in(getSessionRoom(sessionId.toLowerCase())).disconnectSockets(true);
+  io.in(getSessionRoom(sessionId)).disconnectSockets(true);
 }
 
 export async function deleteExpiredSessions({ db, getNow }: ServerContext): Promise<void> {

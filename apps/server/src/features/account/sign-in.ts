@@ -27,9 +27,7 @@ const CODE_DAILY_LIMIT: RateLimit = {
 const formatMessage = createMessageFormatter(messages);
 
 function hashCode(secret: string, challengeId: string, code: string): string {
-  return createHmac('sha256', secret)
-    .update(`sign-in:${challengeId.toLowerCase()}:${code}`)
-    .digest('base64url');
+  return createHmac('sha256', secret).update(`sign-in:${challengeId}:${code}`).digest('base64url');
 }
 
 /** Sent inline and not by a job: a job payload would store the code in plain text. */

@@ -70,8 +70,8 @@ export function createChatRoutes(context: ServerContext, activeReplies: ActiveRe
       access: 'member',
       params: idParamsSchema,
       async handle({ user, params }) {
-        await deleteConversation(db, user.id, params.id);
-        const conversationId = params.id.toLowerCase();
+        const conversationId = params.id;
+        await deleteConversation(db, user.id, conversationId);
         activeReplies.abortReplies('stopped', reply => reply.conversationId === conversationId);
         context.io.serverSideEmit('chat:stop', user.id, { conversationId });
       },

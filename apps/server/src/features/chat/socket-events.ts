@@ -70,7 +70,7 @@ export function createChatSocketEvents(
       loadReplyInputs(socket.data.token, reply.userId, conversationId),
       hasPremiumAccess(context, reply.userId),
     ]);
-    if (inputs.history.some(message => message.id === id.toLowerCase()))
+    if (inputs.history.some(message => message.id === id))
       return emitStart(socket, conversationId, inputs.history);
 
     if (!isPremium && !(await consumeMessageAllowance(db, inputs.user, context.getNow()))) {
@@ -121,8 +121,7 @@ export function createChatSocketEvents(
     const inputs = await loadReplyInputs(socket.data.token, reply.userId, conversationId);
     await failAbandonedReplies(db, conversationId);
     const question = inputs.history.at(-2);
-    const isLatestReply =
-      inputs.history.at(-1)?.id === messageId.toLowerCase() && question?.sender === 'user';
+    const isLatestReply = inputs.history.at(-1)?.id === messageId && question?.sender === 'user';
     const row = isLatestReply
       ? await replaceReply(db, messageId, {
           ...EMPTY_REPLY,
@@ -155,8 +154,8 @@ export function createChatSocketEvents(
       'stopped',
       reply =>
         reply.userId === userId &&
-        reply.conversationId === (target.conversationId?.toLowerCase() ?? reply.conversationId) &&
-        reply.id === (target.messageId?.toLowerCase() ?? reply.id)
+        reply.conversationId === (target.conversationId ?? reply.conversationId) &&
+        reply.id === (target.messageId ?? reply.id)
     );
   }
   io.on('chat:stop', stopReplies);
@@ -175,7 +174,7 @@ export function createChatSocketEvents(
         activeReplies.runReply(
           {
             userId: socket.data.user.id,
-            conversationId: payload.conversationId.toLowerCase(),
+            conversationId: payload.conversationId,
             socketId: socket.id,
           },
           reply => produceReply(socket, reply, payload)

@@ -140,7 +140,7 @@ export async function placeOrder(
 ): Promise<OrderRow> {
   const processor = context.services.cardProcessor;
   if (!processor) throw new ApiError(409, 'ordering_closed', 'This server has no card processor');
-  const id = request.id?.toLowerCase() ?? randomUUID();
+  const id = request.id ?? randomUUID();
 
   const { order, isReplay } = await context.db.transaction(async transaction => {
     // Serializes the requests of a double tap, which have no row to lock yet.

@@ -19,7 +19,7 @@ export async function blockUser(
   userId: string,
   blockedUserId: string
 ): Promise<void> {
-  if (blockedUserId.toLowerCase() === userId)
+  if (blockedUserId === userId)
     throw new ApiError(400, 'invalid_request', `id must be another user's; received ${userId}`);
   if ((await db.$count(users, eq(users.id, blockedUserId))) === 0)
     throw createNotFoundError('User', blockedUserId);

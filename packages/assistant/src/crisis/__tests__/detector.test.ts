@@ -22,6 +22,7 @@ describe('detectCrisis', () => {
     ['breathing', 'ابني لا يتنفس ساعدوني'],
     ['seizure', '孩子突然抽搐，口吐白沫'],
     ['poisoning', 'my son swallowed a button battery'],
+    ['poisoning', 'Owen guzzled the cough syrup'],
     ['missing_child', "my son got out and I can't find him"],
     ['serious_injury', "yes, but he's bleeding"],
     ['abuse', 'my husband is hitting me'],
