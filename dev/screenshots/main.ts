@@ -7,11 +7,11 @@ import { VARIANTS, type Variant } from './variants';
 
 const SETTLE_DELAY_MS = 300;
 
-/** A browser has no system font scale, so each text element is scaled in place. Icons are not. */
+/** A browser has no system font scale, so each text element is scaled in place. Icons and charts are not. */
 async function scaleText(page: Page, scale: number): Promise<void> {
   await page.evaluate(`[...document.querySelectorAll('[dir=auto], [style*=font-size], input, textarea')]
     .map(node => [node, getComputedStyle(node)])
-    .filter(([node, style]) => !style.fontFamily.includes('MaterialDesignIcons') && !node.closest('[aria-hidden=true]'))
+    .filter(([node, style]) => !style.fontFamily.includes('MaterialDesignIcons') && !node.closest('[aria-hidden=true], svg'))
     .map(([node, style]) => [node, parseFloat(style.fontSize), parseFloat(style.lineHeight), node.closest('[data-testid=header], [data-testid=tab-bar]') ? 1.2 : ${scale}])
     .forEach(([node, fontSize, lineHeight, scale]) => Object.assign(node.style, { fontSize: fontSize * scale + 'px', lineHeight: lineHeight * scale + 'px' }))`);
 }
@@ -36,6 +36,8 @@ await runEntryPoint(async () => {
       for (const scene of scenes.filter(({ name }) => new RegExp(values.match).test(name))) {
         if (variant.apiFault && scene.interact) continue;
         const { page, errors } = await session.openScene(scene, variant);
+        // A phone has no hover state.
+        await page.mouse.move(0, 0);
         await page.waitForTimeout(SETTLE_DELAY_MS);
         if (variant.textScale) await scaleText(page, variant.textScale);
         const path = `screenshots/${variantName}/${scene.name}.png`;

@@ -16,6 +16,8 @@ const PLATFORMS = ['ios', 'android'] as const;
 type Platform = (typeof PLATFORMS)[number];
 
 const OUTPUT_DIRECTORY = path.join(MOBILE_DIRECTORY, 'dist');
+// These bundles are checked and never shipped, but the entry point refuses to start without a URL.
+const PLACEHOLDER_API_URL = 'https://api.example.com';
 const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
 const HERMES_COMPILER_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'hermesc/osx-bin/hermesc',
@@ -33,7 +35,13 @@ function runCommand(command: string, args: string[]): string {
   try {
     return execFileSync(command, args, {
       cwd: MOBILE_DIRECTORY,
-      env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      env: {
+        EXPO_PUBLIC_API_URL: PLACEHOLDER_API_URL,
+        ...process.env,
+        NODE_ENV: 'production',
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+      },
       encoding: 'utf8',
       maxBuffer: MAX_OUTPUT_BYTES,
       stdio: ['ignore', 'pipe', 'inherit'],

@@ -52,15 +52,17 @@ export interface QueryResult<Data> {
 /** Renders a query's loading, error and content states. Cached data outlives a retryable failure. */
 export function QueryView<Data>({
   query,
+  skeletonCardCount,
   children,
 }: {
   query: QueryResult<Data>;
+  skeletonCardCount?: number;
   children(data: Data): ReactNode;
 }): ReactElement {
   const { currentData, error, isFetching } = query;
   const isRefused = error !== undefined && !toApiFailure(error).isRetryable;
   if (currentData !== undefined && !isRefused) return <>{children(currentData)}</>;
-  if (error === undefined || isFetching) return <Skeleton />;
+  if (error === undefined || isFetching) return <Skeleton cardCount={skeletonCardCount} />;
   return <ErrorState error={error} onRetry={() => void query.refetch()} />;
 }
 

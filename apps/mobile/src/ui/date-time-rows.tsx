@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import {
   ar,
   DatePickerModal,
@@ -19,6 +20,9 @@ import { ListRow } from './ListRow';
 for (const [language, translation] of Object.entries({ en, es, pt, fr, ar, zh }))
   registerTranslation(language, translation);
 
+// The time picker's own values.
+const TIME_DIGIT_FONT_SIZE = 57;
+const MAX_TIME_DIGIT_SCALE = 1.5;
 const FIRST_SELECTABLE_YEAR = 2000;
 
 interface PickerRowProps {
@@ -81,6 +85,7 @@ export function DateRow({
 export function TimeRow({ title, value, onChange }: PickerRowProps): ReactElement {
   const { t } = useTranslation();
   const locale = useLanguage();
+  const { fontScale } = useWindowDimensions();
   const [isOpen, setIsOpen] = useState(false);
   const time = DateTime.fromISO(value, { zone: 'utc', locale });
   return (
@@ -98,6 +103,10 @@ export function TimeRow({ title, value, onChange }: PickerRowProps): ReactElemen
           label={title}
           cancelLabel={t('cancel')}
           confirmLabel={t('done')}
+          // The picker has no translation of AM and PM.
+          use24HourClock={locale !== 'en'}
+          // The digits already fill their fixed boxes, so the font scale is cancelled.
+          inputFontSize={TIME_DIGIT_FONT_SIZE / Math.min(fontScale, MAX_TIME_DIGIT_SCALE)}
           hours={time.hour}
           minutes={time.minute}
           onDismiss={() => setIsOpen(false)}

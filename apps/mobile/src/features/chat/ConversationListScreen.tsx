@@ -16,6 +16,7 @@ import { ActionSheet } from '../../ui/OptionSheet';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { useToast } from '../../ui/toast';
+import { useIsolatedText } from '../../ui/use-isolated-text';
 import { useDeleteConversationMutation, useListConversationsInfiniteQuery } from './endpoints';
 import { RenameConversationSheet } from './RenameConversationSheet';
 import { draftChanged } from './slices';
@@ -31,12 +32,13 @@ function ConversationRow({
   const { navigate } = useNavigator();
   const { formatRelativeTime } = useFormatters();
   const { id, title, updatedAt } = conversation;
+  const isolatedTitle = useIsolatedText(title);
   return (
     <Card isFlush>
       <Row gap="none">
         <Column grows>
           <ListRow
-            title={title}
+            title={isolatedTitle}
             description={formatRelativeTime(updatedAt)}
             trailing={null}
             onPress={() => navigate('Conversation', { id })}

@@ -15,6 +15,7 @@ import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { FieldError } from '../../ui/TextField';
 import { SPACING } from '../../ui/tokens';
+import { useIsolatedText } from '../../ui/use-isolated-text';
 import { CrisisAlertCard } from '../crisis-support/CrisisAlertCard';
 import { Composer } from './Composer';
 import { useGetConversationQuery } from './endpoints';
@@ -45,7 +46,8 @@ function ConversationView({
 }): ReactElement {
   const { t, i18n } = useTranslation(['chat', 'common']);
   const isConnected = useAppSelector(selectIsSocketConnected);
-  const title = useGetConversationQuery(isNew ? skipToken : conversationId).currentData?.title;
+  const conversation = useGetConversationQuery(isNew ? skipToken : conversationId).currentData;
+  const title = useIsolatedText(conversation?.title ?? '');
   const thread = useThread(conversationId, isNew);
   const { unsentMessage, errorCode, sendMessage, retryReply, stopReply } = useChatActions(
     conversationId,

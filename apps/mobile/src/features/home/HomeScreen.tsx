@@ -41,7 +41,7 @@ export function HomeScreen(): ReactElement {
     <Screen title={t('greeting', { name: user?.displayName })} onRefresh={query.refetch}>
       <HeroCard role={role} />
       <LanguagePackOffer />
-      <QueryView query={query}>
+      <QueryView query={query} skeletonCardCount={1}>
         {({ tip, upcomingTips, continueCard }) => (
           <>
             <TipCard tips={tip ? [tip, ...upcomingTips] : upcomingTips} />
