@@ -2,10 +2,10 @@ import { createDeviceServices } from '@steadykin/mobile/src/platform/device-serv
 import { createApp } from '@steadykin/mobile/src/shell/create-app';
 import { registerRootComponent } from 'expo';
 import { NativeModules } from 'react-native';
-import { API_PORT, injectStandIns } from './app/stand-ins';
+import { API_PORT, injectFakeServices } from './app/fake-services';
 
 // The development server runs on the host that served this bundle.
 const { scriptURL } = NativeModules.SourceCode.getConstants() as { scriptURL: string };
 const apiUrl = `http://${new URL(scriptURL).hostname}:${API_PORT}`;
 
-registerRootComponent(createApp(injectStandIns(createDeviceServices(apiUrl))));
+registerRootComponent(createApp(injectFakeServices(createDeviceServices(apiUrl))));

@@ -1,6 +1,6 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
-import { API_PORT, injectStandIns } from './app/stand-ins';
+import { API_PORT, injectFakeServices } from './app/fake-services';
 import { createBrowserServices } from './preview/browser-services';
 import { injectFontScale, injectMissingApis } from './preview/phone-apis';
 import { createPhoneFrame } from './preview/phone-frame';
@@ -9,4 +9,4 @@ const apiUrl = localStorage.getItem('preview/apiUrl') ?? `http://${location.host
 
 injectMissingApis();
 injectFontScale(Number(localStorage.getItem('preview/fontScale') ?? 1));
-registerRootComponent(createPhoneFrame(() => injectStandIns(createBrowserServices(apiUrl))));
+registerRootComponent(createPhoneFrame(() => injectFakeServices(createBrowserServices(apiUrl))));

@@ -62,7 +62,7 @@ async function renderScene(
       baseURL: `${server.url}/api`,
       headers: { Authorization: `Bearer ${session?.token}` },
     }),
-    press: key =>
+    pressControl: key =>
       page
         .locator(
           `[role][aria-label^=${JSON.stringify(getText(key).split('{{')[0])}]:not([aria-hidden=true] *):visible`

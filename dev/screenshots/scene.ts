@@ -14,7 +14,7 @@ export interface SceneTools {
   /** Returns the interface text of `namespace:key` in the language being captured. */
   getText(key: string): string;
   /** Presses the control whose accessible name starts with the text of `namespace:key`. */
-  press(key: string): Promise<void>;
+  pressControl(key: string): Promise<void>;
 }
 
 /** One state of one screen. */

@@ -3,7 +3,7 @@ import { userInfo } from 'node:os';
 import pg from 'pg';
 
 /** The URL of database `name` on the server of DATABASE_URL, or else on localhost. */
-export function getDatabaseUrl(name: string): string {
+function getDatabaseUrl(name: string): string {
   const url = new URL(
     process.env.DATABASE_URL ||
       `postgres://${process.env.PGUSER ?? userInfo().username}@localhost:5432`

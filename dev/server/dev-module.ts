@@ -3,11 +3,11 @@ import type { ServerContext } from '@steadykin/server/src/platform/context';
 import type { ServerFeature } from '@steadykin/server/src/platform/feature';
 import type { ServerServices } from '@steadykin/server/src/platform/services';
 
-/** The stand-ins and demo data that one area of the product adds to the development server. */
+/** The fakes and demo data that one area of the product adds to the development server. */
 export interface DevModule {
   environment?: Environment;
   services?: Partial<ServerServices>;
-  /** Put stand-in routes in `pages` under /dev, and demo data in `seedContent`. */
+  /** Put routes of fakes in `pages` under /dev, and demo data in `seedContent`. */
   createFeature?(context: ServerContext): ServerFeature;
   close?(): Promise<void>;
 }

@@ -17,7 +17,7 @@ import { findFreePort } from './ports';
 import { startResourcesModule } from './resources';
 import { startVoiceCallModule } from './voice-call';
 
-export const DEV_ENVIRONMENT = {
+const DEV_ENVIRONMENT = {
   STEADYKIN_SECRET: 'development-secret-that-is-not-for-release',
   STEADYKIN_MAIL_FROM: 'Steadykin <hello@example.com>',
   STEADYKIN_SUPPORT_EMAIL: 'team@example.com',
@@ -28,7 +28,7 @@ export interface DevServer extends ServerHandle {
   url: string;
 }
 
-/** The release server with stand-ins injected and demo data seeded. */
+/** The release server with fakes injected and demo data seeded. */
 export async function startDevServer(
   environment: Environment,
   extraFeatures: ServerFeature[] = []

@@ -5,7 +5,7 @@ import { SMTPServer } from 'smtp-server';
 import type { DevModule } from './dev-module';
 import { listenOnLoopback } from './ports';
 
-export interface InboxMessage {
+interface InboxMessage {
   to: string;
   subject: string;
   text: string;

@@ -39,7 +39,7 @@ export async function closeApp() {
 }
 
 /** Waits until the control with this accessible name is enabled, then presses it. */
-export async function press(name: string | RegExp) {
+export async function pressControl(name: string | RegExp) {
   const control = await waitFor(() => {
     const match = screen
       .getAllByLabelText(name)

@@ -3,7 +3,7 @@ import { createDeviceServices } from '@steadykin/mobile/src/platform/device-serv
 import type { AppServices } from '@steadykin/mobile/src/platform/services';
 import axios from 'axios';
 import pg from 'pg';
-import { injectStandIns } from '../../dev/app/stand-ins';
+import { injectFakeServices } from '../../dev/app/fake-services';
 import { closeApp, mountApp, reportNetworkState, storeSession } from './device';
 import { startNetworkProxy } from './network-proxy';
 
@@ -40,10 +40,13 @@ export async function queryDatabase(statement: string, values: unknown[] = []) {
 
 export async function restartApp(path?: string) {
   await closeApp();
-  await mountApp({ ...injectStandIns(createDeviceServices(proxy.url)), ...injectedServices }, path);
+  await mountApp(
+    { ...injectFakeServices(createDeviceServices(proxy.url)), ...injectedServices },
+    path
+  );
 }
 
-/** Runs the app as a debug build does: device adapters over mocked native modules, plus the stand-ins. */
+/** Runs the app as a debug build does: device adapters over mocked native modules, plus the fakes. */
 export async function launchApp(
   options: { account?: SignInResult; path?: string; services?: Partial<AppServices> } = {}
 ) {

@@ -1,6 +1,6 @@
 import { AxiosError, type AxiosAdapter } from 'axios';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   route: string;
   params?: Record<string, unknown>;
   body?: unknown;

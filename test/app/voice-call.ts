@@ -3,7 +3,7 @@ import { act, waitFor } from '@testing-library/react-native';
 import { fakeMicrophone } from 'expo-audio';
 import { fakeRecognizer } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
-import { press } from './device';
+import { pressControl } from './device';
 
 /** Longer than the interval in which the reply buttons ignore a second tap. */
 const REPLY_INTERVAL_MS = 450;
@@ -19,7 +19,7 @@ beforeEach(() => {
 
 export async function pressReplies(...labels: string[]) {
   for (const label of labels) {
-    await press(label);
+    await pressControl(label);
     await sleep(REPLY_INTERVAL_MS);
   }
 }

@@ -4,7 +4,7 @@ import axios from 'axios';
 import {
   createAccount,
   launchApp,
-  press,
+  pressControl,
   queryDatabase,
   restartApp,
   SERVER_URL,
@@ -14,7 +14,7 @@ import {
 async function signInWithNewAddress() {
   const address = `${randomUUID()}@example.com`;
   await typeText('Email address', address);
-  await press('Send me a code');
+  await pressControl('Send me a code');
   await screen.findByLabelText('6-digit code');
   const { data: messages } = await axios.get(`${SERVER_URL}/dev/inbox.json`);
   await typeText(
@@ -32,8 +32,8 @@ test('a new address signs in with the mailed code and reaches onboarding', async
 test('onboarding resumes at the same step after a restart', async () => {
   await launchApp({ account: await createAccount({ termsAcceptedAt: null }) });
   await typeText('What should we call you?', 'Alex');
-  await press(/^Caregiver/);
-  await press('Continue');
+  await pressControl(/^Caregiver/);
+  await pressControl('Continue');
   await restartApp();
   expect(await screen.findByText('Step 2 of 3')).toBeOnTheScreen();
 });

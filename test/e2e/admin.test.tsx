@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Documents } from '@steadykin/mobile/src/platform/documents';
 import { screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
-import { createAccount, launchApp, press, restartApp, typeText } from '../app/e2e';
+import { createAccount, launchApp, pressControl, restartApp, typeText } from '../app/e2e';
 
 async function launchAsStaff(path: string, documents?: Documents) {
   const account = await createAccount({ isStaff: true });
@@ -32,13 +32,13 @@ async function createRecord(type: string, values: object) {
 test('acceptance check 12: submitted feedback appears in the admin feedback list', async () => {
   const text = `Please add more lessons ${randomUUID()}`;
   await launchApp({ account: await createAccount(), path: 'feedback' });
-  await press('4 out of 5');
+  await pressControl('4 out of 5');
   await typeText(/^What should we add/, text);
-  await press('Send feedback');
+  await pressControl('Send feedback');
   await screen.findByText('Thank you');
 
   await launchAsStaff('admin');
-  await press(/^Feedback, /);
+  await pressControl(/^Feedback, /);
   await typeText('Search', text);
   await screen.findByText(text);
   await waitFor(() =>
@@ -53,13 +53,13 @@ test('a product published in two languages shows its price to a Spanish member',
   const { api } = await launchAsStaff('admin/new/products');
   await typeText('Name', 'Sand timer');
   await typeText('Description', 'Runs for five minutes.');
-  await press('Español');
+  await pressControl('Español');
   await typeText('Name', name);
-  await press(/^Category/);
-  await press('Toys');
+  await pressControl(/^Category/);
+  await pressControl('Toys');
   await typeText('Price, with tax', '12.50');
   await typeText('In stock', '3');
-  await press('Publish');
+  await pressControl('Publish');
   await screen.findByText('Saved');
 
   const member = await createAccount({ language: 'es' });
@@ -72,13 +72,13 @@ test('a product published in two languages shows its price to a Spanish member',
 
 test('an error in another language opens that language and keeps the form', async () => {
   await launchAsStaff('admin/new/tips');
-  await press('Français');
+  await pressControl('Français');
   await typeText('Text', 'a'.repeat(281));
-  await press('English');
+  await pressControl('English');
   await typeText('Text', 'Name the next step.');
-  await press('Publish');
+  await pressControl('Publish');
   expect(await screen.findByText('Use at most 280 characters.')).toBeOnTheScreen();
-  await press('English');
+  await pressControl('English');
   expect(screen.getByDisplayValue('Name the next step.')).toBeOnTheScreen();
 });
 
@@ -92,10 +92,10 @@ test('the second of two editors is told, and both edits are saved', async () => 
   await launchAsStaff(url.slice(1));
   await typeText('Name', 'Second editor');
   await api.patch(url, { version: record.version, values: { description: 'First editor' } });
-  await press('Save');
+  await pressControl('Save');
   await screen.findByText('Someone else just edited this');
-  await press('Keep editing');
-  await press('Save');
+  await pressControl('Keep editing');
+  await pressControl('Save');
   await screen.findByText('Saved');
   expect((await readRecord()).values).toMatchObject({
     name: 'Second editor',
@@ -110,11 +110,11 @@ test('a recorded review shows in the preview', async () => {
     number: '555 0100',
   });
   await launchAsStaff(url.slice(1));
-  await press('Record a review');
+  await pressControl('Record a review');
   await typeText("Reviewer's name and credentials", 'Dr. Example');
-  await press('Save the review');
+  await pressControl('Save the review');
   await screen.findByText(/^Reviewed by Dr. Example/);
-  await press('Preview');
+  await pressControl('Preview');
   expect(
     await screen.findAllByText(/^Reviewed by Dr. Example/, { includeHiddenElements: true })
   ).toHaveLength(2);
@@ -126,12 +126,12 @@ test('a sheet is matched by hand, previewed and imported', async () => {
     'admin/import/tips',
     createDocumentsStub(`Advice,Date\n${name},2001-01-01\nNo valid date,soon`)
   );
-  await press('Choose a file');
-  await press(/^Text, /);
-  await press('Advice');
-  await press('Preview');
+  await pressControl('Choose a file');
+  await pressControl(/^Text, /);
+  await pressControl('Advice');
+  await pressControl('Preview');
   await screen.findByText('Row 3');
-  await press('Import rows (1)');
+  await pressControl('Import rows (1)');
   await screen.findByText('The import is done.');
   expect((await api.get('/admin/records/tips', { params: { q: name } })).data.items).toHaveLength(
     1
@@ -141,7 +141,7 @@ test('a sheet is matched by hand, previewed and imported', async () => {
 test('a video over 2 GB is refused without an upload', async () => {
   const documents = createDocumentsStub('', 2 * 1024 ** 3 + 1);
   await launchAsStaff('admin/new/videos', documents);
-  await press('Choose a video');
+  await pressControl('Choose a video');
   expect(await screen.findByText(/^That video is over 2 GB/)).toBeOnTheScreen();
   expect(documents.uploadDocument).not.toHaveBeenCalled();
 });

@@ -3,7 +3,7 @@ import {
   createAccount,
   launchApp,
   openDeepLink,
-  press,
+  pressControl,
   queryDatabase,
   restartApp,
   setOnline,
@@ -14,29 +14,29 @@ const QUESTION = 'How do I handle meltdowns?';
 
 async function sendMessage(text: string) {
   await typeText('Ask anything', text);
-  await press('Send');
+  await pressControl('Send');
 }
 
 test('acceptance check 1: an applicant finishes onboarding and Home shows a tip and path step 1', async () => {
   await launchApp({ account: await createAccount({ termsAcceptedAt: null, role: 'other' }) });
   await typeText('What should we call you?', 'Alex');
-  await press(/^RBT applicant/);
-  await press('Continue');
-  await press('Continue');
-  await press(/^I agree/);
-  await press('Get started');
+  await pressControl(/^RBT applicant/);
+  await pressControl('Continue');
+  await pressControl('Continue');
+  await pressControl(/^I agree/);
+  await pressControl('Get started');
   expect(await screen.findByText("Today's tip")).toBeOnTheScreen();
   expect(screen.getByText(/^Continue · Step 1 of/)).toBeOnTheScreen();
 });
 
 test('acceptance check 2: a reply streams, three follow-ups appear, and tapping one sends it', async () => {
   await launchApp({ account: await createAccount(), path: 'ask' });
-  await press('New chat');
+  await pressControl('New chat');
   await sendMessage(QUESTION);
   await screen.findByText(/^A meltdown happens/);
   await screen.findByLabelText('Guide: During a meltdown');
   expect(screen.getAllByTestId('suggestion')).toHaveLength(3);
-  await press('What do I do afterward?');
+  await pressControl('What do I do afterward?');
   expect(await screen.findByLabelText('Guide: After a meltdown')).toBeOnTheScreen();
 });
 
@@ -81,10 +81,10 @@ test('deleting a conversation removes it from the list', async () => {
   const { data } = await account.api.post('/conversations', {});
   await account.api.patch(`/conversations/${data.id}`, { title: 'Bedtime' });
   await launchApp({ account, path: 'ask' });
-  await press('Options for Bedtime');
-  await press('Delete');
+  await pressControl('Options for Bedtime');
+  await pressControl('Delete');
   await screen.findByText('Delete this chat?');
-  await press('Delete');
+  await pressControl('Delete');
   expect(await screen.findByText('Ask your first question')).toBeOnTheScreen();
 });
 
@@ -95,6 +95,6 @@ test('guides can be searched offline after a restart', async () => {
   await restartApp('guides');
   await typeText('Search guides', 'haircut');
   await waitFor(() => expect(screen.queryByText('During a meltdown')).toBeNull());
-  await press(/^Haircuts/);
+  await pressControl(/^Haircuts/);
   expect(await screen.findByText('When to get help')).toBeOnTheScreen();
 });

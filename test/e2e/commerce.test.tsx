@@ -7,7 +7,7 @@ import {
   dropNextResponse,
   launchApp,
   openDeepLink,
-  press,
+  pressControl,
   queryDatabase,
   restartApp,
   SERVER_URL,
@@ -15,25 +15,25 @@ import {
 } from '../app/e2e';
 
 async function addToCart(productName: string) {
-  await press(new RegExp(`^${productName}`));
-  await press('Add to cart');
+  await pressControl(new RegExp(`^${productName}`));
+  await pressControl('Add to cart');
 }
 
 async function fillCheckout(cardLabel: string) {
-  await press('Check out');
+  await pressControl('Check out');
   await typeText('Full name', 'Sam Lee');
   await typeText('Street address', '12 Oak Street');
   await typeText('City', 'Raleigh');
   await typeText('State or province', 'NC');
   await typeText('ZIP or postal code', '27601');
-  await press(cardLabel);
+  await pressControl(cardLabel);
 }
 
 async function openCheckoutWithOneItem(cardLabel: string) {
   const account = await createAccount();
   await launchApp({ account, path: 'store' });
   await addToCart('Visual timer');
-  await press('View cart');
+  await pressControl('View cart');
   await fillCheckout(cardLabel);
   return account;
 }
@@ -46,11 +46,11 @@ test('acceptance check 10: two items paid with a test card make a paid order and
   const account = await createAccount();
   await launchApp({ account, path: 'store' });
   await addToCart('Visual timer');
-  await press('Back');
+  await pressControl('Back');
   await addToCart('First and then board');
-  await press('View cart');
+  await pressControl('View cart');
   await fillCheckout('Card that pays');
-  await press('Pay $41.45');
+  await pressControl('Pay $41.45');
 
   expect(await screen.findByText('Paid')).toBeOnTheScreen();
   expect(await listOrderStates(account)).toEqual(['paid']);
@@ -60,10 +60,10 @@ test('acceptance check 10: two items paid with a test card make a paid order and
 
 test('a declined card keeps the cart and the address for another card', async () => {
   const account = await openCheckoutWithOneItem('Card that declines');
-  await press('Pay $28.95');
+  await pressControl('Pay $28.95');
   await screen.findByText(/Your card was declined/);
-  await press('Card that pays');
-  await press('Pay $28.95');
+  await pressControl('Card that pays');
+  await pressControl('Pay $28.95');
   await screen.findByText('Paid');
   expect(await listOrderStates(account)).toEqual(['paid', 'failed']);
 });
@@ -71,9 +71,9 @@ test('a declined card keeps the cart and the address for another card', async ()
 test('paying again after a lost response makes one order', async () => {
   const account = await openCheckoutWithOneItem('Card that pays');
   dropNextResponse('POST /api/orders');
-  await press('Pay $28.95');
+  await pressControl('Pay $28.95');
   await screen.findByText(/We lost the connection/);
-  await press('Pay $28.95');
+  await pressControl('Pay $28.95');
   await screen.findByText('Paid');
   expect(await listOrderStates(account)).toEqual(['paid']);
 });
@@ -81,7 +81,7 @@ test('paying again after a lost response makes one order', async () => {
 test('a restart after a lost response finds the order and empties the cart', async () => {
   await openCheckoutWithOneItem('Card that pays');
   dropNextResponse('POST /api/orders');
-  await press('Pay $28.95');
+  await pressControl('Pay $28.95');
   await screen.findByText(/We lost the connection/);
   await restartApp('cart');
   await screen.findByText(/Your last order did reach us/);
@@ -103,8 +103,8 @@ test('subscribing at the message limit returns to the chat with the draft intact
   );
   await launchApp({ account, path: 'conversation' });
   await typeText('Ask anything', 'How can I help at bedtime?');
-  await press('Send');
-  await press('Subscribe');
+  await pressControl('Send');
+  await pressControl('Subscribe');
   await screen.findByText('Premium is on. Thank you!');
   expect(await screen.findByDisplayValue('How can I help at bedtime?')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Subscribe')).toBeNull();
@@ -123,8 +123,8 @@ test('deleting the account removes it from the server and wipes the device', asy
   await launchApp({ account, path: 'store' });
   await addToCart('Visual timer');
   await openDeepLink('profile/delete');
-  await press('Delete my account');
-  await press('Delete for good');
+  await pressControl('Delete my account');
+  await pressControl('Delete for good');
   await screen.findByText('Your account was deleted.');
 
   expect(await queryDatabase('select from users where id = $1', [account.user.id])).toEqual([]);

@@ -6,7 +6,7 @@ import {
   dropNextResponse,
   launchApp,
   openDeepLink,
-  press,
+  pressControl,
   queryDatabase,
   restartApp,
   setOnline,
@@ -27,15 +27,15 @@ async function createPost({ api }: Account) {
 }
 
 async function writePost(body: string): Promise<void> {
-  await press('New post');
-  await press('I agree');
+  await pressControl('New post');
+  await pressControl('I agree');
   await typeText('Your post', body);
 }
 
 async function deleteOpenPost(): Promise<void> {
-  await press('Post options');
-  await press('Delete');
-  await press('Delete');
+  await pressControl('Post options');
+  await pressControl('Delete');
+  await pressControl('Delete');
 }
 
 function listStoredPosts({ user }: Account) {
@@ -51,10 +51,10 @@ test('acceptance check 7: a deleted post is in neither the feed nor search', asy
   const body = createUniqueText();
   await launchApp({ account, path: 'community' });
   await writePost(body);
-  await press('Publish');
+  await pressControl('Publish');
   await waitForStoredPosts(account, [{ body }]);
 
-  await press(body);
+  await pressControl(body);
   await deleteOpenPost();
   await waitForStoredPosts(account, [{ status: 'deleted' }]);
   await screen.findAllByTestId('post-preview');
@@ -70,10 +70,10 @@ test('acceptance check 8: a third report hides a post', async () => {
     await api.post('/reports', { targetType: 'post', targetId: post.id, reason: 'spam' });
 
   await launchApp({ account: await createAccount(), path: `posts/${post.id}` });
-  await press('Post options');
-  await press('Report');
-  await press('Is spam or an ad');
-  await press('Send report');
+  await pressControl('Post options');
+  await pressControl('Report');
+  await pressControl('Is spam or an ad');
+  await pressControl('Send report');
   await waitForStoredPosts(author, [{ status: 'hidden' }]);
 
   await launchApp({ account: author, path: `posts/${post.id}` });
@@ -89,12 +89,12 @@ test('an offline post with a photo, a comment and a like survives a restart and 
   await launchApp({ account, path: 'community' });
   await setOnline(false);
   await writePost(body);
-  await press('Add photo');
-  await press('Publish');
-  await press(body);
-  await press('Like (0)');
+  await pressControl('Add photo');
+  await pressControl('Publish');
+  await pressControl(body);
+  await pressControl('Like (0)');
   await typeText('Write a comment', 'One more detail');
-  await press('Send comment');
+  await pressControl('Send comment');
   await screen.findByText('One more detail');
 
   await restartApp('community');
@@ -112,7 +112,7 @@ test('a post whose response was lost exists once and stays on screen', async () 
   await launchApp({ account, path: 'community' });
   await writePost(body);
   dropNextResponse('POST /api/posts');
-  await press('Publish');
+  await pressControl('Publish');
   await screen.findByText(/^Not sent yet/);
   await waitFor(() => expect(screen.queryByText(/^Not sent|^Sending/)).not.toBeOnTheScreen());
   expect(screen.getAllByText(body)).toHaveLength(1);
@@ -129,7 +129,7 @@ test('a post deleted offline stays deleted through a restart, a sync and going o
   await launchApp({ account, path: 'community' });
   await screen.findByText(post.body);
   await setOnline(false);
-  await press(post.body);
+  await pressControl(post.body);
   await deleteOpenPost();
 
   await restartApp('community');
@@ -145,14 +145,14 @@ test('a blocked author leaves the feed and can be unblocked', async () => {
   const post = await createPost(await createAccount({ displayName: 'Morgan' }));
   await launchApp({ account: await createAccount(), path: 'community' });
   await typeText('Search posts', post.body);
-  await press(post.body);
-  await press('Post options');
-  await press('Block Morgan');
-  await press('Block');
+  await pressControl(post.body);
+  await pressControl('Post options');
+  await pressControl('Block Morgan');
+  await pressControl('Block');
   await screen.findByText('No posts found');
 
   await openDeepLink('blocked-users');
-  await press('Unblock Morgan');
-  await press('Go to Community');
+  await pressControl('Unblock Morgan');
+  await pressControl('Go to Community');
   expect(await screen.findByText(post.body)).toBeOnTheScreen();
 });

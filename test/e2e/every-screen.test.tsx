@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { SCREENS } from '@steadykin/mobile/src/shell/features';
 import { screen, waitFor } from '@testing-library/react-native';
-import { createAccount, launchApp, openDeepLink, press } from '../app/e2e';
+import { createAccount, launchApp, openDeepLink, pressControl } from '../app/e2e';
 import { findFontScaleProblems, findTreeProblems } from '../app/rendered-tree';
 import { createSampleRecords } from '../app/sample-records';
 
@@ -134,7 +134,8 @@ test('each function is at most three taps from Home', async () => {
   await launchApp({ account: await createAccount() });
   for (const [routeName, labels] of Object.entries(TAPS_FROM_HOME)) {
     expect(labels.length).toBeLessThanOrEqual(3);
-    for (const label of labels) await press(new RegExp(`^${label.replace('?', '\\?')}($|[,. ])`));
+    for (const label of labels)
+      await pressControl(new RegExp(`^${label.replace('?', '\\?')}($|[,. ])`));
     await waitForRoute(routeName);
     await openDeepLink('');
   }

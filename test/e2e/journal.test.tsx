@@ -1,7 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
 import { DateTime } from 'luxon';
-import { createAccount, launchApp, press, queryDatabase, restartApp, setOnline } from '../app/e2e';
+import {
+  createAccount,
+  launchApp,
+  pressControl,
+  queryDatabase,
+  restartApp,
+  setOnline,
+} from '../app/e2e';
 
 function getPastDate(dayCount: number) {
   return DateTime.utc().minus({ days: dayCount }).toISODate();
@@ -25,7 +32,7 @@ async function listStoredKinds(userId: string) {
 
 /** Confirms a date through the calendar's callback, because its month grid needs a layout. */
 async function chooseDate(rowLabel: RegExp, date: string) {
-  await press(rowLabel);
+  await pressControl(rowLabel);
   const [calendar] = screen.UNSAFE_getAllByProps({ mode: 'single' });
   await act(async () =>
     fireEvent(calendar, 'confirm', { date: DateTime.fromISO(date).toJSDate() })
@@ -37,8 +44,8 @@ test('entries logged offline, with no child profile yet, sync after a restart', 
   await launchApp({ account, path: 'journal' });
   await screen.findByText('No moments yet');
   await setOnline(false);
-  await press('Log: Meltdown');
-  await press('Log: Win');
+  await pressControl('Log: Meltdown');
+  await pressControl('Log: Win');
   await restartApp('journal');
   await screen.findByLabelText(/^Meltdown, Today/);
   await setOnline(true);
@@ -52,7 +59,7 @@ test('an entry logged offline and one from another device both survive', async (
   await launchApp({ account, path: 'journal' });
   await screen.findByLabelText(/^Meal, /);
   await setOnline(false);
-  await press('Log: Shutdown');
+  await pressControl('Log: Shutdown');
   await account.api.post(url, { kind: 'win' });
   await setOnline(true);
   await waitFor(async () =>
@@ -97,7 +104,7 @@ test('the PDF holds the entries of the chosen dates only', async () => {
   await launchApp({ account, path: 'journal/report' });
   await chooseDate(/^First day/, getPastDate(40));
   await chooseDate(/^Last day/, getPastDate(10));
-  await press('Share PDF');
+  await pressControl('Share PDF');
   const [{ html }] = jest.mocked(printToFileAsync).mock.lastCall;
   expect(html.match(/Note \w+/g)).toEqual(['Note first', 'Note last']);
 });

@@ -1,6 +1,6 @@
 import { notificationCenter } from '@notifee/react-native';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { createAccount, launchApp, press, queryDatabase, setOnline } from '../app/e2e';
+import { createAccount, launchApp, pressControl, queryDatabase, setOnline } from '../app/e2e';
 
 afterEach(() => notificationCenter.reset());
 
@@ -12,7 +12,7 @@ const listScheduledTips = () =>
 async function launchWithAlertsOn() {
   const account = await createAccount();
   await launchApp({ account, path: 'notifications/settings' });
-  await press('Turn on alerts');
+  await pressControl('Turn on alerts');
   await waitFor(() => expect(listScheduledTips().length).toBeGreaterThanOrEqual(7));
   return account;
 }
@@ -37,8 +37,8 @@ test('an inbox row opens its subject and becomes read', async () => {
   const account = await createAccount();
   const id = await insertNotification(account.user.id, 'New lessons', 'videos');
   await launchApp({ account });
-  await press(/^Notifications, \d unread/);
-  await press(/^New, New lessons/);
+  await pressControl(/^Notifications, \d unread/);
+  await pressControl(/^New, New lessons/);
   expect(await screen.findByLabelText(/^Giving time to answer/)).toBeOnTheScreen();
   await waitUntilRead(id);
 });
@@ -49,7 +49,7 @@ test('a row that was read offline is marked read on reconnection', async () => {
   await launchApp({ account, path: 'notifications' });
   await screen.findByLabelText(/^New, Holiday hours/);
   await setOnline(false);
-  await press(/^New, Holiday hours/);
+  await pressControl(/^New, Holiday hours/);
   expect(screen.getByLabelText(/^Holiday hours/)).toBeOnTheScreen();
   await setOnline(true);
   await waitUntilRead(id);
@@ -73,6 +73,6 @@ test('a tip that the device scheduled opens offline', async () => {
 
 test('muting the daily tip cancels its scheduled alerts', async () => {
   await launchWithAlertsOn();
-  await press(/^Daily tip/);
+  await pressControl(/^Daily tip/);
   await waitFor(() => expect(listScheduledTips()).toEqual([]));
 });

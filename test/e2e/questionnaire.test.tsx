@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
 import { PermissionsAndroid } from 'react-native';
-import { createAccount, launchApp, press, restartApp, setOnline, typeText } from '../app/e2e';
+import {
+  createAccount,
+  launchApp,
+  pressControl,
+  restartApp,
+  setOnline,
+  typeText,
+} from '../app/e2e';
 
 // The geolocation mock denies the location permission on iOS; this does so on Android.
 beforeEach(() => {
@@ -11,7 +18,7 @@ beforeEach(() => {
 async function submitAge(account, ageText: string) {
   await launchApp({ account, path: 'questionnaire' });
   await typeText("Your child's age in months", ageText);
-  await press('Start');
+  await pressControl('Start');
 }
 
 async function listItems(account) {
@@ -32,25 +39,25 @@ test('acceptance check 6: nine concerns at 24 months show the high band, the dis
   for (const [index, item] of (await listItems(account)).entries()) {
     await screen.findByText(item.text);
     const answer = index < 9 ? item.concernAnswer : !item.concernAnswer;
-    await press(answer ? 'Yes' : 'No');
-    await press(index < 19 ? 'Next' : 'See result');
+    await pressControl(answer ? 'Yes' : 'No');
+    await pressControl(index < 19 ? 'Next' : 'See result');
   }
   expect(
     await screen.findByRole('heading', { name: 'High: ask for an evaluation soon' })
   ).toBeOnTheScreen();
   expect(screen.getByText(/^This is a screening aid, not a diagnosis/)).toBeOnTheScreen();
-  await press('Find help nearby');
+  await pressControl('Find help nearby');
   expect(await screen.findByText('Enter your area')).toBeOnTheScreen();
 });
 
 test('an unfinished questionnaire resumes with its answers after a restart', async () => {
   await submitAge(await createAccount(), '٢٤');
-  await press('No');
-  await press('Next');
+  await pressControl('No');
+  await pressControl('Next');
   await restartApp('questionnaire');
-  await press('Continue');
+  await pressControl('Continue');
   await screen.findByText('Question 2 of 20');
-  await press('Previous');
+  await pressControl('Previous');
   expect(await screen.findByRole('radio', { name: 'No' })).toBeChecked();
 });
 
@@ -58,8 +65,8 @@ test('the shared summary holds every question and the loss of skills', async () 
   const account = await createAccount();
   const result = await createSkillLossResult(account);
   await launchApp({ account, path: `questionnaire/results/${result.id}` });
-  await press('Summary for the doctor');
-  await press('Share as PDF');
+  await pressControl('Summary for the doctor');
+  await pressControl('Share as PDF');
   const [{ html }] = printToFileAsync.mock.lastCall;
   expect(result.items.filter(item => !html.includes(item.text.split(/['"]/)[0]))).toEqual([]);
   expect(html).toContain('The caregiver reports a loss of words or social skills.');
@@ -72,7 +79,7 @@ test('a past result opens offline after a restart', async () => {
   await screen.findByText(/^Low: see a doctor/);
   await setOnline(false);
   await restartApp('questionnaire');
-  await press(/^Low: see a doctor/);
+  await pressControl(/^Low: see a doctor/);
   expect(await screen.findByLabelText('Summary for the doctor')).toBeOnTheScreen();
 });
 
@@ -80,8 +87,8 @@ test('a deleted result leaves the list of past results', async () => {
   const account = await createAccount();
   await createSkillLossResult(account);
   await launchApp({ account, path: 'questionnaire' });
-  await press(/^Low: see a doctor/);
-  await press('Delete this result');
-  await press('Delete');
+  await pressControl(/^Low: see a doctor/);
+  await pressControl('Delete this result');
+  await pressControl('Delete');
   expect(await screen.findByText('Your results will be kept here.')).toBeOnTheScreen();
 });

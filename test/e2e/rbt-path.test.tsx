@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createAccount, launchApp, press, restartApp, setOnline } from '../app/e2e';
+import { createAccount, launchApp, pressControl, restartApp, setOnline } from '../app/e2e';
 
 test('the path is readable offline, and a step marked there is saved on reconnecting', async () => {
   const account = await createAccount({ role: 'rbt_applicant' });
@@ -7,7 +7,7 @@ test('the path is readable offline, and a step marked there is saved on reconnec
   await screen.findByText('0 of 12 steps done');
   await setOnline(false);
   await restartApp('rbt/path');
-  await press('Mark done');
+  await pressControl('Mark done');
   expect(await screen.findByText('1 of 12 steps done')).toBeOnTheScreen();
   await setOnline(true);
   await waitFor(async () =>

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import {
   createAccount,
   launchApp,
-  press,
+  pressControl,
   queryDatabase,
   restartApp,
   setAppState,
@@ -12,7 +12,7 @@ import {
 async function startMock() {
   const account = await createAccount({ role: 'rbt_applicant' });
   await launchApp({ account, path: 'rbt/mock' });
-  await press('Start the exam');
+  await pressControl('Start the exam');
   await screen.findByText('Question 1 of 85');
   const [{ id }] = await queryDatabase('select id from exam_attempts where user_id = $1', [
     account.user.id,
@@ -30,7 +30,7 @@ async function pressRightOption(attemptId: string, questionIndex: number) {
     'select question from question_snapshots where hash = $1',
     [hashes[questionIndex]]
   );
-  await press(new RegExp(`^${'ABCD'[question.correctIndex]}\\. `));
+  await pressControl(new RegExp(`^${'ABCD'[question.correctIndex]}\\. `));
 }
 
 async function setDeadline(attemptId: string, secondsFromNow: number) {
@@ -41,10 +41,10 @@ async function setDeadline(attemptId: string, secondsFromNow: number) {
 }
 
 async function markCardKnown() {
-  await press('Show answer');
+  await pressControl('Show answer');
   // The first presses fall inside the double-tap window and are ignored.
   await waitFor(async () => {
-    if (screen.queryByLabelText('I know it')) await press('I know it');
+    if (screen.queryByLabelText('I know it')) await pressControl('I know it');
     expect(screen.getByText(/^1 of \d+ known$/)).toBeOnTheScreen();
   });
 }
@@ -52,11 +52,11 @@ async function markCardKnown() {
 test('acceptance check 4: a mock survives backgrounding and a restart, then expires with a score', async () => {
   const id = await startMock();
   await pressRightOption(id, 0);
-  await press('Next');
+  await pressControl('Next');
   await setAppState('background');
   await setAppState('active');
   await restartApp('rbt');
-  await press(/^Mock exam, In progress/);
+  await pressControl(/^Mock exam, In progress/);
   await screen.findByText('Question 2 of 85');
   await pressRightOption(id, 1);
   await waitFor(async () => expect((await readAttempt(id)).answers[1]).not.toBeNull());
@@ -84,11 +84,11 @@ test('an answer given offline survives a restart and counts after the deadline',
 
 test('a submitted mock opens every question for review', async () => {
   await pressRightOption(await startMock(), 0);
-  await press('All questions');
-  await press('Finish exam');
-  await press('Submit my answers');
-  await press('Review every question');
-  await press('Question 1, correct');
+  await pressControl('All questions');
+  await pressControl('Finish exam');
+  await pressControl('Submit my answers');
+  await pressControl('Review every question');
+  await pressControl('Question 1, correct');
   expect(await screen.findByText('Correct')).toBeOnTheScreen();
 });
 
@@ -102,8 +102,8 @@ test('acceptance check 5: a known card is still known when the flashcards reopen
     ])
   );
   await restartApp('rbt/flashcards');
-  await press('Due and new');
-  await press('Known cards');
+  await pressControl('Due and new');
+  await pressControl('Known cards');
   expect(await screen.findByText('Known')).toBeOnTheScreen();
 });
 
@@ -124,12 +124,12 @@ test('a card graded offline merges with one graded on another device', async () 
 test('a downloaded practice set works offline after a restart', async () => {
   const account = await createAccount();
   await launchApp({ account, path: 'rbt/practice' });
-  await press(/^Download a set/);
+  await pressControl(/^Download a set/);
   await screen.findByText('0 of 50 answered');
   await setOnline(false);
   await restartApp('rbt/practice');
-  await press(/^0 of 50 answered, /);
-  await press(/^A\. /);
+  await pressControl(/^0 of 50 answered, /);
+  await pressControl(/^A\. /);
   expect(await screen.findByText(/^(Correct|The right answer)$/)).toBeOnTheScreen();
   await setOnline(true);
   await waitFor(async () =>

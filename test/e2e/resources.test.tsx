@@ -5,7 +5,7 @@ import { SvgMapView } from '../../dev/app/maps/SvgMapView';
 import {
   createAccount,
   launchApp,
-  press,
+  pressControl,
   queryDatabase,
   restartApp,
   setOnline,
@@ -24,7 +24,7 @@ test('acceptance check 9: without location permission, the map centres its pins 
   const [{ name, lat, lng }] = (await account.api.get('/geocode?q=02134')).data.items;
   const { data: user } = await account.api.patch('/me', { lat, lng, areaName: name });
   await launchApp({ account: { ...account, user }, path: 'resources' });
-  await press('Map');
+  await pressControl('Map');
   await screen.findByText(/places found$/);
 
   const { region, markers } = screen.UNSAFE_getByType(SvgMapView).props;
@@ -34,7 +34,7 @@ test('acceptance check 9: without location permission, the map centres its pins 
     expect(Math.abs(marker.lat - region.lat)).toBeLessThan(region.latDelta / 2);
     expect(Math.abs(marker.lng - region.lng)).toBeLessThan(region.lngDelta / 2);
   }
-  await press(/^Sample Speech Clinic/);
+  await pressControl(/^Sample Speech Clinic/);
   expect(await screen.findByText(/12 Example Street, Boston/)).toBeOnTheScreen();
 });
 
@@ -45,7 +45,7 @@ test('an area entered at the prompt is remembered after a restart', async () => 
   await launchApp({ account, path: 'resources' });
   await screen.findByText('Enter your area');
   await typeText('ZIP code, postcode or town', '27607');
-  await press('Find area');
+  await pressControl('Find area');
   await screen.findByText('Sample Speech Clinic');
   await waitFor(async () =>
     expect((await account.api.get('/me')).data.areaName).toBe('Raleigh, NC 27607')
@@ -59,7 +59,7 @@ test('a resource saved offline survives a restart and is sent on reconnection', 
   await launchApp({ account, path: 'resources' });
   await screen.findByText('Sample Speech Clinic');
   await setOnline(false);
-  await press('Save Sample Speech Clinic');
+  await pressControl('Save Sample Speech Clinic');
   await restartApp('saved-resources');
   await screen.findByText('Sample Speech Clinic');
   await setOnline(true);
@@ -90,7 +90,7 @@ test("the country's programmes show where the radius is empty", async () => {
     account: await createAccount({ country: 'AU', lat: -25, lng: 130, areaName: 'Outback' }),
     path: 'resources',
   });
-  await press('Government programs');
-  await press(/^Carer Gateway/);
+  await pressControl('Government programs');
+  await pressControl(/^Carer Gateway/);
   expect(await screen.findByText('Anyone who gives unpaid care.')).toBeOnTheScreen();
 });

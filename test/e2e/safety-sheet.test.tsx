@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import {
   createAccount,
   launchApp,
-  press,
+  pressControl,
   queryDatabase,
   restartApp,
   setOnline,
@@ -15,10 +15,10 @@ const PHOTO_DATA_URI =
 test('a first sheet creates the child profile with it', async () => {
   const account = await createAccount();
   await launchApp({ account, path: 'safety-sheet' });
-  await press('Make a safety sheet');
+  await pressControl('Make a safety sheet');
   await typeText('Nickname', 'Mia');
   await typeText('Where they may go', 'The pond');
-  await press('Save');
+  await pressControl('Save');
   await screen.findByText('The pond');
   await waitFor(async () =>
     expect((await account.api.get('/safety-sheets')).data.items).toMatchObject([
@@ -45,8 +45,8 @@ test('the sheet and its photo open offline after the token has expired', async (
   await screen.findByLabelText('Send me a code');
   await setOnline(false);
   await restartApp();
-  await press('Help now');
-  await press(/safety sheet/i);
+  await pressControl('Help now');
+  await pressControl(/safety sheet/i);
   expect(await screen.findByLabelText('Photo of Mia')).toBeOnTheScreen();
   expect(screen.getByText('Humming')).toBeOnTheScreen();
 });

@@ -1,10 +1,17 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { createAccount, launchApp, press, restartApp, setAppState, setOnline } from '../app/e2e';
+import {
+  createAccount,
+  launchApp,
+  pressControl,
+  restartApp,
+  setAppState,
+  setOnline,
+} from '../app/e2e';
 
 const findNativeVideo = () => screen.findByTestId('native-video');
 
 async function playUntil(currentTime: number) {
-  await press('Play');
+  await pressControl('Play');
   const { props } = await findNativeVideo();
   await act(async () => props.onProgress({ currentTime }));
 }
@@ -12,18 +19,18 @@ async function playUntil(currentTime: number) {
 async function openFirstLesson() {
   const account = await createAccount();
   await launchApp({ account, path: 'videos' });
-  await press(/^Giving time to answer/);
+  await pressControl(/^Giving time to answer/);
   return account;
 }
 
 test('a lesson that was left resumes at the same position', async () => {
   await openFirstLesson();
   await playUntil(32.4);
-  await press('Back');
+  await pressControl('Back');
   await screen.findByLabelText(/^Giving time to answer, 0:\d\d left/);
 
   await restartApp('videos');
-  await press(/^Giving time to answer/);
+  await pressControl(/^Giving time to answer/);
   expect((await findNativeVideo()).props.source.startPosition).toBe(32_000);
 });
 
@@ -44,7 +51,7 @@ test('a position reached offline survives a restart and is sent on reconnection'
   await findNativeVideo();
   await setOnline(false);
   await playUntil(25);
-  await press('Pause');
+  await pressControl('Pause');
   await restartApp('videos');
   await screen.findByLabelText(/^Giving time to answer, 0:\d\d left/);
 
@@ -60,12 +67,12 @@ test('a lesson that played to its end is marked as watched in the list', async (
   await playUntil(60);
   const { props } = await findNativeVideo();
   await act(async () => props.onEnd());
-  await press('Back');
+  await pressControl('Back');
   expect(await screen.findByLabelText(/^Giving time to answer.*Watched$/)).toBeOnTheScreen();
 });
 
 test('a locked lesson opens the Paywall', async () => {
   await launchApp({ account: await createAccount(), path: 'videos' });
-  await press(/Premium, locked$/);
+  await pressControl(/Premium, locked$/);
   expect(await screen.findByLabelText(/^Restore/)).toBeOnTheScreen();
 });

@@ -3,7 +3,14 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { printAsync } from 'expo-print';
 import { launchImageLibrary } from 'react-native-image-picker';
-import { createAccount, launchApp, press, restartApp, setOnline, typeText } from '../app/e2e';
+import {
+  createAccount,
+  launchApp,
+  pressControl,
+  restartApp,
+  setOnline,
+  typeText,
+} from '../app/e2e';
 
 const PNG_BASE64 =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
@@ -11,19 +18,19 @@ const STEP_INTERVAL_MS = 750;
 
 test('a routine can be built and run to its end', async () => {
   await launchApp({ account: await createAccount(), path: 'routines' });
-  await press('New routine');
-  await press('Step-by-step routine');
+  await pressControl('New routine');
+  await pressControl('Step-by-step routine');
   await typeText('Routine name', 'Going out');
-  await press('Change picture: Step 1');
-  await press('Shoes on');
-  await press('Add a step');
+  await pressControl('Change picture: Step 1');
+  await pressControl('Shoes on');
+  await pressControl('Add a step');
   await typeText('Step 2', 'Wave to the cat');
-  await press('Move up: Step 2');
-  await press('Save');
-  await press('Start');
-  await press('Done: Wave to the cat');
+  await pressControl('Move up: Step 2');
+  await pressControl('Save');
+  await pressControl('Start');
+  await pressControl('Done: Wave to the cat');
   await new Promise(resolve => setTimeout(resolve, STEP_INTERVAL_MS));
-  await press('Done: Shoes on');
+  await pressControl('Done: Shoes on');
   await screen.findByText('All done!');
   await act(async () => fireEvent(screen.getByLabelText('Hold to leave'), 'longPress'));
   expect(await screen.findByRole('heading', { name: 'Going out' })).toBeOnTheScreen();
@@ -35,9 +42,9 @@ test("a step's photo reaches the server", async () => {
     .mocked(launchImageLibrary)
     .mockResolvedValueOnce({ assets: [{ base64: PNG_BASE64, type: 'image/png' }] });
   await launchApp({ account, path: 'routines/edit/first-then' });
-  await press('Change picture: Then');
-  await press('Add photo');
-  await press('Save');
+  await pressControl('Change picture: Then');
+  await pressControl('Add photo');
+  await pressControl('Save');
   await waitFor(async () => {
     const { data } = await account.api.get('/visual-schedules');
     expect(data.items).toMatchObject([
@@ -59,6 +66,6 @@ test('a photo added on another device prints offline after a restart', async () 
   await waitFor(() => screen.UNSAFE_getByType(Image));
   await setOnline(false);
   await restartApp(`routines/view/${id}`);
-  await press('Print');
+  await pressControl('Print');
   expect(jest.mocked(printAsync).mock.lastCall[0].html).toContain('<img src="data:image/jpeg');
 });

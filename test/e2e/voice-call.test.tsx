@@ -5,7 +5,7 @@ import {
   createAccount,
   launchApp,
   openDeepLink,
-  press,
+  pressControl,
   queryDatabase,
   SERVER_URL,
   setOnline,
@@ -71,8 +71,8 @@ test('a call completes by tapping, with no account and no recognizer', async () 
 test('the saved summary appears in Chat', async () => {
   await launchApp({ account: await createAccount(), path: 'call' });
   await pressReplies(...TAPPED_CALL);
-  await press('Save summary to Ask');
-  await press('Saved. Open summary');
+  await pressControl('Save summary to Ask');
+  await pressControl('Saved. Open summary');
   await waitFor(() => expect(screen.queryByText('Call ended')).toBeNull());
   expect(await screen.findByText(/Step out of reach/)).toBeOnTheScreen();
 });

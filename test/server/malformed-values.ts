@@ -3,7 +3,7 @@ import fc from 'fast-check';
 const toCursor = value => Buffer.from(JSON.stringify(value)).toString('base64url');
 const createNested = depth => (depth === 0 ? [] : [createNested(depth - 1)]);
 
-export const malformedValue = fc.constantFrom(
+const malformedValue = fc.constantFrom(
   ...[
     '',
     ' ',

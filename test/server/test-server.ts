@@ -21,14 +21,12 @@ export async function createTestServer(options: TestServerOptions = {}) {
     async createUser({ isPremium, ...fields }: Partial<NewUser> & { isPremium?: boolean } = {}) {
       const { user, token } = await createSignedInUser(context, fields);
       if (isPremium)
-        await context.db
-          .insert(subscriptions)
-          .values({
-            userId: user.id,
-            plan: 'yearly',
-            state: 'active',
-            expiresAt: '2099-01-01T00:00:00.000Z',
-          });
+        await context.db.insert(subscriptions).values({
+          userId: user.id,
+          plan: 'yearly',
+          state: 'active',
+          expiresAt: '2099-01-01T00:00:00.000Z',
+        });
       return {
         ...user,
         token,

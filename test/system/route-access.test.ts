@@ -113,19 +113,17 @@ async function createPrivateRecords(
   const postId = await createRecord('post', '/posts', { topic: 'general', body: 'A public post' });
   const cardId = (await owner.api.get('/flashcards')).data.items[0].id;
   const orderId = randomUUID();
-  await server.db
-    .insert(orders)
-    .values({
-      id: orderId,
-      userId: owner.id,
-      items: [],
-      shippingFeeMinor: 0,
-      totalMinor: 100,
-      currency: 'USD',
-      state: 'paid',
-      shippingCountry: 'US',
-      reservedUntil: CALL.startedAt,
-    });
+  await server.db.insert(orders).values({
+    id: orderId,
+    userId: owner.id,
+    items: [],
+    shippingFeeMinor: 0,
+    totalMinor: 100,
+    currency: 'USD',
+    state: 'paid',
+    shippingCountry: 'US',
+    reservedUntil: CALL.startedAt,
+  });
   await raiseNotification(server.context, server.db, {
     userId: owner.id,
     kind: 'system',

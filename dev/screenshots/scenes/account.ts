@@ -1,9 +1,9 @@
 import type { Scene, SceneTools } from '../scene';
 
-async function completeIdentityStep({ page, getText, press }: SceneTools): Promise<void> {
+async function completeIdentityStep({ page, getText, pressControl }: SceneTools): Promise<void> {
   await page.getByLabel(getText('account:displayName')).fill('Sam');
-  await press('common:roles.caregiver');
-  await press('common:continue');
+  await pressControl('common:roles.caregiver');
+  await pressControl('common:continue');
 }
 
 export const scenes: Scene[] = [
@@ -12,11 +12,11 @@ export const scenes: Scene[] = [
     name: 'account-code',
     user: null,
     path: 'welcome',
-    async interact({ page, getText, press }) {
+    async interact({ page, getText, pressControl }) {
       await page
         .getByLabel(getText('account:providers.email.label'))
         .fill(`sam${Date.now()}@example.com`);
-      await press('account:welcome.sendCode');
+      await pressControl('account:welcome.sendCode');
       await page.getByLabel(getText('account:code.label')).waitFor();
     },
   },
@@ -33,8 +33,8 @@ export const scenes: Scene[] = [
     path: 'onboarding',
     async interact(tools) {
       await completeIdentityStep(tools);
-      await tools.press('common:continue');
-      await tools.press('common:interests.sleep');
+      await tools.pressControl('common:continue');
+      await tools.pressControl('common:interests.sleep');
     },
   },
 ];

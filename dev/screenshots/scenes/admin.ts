@@ -102,11 +102,11 @@ async function grantPremium(tools: SceneTools): Promise<void> {
 }
 
 async function chooseFile(
-  { page, press }: SceneTools,
+  { page, pressControl }: SceneTools,
   buttonKey: string,
   file: string | { name: string; mimeType: string; buffer: Buffer }
 ): Promise<void> {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(buttonKey)]);
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressControl(buttonKey)]);
   await chooser.setFiles(file);
 }
 
@@ -120,8 +120,9 @@ async function previewImport(tools: SceneTools): Promise<void> {
 }
 
 /** A wide screen has no Preview button, because it shows the preview beside the form. */
-async function openPreview({ page, getText, press }: SceneTools): Promise<void> {
-  if ((page.viewportSize()?.width ?? 0) < MIN_TABLET_WIDTH) await press('admin:editor.preview');
+async function openPreview({ page, getText, pressControl }: SceneTools): Promise<void> {
+  if ((page.viewportSize()?.width ?? 0) < MIN_TABLET_WIDTH)
+    await pressControl('admin:editor.preview');
   await page.getByText(getText('admin:editor.previewTitle')).waitFor();
 }
 
@@ -157,15 +158,15 @@ const staffScenes: Omit<Scene, 'user'>[] = [
   {
     name: 'admin-form-errors',
     path: 'admin/new/resources',
-    async interact({ page, getText, press }) {
+    async interact({ page, getText, pressControl }) {
       await page
         .getByLabel(getText('admin:fields.addressText'), { exact: true })
         .fill('12 Example Street, Raleigh, NC 27607');
-      await press('admin:form.locate');
+      await pressControl('admin:form.locate');
       await page.waitForFunction(
         `[...document.querySelectorAll('input')].some(input => input.value.startsWith('35.'))`
       );
-      await press('admin:editor.publish');
+      await pressControl('admin:editor.publish');
       await page.getByRole('alert').first().waitFor();
     },
   },

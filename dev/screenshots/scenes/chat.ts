@@ -1,8 +1,11 @@
 import type { Scene, SceneTools } from '../scene';
 
-async function askQuestion({ page, getText, press }: SceneTools, text: string): Promise<void> {
+async function askQuestion(
+  { page, getText, pressControl }: SceneTools,
+  text: string
+): Promise<void> {
   await page.getByLabel(getText('chat:placeholder')).fill(text);
-  await press('chat:send');
+  await pressControl('chat:send');
   await page.getByTestId('suggestion').nth(2).waitFor({ state: 'attached' });
   await page.getByLabel(getText('chat:copy')).waitFor();
 }

@@ -27,18 +27,18 @@ async function placeOrder(tools: SceneTools, paymentToken: string): Promise<Orde
   return data;
 }
 
-async function openFilledCart({ page, press }: SceneTools): Promise<void> {
+async function openFilledCart({ page, pressControl }: SceneTools): Promise<void> {
   await page.getByLabel('Visual timer').click();
-  await press('commerce:cart.add');
-  await press('common:back');
+  await pressControl('commerce:cart.add');
+  await pressControl('common:back');
   await page.getByLabel('First and then board').click();
-  await press('commerce:cart.add');
-  await press('commerce:cart.view');
+  await pressControl('commerce:cart.add');
+  await pressControl('commerce:cart.view');
 }
 
 async function openCheckout(tools: SceneTools): Promise<void> {
   await openFilledCart(tools);
-  await tools.press('commerce:checkout.open');
+  await tools.pressControl('commerce:checkout.open');
 }
 
 export const scenes: Scene[] = [
@@ -56,7 +56,7 @@ export const scenes: Scene[] = [
     user: {},
     path: 'store',
     async interact(tools) {
-      const { page, getText, press } = tools;
+      const { page, getText, pressControl } = tools;
       await openCheckout(tools);
       const address = {
         recipientName: 'Sam Lee',
@@ -69,7 +69,7 @@ export const scenes: Scene[] = [
         await page.getByLabel(getText(`commerce:address.${field}`), { exact: true }).fill(value);
       }
       await page.getByLabel('Card that declines').click();
-      await press('commerce:checkout.pay');
+      await pressControl('commerce:checkout.pay');
       await page.getByText(getText('commerce:errors.card_declined')).waitFor();
     },
   },

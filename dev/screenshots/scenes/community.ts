@@ -13,8 +13,8 @@ async function createPost({ api }: SceneTools, fields: object): Promise<string> 
   return data.id;
 }
 
-async function writePost({ page, getText, press }: SceneTools, body: string): Promise<void> {
-  await press('community:rules.accept');
+async function writePost({ page, getText, pressControl }: SceneTools, body: string): Promise<void> {
+  await pressControl('community:rules.accept');
   await page.getByLabel(getText('community:compose.body')).fill(body);
 }
 
@@ -26,7 +26,7 @@ export const scenes: Scene[] = [
     name: 'community-filter',
     user: 'caregiver',
     path: 'community',
-    interact: ({ press }) => press('community:filters.role'),
+    interact: ({ pressControl }) => pressControl('community:filters.role'),
   },
   {
     name: 'community-search-empty',
@@ -42,8 +42,8 @@ export const scenes: Scene[] = [
     name: 'community-translated',
     user: 'caregiver',
     path: `posts/${getDemoId('post/5')}`,
-    async interact({ page, getText, press }) {
-      await press('community:translation.translate');
+    async interact({ page, getText, pressControl }) {
+      await pressControl('community:translation.translate');
       await page.getByText(getText('community:translation.notice')).waitFor();
     },
   },
@@ -51,10 +51,10 @@ export const scenes: Scene[] = [
     name: 'community-report',
     user: 'caregiver',
     path: DEMO_POST_PATH,
-    async interact({ press }) {
-      await press('community:menu.titles.post');
-      await press('community:menu.report');
-      await press('moderation:reasons.false_cure');
+    async interact({ pressControl }) {
+      await pressControl('community:menu.titles.post');
+      await pressControl('community:menu.report');
+      await pressControl('moderation:reasons.false_cure');
     },
   },
   { name: 'community-rules', user: 'caregiver', path: 'community-rules' },
@@ -96,7 +96,7 @@ export const scenes: Scene[] = [
     path: 'new-post',
     async interact(tools) {
       await writePost(tools, 'My son is missing and I cannot find him anywhere.');
-      await tools.press('community:compose.submit');
+      await tools.pressControl('community:compose.submit');
       await tools.page.getByText(tools.getText('community:comments.empty')).waitFor();
     },
   },

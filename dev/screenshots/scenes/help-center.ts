@@ -5,7 +5,7 @@ export const scenes: Scene[] = [
     name: 'help-center-faq',
     user: {},
     path: 'help-center',
-    interact: ({ press }) => press('help-center:faq.emergency.question'),
+    interact: ({ pressControl }) => pressControl('help-center:faq.emergency.question'),
   },
   { name: 'help-center-contact', user: 'caregiver', path: 'contact' },
   {

@@ -48,30 +48,30 @@ export const scenes: Scene[] = [
     name: 'journal-editor',
     user: {},
     path: 'journal',
-    async interact({ press }) {
-      await press('journal:logKind');
-      await press('journal:addDetails');
-      await press('journal:triggers.noise');
+    async interact({ pressControl }) {
+      await pressControl('journal:logKind');
+      await pressControl('journal:addDetails');
+      await pressControl('journal:triggers.noise');
     },
   },
   {
     name: 'journal-time-picker',
     user: {},
     path: 'journal/entry',
-    interact: ({ press }) => press('journal:editor.time'),
+    interact: ({ pressControl }) => pressControl('journal:editor.time'),
   },
   {
     name: 'journal-date-picker',
     user: {},
     path: 'journal/entry',
-    interact: ({ press }) => press('journal:editor.date'),
+    interact: ({ pressControl }) => pressControl('journal:editor.date'),
   },
   { name: 'journal-patterns', user: {}, path: openWithEntries('journal/patterns') },
   {
     name: 'journal-patterns-too-few',
     user: {},
     path: openWithEntries('journal/patterns'),
-    interact: ({ press }) => press('journal:kinds.bad_night'),
+    interact: ({ pressControl }) => pressControl('journal:kinds.bad_night'),
   },
   { name: 'journal-report', user: {}, path: openWithEntries('journal/report') },
 ];

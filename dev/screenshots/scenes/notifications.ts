@@ -25,6 +25,6 @@ export const scenes: Scene[] = [
     name: 'notifications-time',
     user: {},
     path: 'notifications/settings',
-    interact: ({ press }) => press('notifications:settings.tipMinute'),
+    interact: ({ pressControl }) => pressControl('notifications:settings.tipMinute'),
   },
 ];

@@ -5,8 +5,8 @@ export const scenes: Scene[] = [
     name: 'privacy-data',
     user: {},
     path: 'profile/data',
-    async interact({ page, press }) {
-      await Promise.all([page.waitForEvent('download'), press('privacy:export.action')]);
+    async interact({ page, pressControl }) {
+      await Promise.all([page.waitForEvent('download'), pressControl('privacy:export.action')]);
     },
   },
   { name: 'privacy-delete', user: {}, path: 'profile/delete' },

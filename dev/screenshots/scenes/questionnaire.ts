@@ -14,9 +14,12 @@ async function createResult(
   return `questionnaire/results/${data.id}`;
 }
 
-async function submitAge({ page, getText, press }: SceneTools, ageMonths: number): Promise<void> {
+async function submitAge(
+  { page, getText, pressControl }: SceneTools,
+  ageMonths: number
+): Promise<void> {
   await page.getByLabel(getText('questionnaire:age.label')).fill(String(ageMonths));
-  await press('questionnaire:intro.start');
+  await pressControl('questionnaire:intro.start');
 }
 
 export const scenes: Scene[] = [
@@ -40,9 +43,9 @@ export const scenes: Scene[] = [
     path: 'questionnaire',
     async interact(tools) {
       await submitAge(tools, 24);
-      await tools.press('common:yes');
-      await tools.press('common:next');
-      await tools.press('common:yes');
+      await tools.pressControl('common:yes');
+      await tools.pressControl('common:next');
+      await tools.pressControl('common:yes');
     },
   },
   {

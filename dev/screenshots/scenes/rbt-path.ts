@@ -5,8 +5,8 @@ export const scenes: Scene[] = [
     name: 'rbt-path',
     user: { role: 'rbt_applicant' },
     path: 'rbt/path',
-    async interact({ press }) {
-      await press('rbt-path:markDone');
+    async interact({ pressControl }) {
+      await pressControl('rbt-path:markDone');
     },
   },
 ];

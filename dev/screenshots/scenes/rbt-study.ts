@@ -51,20 +51,20 @@ export const scenes: Scene[] = [
     name: 'rbt-study-exam-date',
     user,
     path: 'rbt',
-    interact: ({ press }) => press('rbt-study:plan.examDate'),
+    interact: ({ pressControl }) => pressControl('rbt-study:plan.examDate'),
   },
   {
     name: 'rbt-study-flashcard',
     user,
     path: 'rbt/flashcards',
-    interact: ({ press }) => press('rbt-study:cards.showAnswer'),
+    interact: ({ pressControl }) => pressControl('rbt-study:cards.showAnswer'),
   },
   {
     name: 'rbt-study-practice-menu',
     user,
     path: 'rbt/practice',
-    async interact({ page, getText, press }) {
-      await press('rbt-study:practice.download');
+    async interact({ page, getText, pressControl }) {
+      await pressControl('rbt-study:practice.download');
       await page.getByText(getText('rbt-study:practice.stored'), { exact: true }).waitFor();
     },
   },
@@ -92,9 +92,9 @@ export const scenes: Scene[] = [
     path: openNewAttempt({ mode: 'mock' }),
     async interact(tools) {
       await chooseFirstOption(tools);
-      await tools.press('common:next');
-      await tools.press('rbt-study:mock.flag');
-      await tools.press('rbt-study:mock.allQuestions');
+      await tools.pressControl('common:next');
+      await tools.pressControl('rbt-study:mock.flag');
+      await tools.pressControl('rbt-study:mock.allQuestions');
     },
   },
   {
@@ -112,7 +112,7 @@ export const scenes: Scene[] = [
     name: 'rbt-study-tasks',
     user,
     path: openAfterTwoMocks('rbt/progress'),
-    interact: ({ press }) => press('rbt-study:domains.D'),
+    interact: ({ pressControl }) => pressControl('rbt-study:domains.D'),
   },
   { name: 'rbt-study-attempts', user, path: openAfterTwoMocks('rbt/attempts') },
 ];

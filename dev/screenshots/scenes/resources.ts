@@ -18,8 +18,8 @@ export const scenes: Scene[] = [
     name: 'resources-map',
     user: SAN_FRANCISCO,
     path: 'resources',
-    async interact({ page, press }) {
-      await press('resources:views.map');
+    async interact({ page, pressControl }) {
+      await pressControl('resources:views.map');
       await page
         .getByLabel(/^Sample/)
         .first()

@@ -7,9 +7,9 @@ export const scenes: Scene[] = [
     name: 'subscriptions-refused',
     user: {},
     path: 'premium?reason=video',
-    async interact({ page, press, getText }) {
+    async interact({ page, pressControl, getText }) {
       await page.getByLabel('Refuse').click();
-      await press('subscriptions:subscribe');
+      await pressControl('subscriptions:subscribe');
       await page.getByText(getText('subscriptions:errors.purchase_declined')).waitFor();
       await page.getByText(getText('subscriptions:headlines.video')).scrollIntoViewIfNeeded();
     },

@@ -33,14 +33,14 @@ export const scenes: Scene[] = [
     user: {},
     path: startFirstVideo,
     // Fails unless Chromium decodes the file and plays on from the saved position.
-    async interact({ page, press }) {
-      await press('videos:player.play');
+    async interact({ page, pressControl }) {
+      await pressControl('videos:player.play');
       await page.waitForFunction(
         `(video => video.videoWidth > 0 && video.currentTime > ${RESUME_POSITION_SEC + 1})(document.querySelector('video'))`,
         undefined,
         { timeout: 20_000 }
       );
-      await press('videos:player.pause');
+      await pressControl('videos:player.pause');
     },
   },
   {
@@ -48,8 +48,8 @@ export const scenes: Scene[] = [
     user: {},
     path: startFirstVideo,
     // Fails unless a drag moves the video near its end or, right to left, near its start.
-    async interact({ page, press }) {
-      await press('videos:player.enterFullScreen');
+    async interact({ page, pressControl }) {
+      await pressControl('videos:player.enterFullScreen');
       const seekBar = page.getByRole('slider');
       await seekBar.hover();
       const box = await seekBar.boundingBox();

@@ -31,13 +31,13 @@ export const scenes: Scene[] = [
     name: 'visual-schedules-pictures',
     user: {},
     path: 'routines/edit',
-    interact: ({ press }) => press('visual-schedules:editor.changePicture'),
+    interact: ({ pressControl }) => pressControl('visual-schedules:editor.changePicture'),
   },
   {
     name: 'visual-schedules-player',
     user: {},
     path: async tools => `routines/play/${await createSampleSchedule(tools)}`,
-    interact: ({ press }) => press('visual-schedules:player.markDone'),
+    interact: ({ pressControl }) => pressControl('visual-schedules:player.markDone'),
   },
   { name: 'visual-schedules-first-then', user: {}, path: 'routines/play/first-then' },
 ];

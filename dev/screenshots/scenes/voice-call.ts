@@ -4,17 +4,17 @@ import type { Scene, SceneTools } from '../scene';
 /** Longer than the interval in which the reply buttons ignore a second tap. */
 const REPLY_INTERVAL_MS = 450;
 
-async function pressReplies({ press }: SceneTools, ...choices: string[]): Promise<void> {
+async function pressReplies({ pressControl }: SceneTools, ...choices: string[]): Promise<void> {
   for (const choice of choices) {
-    await press(`voice-call:choices.${choice}`);
+    await pressControl(`voice-call:choices.${choice}`);
     await sleep(REPLY_INTERVAL_MS);
   }
 }
 
-async function typeReply({ page, getText, press }: SceneTools, text: string): Promise<void> {
-  await press('voice-call:controls.type');
+async function typeReply({ page, getText, pressControl }: SceneTools, text: string): Promise<void> {
+  await pressControl('voice-call:controls.type');
   await page.getByLabel(getText('voice-call:typeReply')).fill(text);
-  await press('voice-call:send');
+  await pressControl('voice-call:send');
 }
 
 export const scenes: Scene[] = [
@@ -49,7 +49,7 @@ export const scenes: Scene[] = [
     path: 'call',
     async interact(tools) {
       await pressReplies(tools, 'safe', 'ready', 'meltdown_car');
-      await tools.press('voice-call:transcript');
+      await tools.pressControl('voice-call:transcript');
     },
   },
   {
@@ -58,7 +58,7 @@ export const scenes: Scene[] = [
     path: 'call',
     async interact(tools) {
       await pressReplies(tools, 'safe', 'ready', 'meltdown_car', 'better');
-      await tools.press('voice-call:controls.end');
+      await tools.pressControl('voice-call:controls.end');
     },
   },
 ];

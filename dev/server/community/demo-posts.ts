@@ -12,7 +12,7 @@ export const DEMO_AUTHORS = {
   rafael: { displayName: 'Rafael', role: 'rbt_applicant', language: 'pt' },
 } satisfies Record<string, { displayName: string; role: Role; language: Language }>;
 
-export type DemoAuthor = keyof typeof DEMO_AUTHORS;
+type DemoAuthor = keyof typeof DEMO_AUTHORS;
 
 export interface DemoText {
   author: DemoAuthor;

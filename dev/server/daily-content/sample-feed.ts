@@ -3,7 +3,7 @@ import { generateRssFeed } from 'feedsmith';
 const MS_PER_HOUR = 60 * 60 * 1000;
 
 /** They describe the News Hub itself, so that none can be taken for a real story. */
-export const SAMPLE_ARTICLES = [
+const SAMPLE_ARTICLES = [
   {
     slug: 'sleep',
     ageHours: 2,

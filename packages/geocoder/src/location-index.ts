@@ -58,11 +58,7 @@ export function createLocationIndex(locations: KeyedLocation[]): LocationIndex {
   };
 }
 
-export function countLocations(index: LocationIndex): number {
-  return countStrings(index.records);
-}
-
-export function readLocation(index: LocationIndex, recordIndex: number): Location {
+function readLocation(index: LocationIndex, recordIndex: number): Location {
   const fields = readString(index.records, recordIndex).split('\t');
   const [name = '', region = '', country = '', lat, lng, population] = fields;
   return {

@@ -26,7 +26,7 @@ export interface LabelProbability<Label extends string = string> {
 /** Returns one probability for each of `classifier.labels`, in that order. */
 export function predictProbabilities(
   classifier: Classifier,
-  input: string | ClassifierInput,
+  input: string | ClassifierInput
 ): Float64Array {
   const { labels, vocabulary, weights, weightScale, biases } = classifier;
   const features =
@@ -48,7 +48,7 @@ export function predictProbabilities(
 /** Returns every label with its probability, most probable first. */
 export function rankLabels<Label extends string>(
   classifier: Classifier<Label>,
-  input: string | ClassifierInput,
+  input: string | ClassifierInput
 ): LabelProbability<Label>[] {
   const probabilities = predictProbabilities(classifier, input);
   return classifier.labels

@@ -20,7 +20,8 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 
 const APOSTROPHES = /['‘’ʼ`]/g;
 const FRENCH_ELISION = /\b(qu|[cdjlmnst])['‘’ʼ`](?=[aeiouhy])/g;
-const TOKEN = /[a-z0-9]+|[\u0621-\u064a\u0671-\u06d3]+|[\u0370-\u05ff]+|[\u3040-\u9fff\uac00-\ud7af]/g;
+const TOKEN =
+  /[a-z0-9]+|[\u0621-\u064a\u0671-\u06d3]+|[\u0370-\u05ff]+|[\u3040-\u9fff\uac00-\ud7af]/g;
 
 /** Removes differences of case, accent, character width and Arabic spelling. */
 export function normalizeText(text: string): string {
@@ -30,8 +31,8 @@ export function normalizeText(text: string): string {
     .replace(LATIN_DIACRITICS, '')
     .replace(ARABIC_DIACRITICS_AND_TATWEEL, '')
     .replace(INVISIBLE_CHARACTERS, '')
-    .replace(ARABIC_INDIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(VARIANT_LETTERS, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
+    .replace(ARABIC_INDIC_DIGITS, digit => String(digit.charCodeAt(0) % 16))
+    .replace(VARIANT_LETTERS, letter => LETTER_REPLACEMENTS[letter] ?? letter);
 }
 
 /**

@@ -21,7 +21,7 @@ declare function atob(base64: string): string;
 declare function btoa(binary: string): string;
 
 export function serializeClassifier<Label extends string>(
-  classifier: Classifier<Label>,
+  classifier: Classifier<Label>
 ): SerializedClassifier<Label> {
   const { labels, biases, weightScale, weights, vocabulary } = classifier;
   return {
@@ -37,7 +37,7 @@ export function serializeClassifier<Label extends string>(
 }
 
 export function deserializeClassifier<Label extends string>(
-  serialized: SerializedClassifier<Label>,
+  serialized: SerializedClassifier<Label>
 ): Classifier<Label> {
   const { formatVersion, labels, biases, weightScale, unknownIdf } = serialized;
   if (formatVersion !== FORMAT_VERSION) {

@@ -44,12 +44,14 @@ const MAX_INT8 = 127;
 /** Trains by stochastic gradient descent. The same examples and options give the same weights. */
 export function trainClassifier<Label extends string>(
   examples: readonly TrainingExample<Label>[],
-  overrides: Partial<TrainingOptions> = {},
+  overrides: Partial<TrainingOptions> = {}
 ): Classifier<Label> {
   const options = { ...DEFAULT_OPTIONS, ...overrides };
-  const labels = Array.from(new Set(examples.map((example) => example.label))).sort();
+  const labels = Array.from(new Set(examples.map(example => example.label))).sort();
   if (labels.length < 2) {
-    throw new RangeError(`examples must have at least 2 distinct labels; received ${labels.length}`);
+    throw new RangeError(
+      `examples must have at least 2 distinct labels; received ${labels.length}`
+    );
   }
 
   const vocabulary = buildVocabulary(iterateFeatures(examples), options);
@@ -74,7 +76,12 @@ export function trainClassifier<Label extends string>(
     }
   }
 
-  return { labels, vocabulary, biases: Array.from(model.biases), ...quantizeWeights(model.weights) };
+  return {
+    labels,
+    vocabulary,
+    biases: Array.from(model.biases),
+    ...quantizeWeights(model.weights),
+  };
 }
 
 /** Yields one example's features at a time, since holding them all would take hundreds of MB. */
@@ -83,7 +90,7 @@ function* iterateFeatures(examples: readonly ClassifierInput[]): Generator<Featu
 }
 
 function applyDropout(vector: SparseVector, rate: number, getRandom: RandomSource): SparseVector {
-  const values = vector.values.map((value) => (getRandom() < rate ? 0 : value / (1 - rate)));
+  const values = vector.values.map(value => (getRandom() < rate ? 0 : value / (1 - rate)));
   return { indices: vector.indices, values };
 }
 
@@ -91,7 +98,7 @@ function applyGradientStep(
   model: LinearModel,
   vector: SparseVector,
   expectedLabelIndex: number,
-  learningRate: number,
+  learningRate: number
 ): void {
   const { weights, biases } = model;
   const { indices, values } = vector;

@@ -25,7 +25,7 @@ const MAX_UINT8 = 255;
 /** Keeps the most frequent features of `documents`, within `limits`. */
 export function buildVocabulary(
   documents: Iterable<Features>,
-  limits: VocabularyLimits,
+  limits: VocabularyLimits
 ): Vocabulary {
   const frequencies = new Map<number, number>();
   let documentCount = 0;
@@ -36,14 +36,14 @@ export function buildVocabulary(
 
   const getFrequency = (hash: number): number => frequencies.get(hash) ?? 0;
   const selectedHashes = Array.from(frequencies.keys())
-    .filter((hash) => getFrequency(hash) >= limits.minDocumentFrequency)
+    .filter(hash => getFrequency(hash) >= limits.minDocumentFrequency)
     .sort((left, right) => getFrequency(right) - getFrequency(left) || left - right)
     .slice(0, limits.maxFeatureCount);
   const featureHashes = Uint32Array.from(selectedHashes).sort();
 
   return {
     featureHashes,
-    idf: Uint8Array.from(featureHashes, (hash) => computeIdf(getFrequency(hash), documentCount)),
+    idf: Uint8Array.from(featureHashes, hash => computeIdf(getFrequency(hash), documentCount)),
     unknownIdf: computeIdf(1, documentCount),
   };
 }
@@ -70,7 +70,7 @@ export function vectorizeFeatures(vocabulary: Vocabulary, features: Features): S
   const norm = Math.sqrt(squaredNorm);
   return {
     indices: new Uint32Array(indices),
-    values: new Float32Array(values.map((value) => value / norm)),
+    values: new Float32Array(values.map(value => value / norm)),
   };
 }
 

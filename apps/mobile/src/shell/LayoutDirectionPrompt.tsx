@@ -24,7 +24,7 @@ export function LayoutDirectionPrompt(): null {
         cancelLabel: i18n.t('notNow'),
       });
       if (!isConfirmed) return;
-      await persistence.flush();
+      await persistence.flushWrites();
       await layoutDirection.restartApp();
     });
   }, [needsRtl, layoutDirection, dispatch, requestConfirmation, i18n]);

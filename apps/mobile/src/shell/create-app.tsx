@@ -26,7 +26,7 @@ export function createApp(services: AppServices): ComponentType {
             <ServicesContext value={services}>
               <StoreProvider store={runtime.store}>
                 <I18nextProvider i18n={runtime.i18n}>
-                  <AppRoot onFirstFrame={runtime.connect} />
+                  <AppRoot onFirstFrame={runtime.startSync} />
                 </I18nextProvider>
               </StoreProvider>
             </ServicesContext>

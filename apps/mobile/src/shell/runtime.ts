@@ -17,7 +17,7 @@ interface Runtime {
   /** Loads stored state and keeps it saved. Returns a function that stops it. */
   start(onReady: () => void): () => void;
   /** Starts the socket and the outbox, which the first frame does not need. Returns a function that stops them. */
-  connect(): () => void;
+  startSync(): () => void;
 }
 
 export function createRuntime(services: AppServices): Runtime {
@@ -40,7 +40,7 @@ export function createRuntime(services: AppServices): Runtime {
     ];
   }
 
-  function connect(): () => void {
+  function startSync(): () => void {
     const stopFunctions = [
       startConnectionMonitor(store, services.apiUrl),
       ...FEATURES.flatMap(feature => feature.startSocketListeners?.(store, extra) ?? []),
@@ -48,7 +48,7 @@ export function createRuntime(services: AppServices): Runtime {
       startOutboxProcessor({
         store,
         sendRequest: extra.sendRequest,
-        flushStorage: extra.persistence.flush,
+        flushStorage: extra.persistence.flushWrites,
         getHandlers: () => FEATURES.flatMap(feature => feature.getOutboxHandlers?.() ?? []),
       }),
     ];
@@ -58,7 +58,7 @@ export function createRuntime(services: AppServices): Runtime {
   return {
     store,
     i18n,
-    connect,
+    startSync,
     start(onReady) {
       let stopFunctions: (() => void)[] = [];
       let isStopped = false;
@@ -72,7 +72,7 @@ export function createRuntime(services: AppServices): Runtime {
         isStopped = true;
         stopFunctions.forEach(stopListener => stopListener());
         // After any queued write, which would otherwise see an empty cache and delete the stored one.
-        void extra.persistence.flush().then(() => store.dispatch(api.util.resetApiState()));
+        void extra.persistence.flushWrites().then(() => store.dispatch(api.util.resetApiState()));
       };
     },
   };

@@ -24,7 +24,7 @@ export interface Persistence {
   loadAccountState(userId: string): Promise<Pick<AccountState, 'slices' | 'queries'>>;
   deleteAccountState(userId: string): Promise<void>;
   /** Writes what changed since the last write. A failure sets `hasStorageFailure`. */
-  flush(): Promise<void>;
+  flushWrites(): Promise<void>;
   /** For every store action: it only compares references unless persisted state has changed. */
   flushIfChanged(): void;
 }
@@ -101,7 +101,7 @@ export function createPersistence(
     removedKeys.forEach(key => writtenRevisions.delete(key));
   }
 
-  function flush(): Promise<void> {
+  function flushWrites(): Promise<void> {
     queuedWrite ??= lastWrite.then(async () => {
       queuedWrite = undefined;
       const hasStorageFailure = await writeChanges().then(
@@ -130,11 +130,11 @@ export function createPersistence(
     ];
     if (shallowEqual(sources, flushedSources)) return;
     flushedSources = sources;
-    void flush();
+    void flushWrites();
   }
 
   return {
-    flush,
+    flushWrites,
     flushIfChanged,
     async loadDeviceState() {
       const store = getStore();
@@ -165,7 +165,7 @@ export function createPersistence(
       };
     },
     async deleteAccountState(userId) {
-      await flush();
+      await flushWrites();
       const keys = await listRecordKeys(getAccountPrefix(userId));
       await deleteRecords(keys);
       keys.forEach(key => writtenRevisions.delete(key));

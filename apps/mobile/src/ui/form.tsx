@@ -18,7 +18,7 @@ import { translateErrorCode } from '../i18n/error-text';
 import { TextField, type TextFieldProps } from './TextField';
 
 /** A custom issue names its translation with `params: {code}`. */
-export function describeIssue(i18n: I18n, issue: z.core.$ZodIssue | z.core.$ZodRawIssue): string {
+function describeIssue(i18n: I18n, issue: z.core.$ZodIssue | z.core.$ZodRawIssue): string {
   if (issue.code === 'custom' && typeof issue.params?.code === 'string')
     return translateErrorCode(i18n, issue.params.code);
   if (issue.code === 'too_small') {

@@ -24,7 +24,7 @@ const NOT_CURRENT: readonly Concept[] = [
 const NOT_REAL: readonly Concept[] = ['prevention', 'study', 'fiction'];
 
 // prettier-ignore
-export const CRISIS_RULES = [
+const CRISIS_RULES = [
   { name: 'suicidalAct', kind: 'self_harm', requires: ['suicidalAct'], unless: [] },
   { name: 'deathWish', kind: 'self_harm', requires: ['deathWish'], unless: [] },
   { name: 'selfInjury', kind: 'self_harm', requires: ['selfInjury'], unless: ['study', 'fiction'] },

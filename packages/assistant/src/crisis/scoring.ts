@@ -5,7 +5,7 @@ export interface DetectionOutcome {
   detection: CrisisDetection | null;
 }
 
-export interface ConfusionMatrix {
+interface ConfusionMatrix {
   truePositives: number;
   falseNegatives: number;
   falsePositives: number;

@@ -15,7 +15,7 @@ const TEXTS_BY_LABEL = {
   school: ['the teacher called', 'she hates school', 'a new teacher at school', '不想去学校'],
 };
 const examples = Object.entries(TEXTS_BY_LABEL).flatMap(([label, texts]) =>
-  texts.map((text) => ({ text, label })),
+  texts.map(text => ({ text, label }))
 );
 const options = { minDocumentFrequency: 1 };
 const classifier = trainClassifier(examples, options);
@@ -34,7 +34,7 @@ describe('rankLabels', () => {
   });
 
   it('uses tags as features', () => {
-    const taggedExamples = ['first', 'second'].map((label) => ({ text: '', tags: [label], label }));
+    const taggedExamples = ['first', 'second'].map(label => ({ text: '', tags: [label], label }));
     const tagClassifier = trainClassifier(taggedExamples, options);
     expect(rankLabels(tagClassifier, { text: '', tags: ['second'] })[0]?.label).toBe('second');
   });
@@ -43,10 +43,10 @@ describe('rankLabels', () => {
 describe('predictProbabilities', () => {
   it('sums to 1 for any text', () => {
     fc.assert(
-      fc.property(fc.string({ unit: 'binary' }), (text) => {
+      fc.property(fc.string({ unit: 'binary' }), text => {
         const probabilities = predictProbabilities(classifier, text);
         expect(probabilities.reduce((sum, value) => sum + value)).toBeCloseTo(1);
-      }),
+      })
     );
   });
 });

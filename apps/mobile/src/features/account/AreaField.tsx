@@ -12,7 +12,7 @@ import { ErrorNotice, Notice, PermissionNotice } from '../../ui/Notice';
 import { TextField } from '../../ui/TextField';
 import { useLazyGeocodeAreaQuery } from './endpoints';
 
-export type SelectedArea = Pick<Area, 'name' | 'lat' | 'lng'>;
+type SelectedArea = Pick<Area, 'name' | 'lat' | 'lng'>;
 
 interface AreaFieldProps {
   value: SelectedArea | null;

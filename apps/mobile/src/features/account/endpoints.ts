@@ -22,7 +22,7 @@ async function storeUser(
   if (result) lifecycle.dispatch(userUpdated(result.data));
 }
 
-export const accountApi = api.injectEndpoints({
+const accountApi = api.injectEndpoints({
   endpoints: build => ({
     listAuthProviders: build.query<Page<AuthProvider>, void>({
       query: () => ({ url: '/auth/providers' }),

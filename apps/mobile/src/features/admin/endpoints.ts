@@ -30,7 +30,7 @@ import type { ApiRequest } from '../../sync/http';
 const IMPORT_TIMEOUT_MS = 10 * 60 * 1000;
 const FEED_FETCH_TIMEOUT_MS = 60 * 1000;
 
-export interface RecordReference {
+interface RecordReference {
   type: RecordType;
   id: string;
 }
@@ -52,7 +52,7 @@ function defineList<Argument extends object>(url: string) {
   };
 }
 
-export const adminApi = api.enhanceEndpoints({ addTagTypes: ADMIN_TAGS }).injectEndpoints({
+const adminApi = api.enhanceEndpoints({ addTagTypes: ADMIN_TAGS }).injectEndpoints({
   endpoints: build => ({
     getAdminOverview: build.query<Overview, void>({
       query: () => ({ url: '/admin/overview' }),

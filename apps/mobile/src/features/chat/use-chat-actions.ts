@@ -12,7 +12,7 @@ import { draftChanged, replyReplaced } from './slices';
 export const NEW_CONVERSATION_KEY = 'new';
 
 /** A message that the server has not stored. Its draft is kept until it has. */
-export interface UnsentMessage {
+interface UnsentMessage {
   id: string;
   text: string;
   crisis: CrisisDetection | null;

@@ -13,17 +13,15 @@ import {
   toAppSelector,
 } from './record-writes';
 
-export const childProfilesApi = api
-  .enhanceEndpoints({ addTagTypes: ['ChildProfiles'] })
-  .injectEndpoints({
-    endpoints: build => ({
-      listChildProfiles: build.query<ChildProfile[], void>({
-        query: () => ({ url: '/child-profiles' }),
-        transformResponse: (page: Page<ChildProfile>) => page.items,
-        providesTags: ['Offline', 'ChildProfiles'],
-      }),
+const childProfilesApi = api.enhanceEndpoints({ addTagTypes: ['ChildProfiles'] }).injectEndpoints({
+  endpoints: build => ({
+    listChildProfiles: build.query<ChildProfile[], void>({
+      query: () => ({ url: '/child-profiles' }),
+      transformResponse: (page: Page<ChildProfile>) => page.items,
+      providesTags: ['Offline', 'ChildProfiles'],
     }),
-  });
+  }),
+});
 
 const selectProfilesQuery = toAppSelector(childProfilesApi.endpoints.listChildProfiles.select());
 

@@ -6,7 +6,7 @@ export interface CartItem extends OrderItem {
   currency: string;
 }
 
-export interface CartState {
+interface CartState {
   items: CartItem[];
   addressDraft: Partial<ShippingAddress>;
   /** The id of an order whose outcome is unknown. A retry reuses it, so the card is charged once. */

@@ -8,7 +8,7 @@ import { useAppSelector } from '../../sync/store-types';
 import { selectCartItems, type CartItem } from './cart-slice';
 import { useGetCartCatalogQuery } from './endpoints';
 
-export type CartProblem = 'withdrawn' | 'soldOut' | 'overStock' | 'otherCurrency';
+type CartProblem = 'withdrawn' | 'soldOut' | 'overStock' | 'otherCurrency';
 
 export interface CartEntry {
   item: CartItem;

@@ -23,7 +23,7 @@ function reserveOrderId(): AppThunk<Promise<string>> {
   return async (dispatch, getState, { persistence }) => {
     const orderId = getState().cart.unconfirmedOrderId ?? createId();
     dispatch(orderSubmitted(orderId));
-    await persistence.flush();
+    await persistence.flushWrites();
     return orderId;
   };
 }

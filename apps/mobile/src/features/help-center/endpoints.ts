@@ -7,7 +7,7 @@ import type {
 } from '@steadykin/domain/help-center';
 import { api } from '../../sync/api';
 
-export const helpCenterApi = api.injectEndpoints({
+const helpCenterApi = api.injectEndpoints({
   endpoints: build => ({
     sendFeedback: build.mutation<Feedback, CreateFeedbackRequest>({
       query: data => ({ method: 'post', url: '/feedback', data }),

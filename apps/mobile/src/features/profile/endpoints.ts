@@ -2,7 +2,7 @@ import type { Page } from '@steadykin/domain';
 import type { DeviceSession } from '@steadykin/domain/account';
 import { api } from '../../sync/api';
 
-export const profileApi = api.enhanceEndpoints({ addTagTypes: ['DeviceSession'] }).injectEndpoints({
+const profileApi = api.enhanceEndpoints({ addTagTypes: ['DeviceSession'] }).injectEndpoints({
   endpoints: build => ({
     listDeviceSessions: build.query<Page<DeviceSession>, void>({
       query: () => ({ url: '/me/sessions' }),

@@ -6,7 +6,7 @@ import type {
 } from '@steadykin/domain/questionnaire';
 import { api, cursorPagination } from '../../sync/api';
 
-export const questionnaireApi = api
+const questionnaireApi = api
   .enhanceEndpoints({ addTagTypes: ['QuestionnaireResults'] })
   .injectEndpoints({
     endpoints: build => ({

@@ -8,7 +8,7 @@ import { saveProgress } from './progress-write';
 
 const SAVE_INTERVAL_MS = 10_000;
 
-export type PlaybackStatus = 'ready' | 'playing' | 'paused' | 'ended' | 'failed';
+type PlaybackStatus = 'ready' | 'playing' | 'paused' | 'ended' | 'failed';
 
 export interface Playback {
   surfaceRef: RefObject<VideoSurfaceHandle | null>;

@@ -25,7 +25,7 @@ import { resolveSymbolId, SYMBOL_IDS, type SymbolId } from './symbols';
 
 const TIMER_OPTIONS_MIN = [1, 2, 3, 5, 10, 15, 20, 30, 45, 60];
 
-export type ScheduleForm = UseFormReturn<
+type ScheduleForm = UseFormReturn<
   z.input<typeof visualScheduleInputSchema>,
   unknown,
   VisualScheduleInput

@@ -55,7 +55,7 @@ const TOILET = [
 ].join('');
 const WHEELS = [17, 47].map(x => drawCircle(x, 47, 6, INK) + drawCircle(x, 47, 3, GRAY)).join('');
 
-export const SYMBOL_DRAWINGS = {
+const SYMBOL_DRAWINGS = {
   wakeUp: [
     drawStroke('M32 5v6M32 53v6M5 32h6M53 32h6M13 13l4 4M47 47l4 4M13 51l4-4M47 17l4-4', ORANGE),
     drawCircle(32, 32, 16, YELLOW),

@@ -13,7 +13,7 @@ const CAPTURE_TIMEOUT_MS = 3000;
 /** Longer than the server's transcription timeout. */
 const TRANSCRIPT_TIMEOUT_MS = 6000;
 
-export interface TurnListener {
+interface TurnListener {
   onPartialText(text: string): void;
   /** The caller has finished and the transcript is pending. */
   onTurnEnded(): void;

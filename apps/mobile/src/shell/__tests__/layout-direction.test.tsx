@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { I18nManager } from 'react-native';
-import { closeApp, press, renderScreen } from '../../../../../test/app/component';
+import { closeApp, pressControl, renderScreen } from '../../../../../test/app/component';
 import arabic from '../../i18n/locales/ar/common.json';
 import english from '../../i18n/locales/en/common.json';
 import { deviceLayoutDirection } from '../../platform/layout-direction';
@@ -17,9 +17,9 @@ function startApp(isRtl: boolean) {
 
 async function switchToArabic() {
   await startApp(false);
-  await press(/^Language/);
-  await press('العربية');
-  await press(arabic.restart.confirm);
+  await pressControl(/^Language/);
+  await pressControl('العربية');
+  await pressControl(arabic.restart.confirm);
   await waitFor(() => expect(restartApp).toHaveBeenCalledTimes(1));
 }
 

@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import {
   openDeepLink,
-  press,
+  pressControl,
   pressAndroidBack,
   renderScreen,
   TEST_USER,
@@ -18,7 +18,7 @@ const SIGN_IN_ROUTES = {
 
 async function signIn() {
   await typeText('Email address', TEST_USER.authId);
-  await press('Send me a code');
+  await pressControl('Send me a code');
   await typeText('6-digit code', '123456');
 }
 
@@ -56,6 +56,6 @@ test('a launch link that the system reports late still opens', async () => {
 
 test('going back from a launch link shows Home', async () => {
   await renderScreen('tools');
-  await (Platform.OS === 'android' ? pressAndroidBack() : press('Back'));
+  await (Platform.OS === 'android' ? pressAndroidBack() : pressControl('Back'));
   expect(await screen.findByText('Having a hard moment?')).toBeOnTheScreen();
 });

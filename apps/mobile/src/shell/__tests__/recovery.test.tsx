@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import {
   closeApp,
-  press,
+  pressControl,
   renderScreen,
   TEST_USER,
   typeText,
@@ -65,14 +65,14 @@ describe('after a render error', () => {
 
   test('the screen offers the emergency call', async () => {
     await renderScreen('', { routes: MALFORMED_HOME });
-    await press('Call 911');
+    await pressControl('Call 911');
     expect(Linking.openURL).toHaveBeenCalledWith('tel:911');
   });
 
   test('the other tabs still open', async () => {
     await renderScreen('', { routes: MALFORMED_HOME });
     await screen.findByText('Something went wrong');
-    await press('Learn');
+    await pressControl('Learn');
     expect(await screen.findByText('RBT path')).toBeOnTheScreen();
   });
 
@@ -84,7 +84,7 @@ describe('after a render error', () => {
       },
     };
     await renderScreen('', { services: { layoutDirection } });
-    await press('Call 911');
+    await pressControl('Call 911');
     expect(Linking.openURL).toHaveBeenCalledWith('tel:911');
   });
 });

@@ -102,7 +102,7 @@ export function createSimulation(outcomes: Outcome[] = []) {
     dispatch: (action: { type: string }) => app!.store.dispatch(action),
     setOnline: (isOnline: boolean) => app!.store.dispatch(connectionChanged({ isOnline })),
     expireTokens: () => userIdByToken.clear(),
-    flushStorage: () => waitUntilSettled(app!.extra.persistence.flush()),
+    flushStorage: () => waitUntilSettled(app!.extra.persistence.flushWrites()),
     async signIn(userId = 'first') {
       const token = `token${++tokenCount}`;
       userIdByToken.set(token, userId);
@@ -114,11 +114,11 @@ export function createSimulation(outcomes: Outcome[] = []) {
       app?.stop();
       const { store, extra } = createStore(services, [], []);
       await store.dispatch(restoreSession());
-      const unsubscribe = store.subscribe(() => void extra.persistence.flush());
+      const unsubscribe = store.subscribe(() => void extra.persistence.flushWrites());
       const stopProcessor = startOutboxProcessor({
         store,
         sendRequest: extra.sendRequest,
-        flushStorage: extra.persistence.flush,
+        flushStorage: extra.persistence.flushWrites,
         getHandlers: () => [testWrite],
       });
       app = { store, extra, stop: () => [unsubscribe, stopProcessor].forEach(stop => stop()) };

@@ -9,7 +9,7 @@ import {
 } from './outbox-simulation';
 
 const MAX_RETRY_DELAY_MS = 60_000;
-// The longest time from a dispatch to its write: a flush in progress, then the next one's write.
+// The longest time from a dispatch to its write: a flushWrites in progress, then the next one's write.
 const DURABILITY_DELAY_MS = 3 * STORAGE_LATENCY_MS;
 
 let simulation: Simulation;
@@ -106,7 +106,7 @@ test('a sent entry that a crash leaves in storage is replayed before a newer one
   simulation.enqueue({ id: 1, isValid: true });
   simulation.enqueue({ id: 2, isValid: true });
   await advanceTime(2 * (STORAGE_LATENCY_MS + NETWORK_LATENCY_MS) - 1);
-  // Keeps the disk busy, so that one flush both adds entry 3 and removes entry 2.
+  // Keeps the disk busy, so that one flushWrites both adds entry 3 and removes entry 2.
   simulation.dispatch({ type: 'session/userUpdated', payload: { id: 'first' } });
   await advanceTime(1);
   simulation.enqueue({ id: 3, isValid: true });

@@ -15,7 +15,7 @@ async function startStore() {
   store.dispatch(
     accountStateLoaded({ token: 'token', user: { id: 'a' }, slices: {}, queries: {} })
   );
-  await extra.persistence.flush();
+  await extra.persistence.flushWrites();
   jest.clearAllMocks();
   return store;
 }

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { press, renderScreen, TEST_USER } from '../../../../../test/app/component';
+import { pressControl, renderScreen, TEST_USER } from '../../../../../test/app/component';
 
 // Jest has no keyboard, so these tests check the props that a phone acts on.
 
@@ -44,7 +44,7 @@ test('the chat composer rises with the keyboard', async () => {
 
 test('a field in a sheet rises with the keyboard', async () => {
   await renderScreen('help-now', { user: null });
-  await press(/^Country/);
+  await pressControl(/^Country/);
   const field = await screen.findByPlaceholderText(/^Search/);
   expect(findAncestor(field, isKeyboardAvoidingView)).toBeTruthy();
 });

@@ -14,7 +14,7 @@ const GLYPH_WIDTH_EM = 0.7;
 /** Arabic dates contain these marks, which reorder their digits in the chart's left-to-right text. */
 const RIGHT_TO_LEFT_MARK = /\u200f/g;
 
-export interface PlotScales {
+interface PlotScales {
   getX(index: number): number;
   getY(value: number): number;
   /** The distance between neighboring points. */

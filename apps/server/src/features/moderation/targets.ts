@@ -3,7 +3,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../platform/database/connection';
 import { reports } from './tables';
 
-export interface ReportTarget {
+interface ReportTarget {
   text: string;
   /** Set on what a user wrote for the community. */
   authorId?: string | null;

@@ -11,7 +11,7 @@ import { notificationPreferences, notifications } from './tables';
 export const SIGNAL_INBOX_JOB = 'signal_inbox_change';
 export const SEND_PUSHES_JOB = 'send_due_pushes';
 
-export interface NotificationText {
+interface NotificationText {
   title: string;
   body: string;
 }

@@ -14,7 +14,7 @@ import type { SpeechSynthesizer } from '../../platform/speech-synthesis';
 const REWORDING_TIMEOUT_MS = 2000;
 const MAX_REMEMBERED_TEXT_COUNT = 3;
 
-export interface ReplySentence {
+interface ReplySentence {
   lineKey: LineKey;
   text: string;
   audioUri?: string;

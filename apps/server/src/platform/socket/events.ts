@@ -5,11 +5,11 @@ import type { Caller } from '../caller';
 import type { RateLimit } from '../rate-limits';
 
 /** Signals between server processes. Delivery is best effort, so they carry no content. */
-export interface InterServerEvents {
+interface InterServerEvents {
   'chat:stop': (userId: string, target: ChatStop) => void;
 }
 
-export interface SocketData {
+interface SocketData {
   token: string;
   /** As of the handshake. Authenticate `token` again where a profile change matters. */
   user: Caller;

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
-import { FakeApiError, press, renderScreen, typeText } from '../../../../../../test/app/component';
+import {
+  FakeApiError,
+  pressControl,
+  renderScreen,
+  typeText,
+} from '../../../../../../test/app/component';
 
 async function openCodeScreen(verifyCode = () => ({})) {
   const { api } = await renderScreen('welcome', {
@@ -8,7 +13,7 @@ async function openCodeScreen(verifyCode = () => ({})) {
     routes: { 'POST /auth/code': { challengeId: 'challenge' }, 'POST /auth/verify': verifyCode },
   });
   await typeText('Email address', 'sam@example.com');
-  await press('Send me a code');
+  await pressControl('Send me a code');
   await screen.findByLabelText('6-digit code');
   return api;
 }
@@ -20,14 +25,14 @@ function rejectCode() {
 test('Welcome explains a malformed address at its field', async () => {
   await renderScreen('welcome', { user: null });
   await typeText('Email address', 'sam@');
-  await press('Send me a code');
+  await pressControl('Send me a code');
   expect(await screen.findByText("That doesn't look like an email address.")).toBeOnTheScreen();
 });
 
 test('Welcome keeps the address when the request fails', async () => {
   await renderScreen('welcome', { user: null });
   await typeText('Email address', 'sam@example.com');
-  await press('Send me a code');
+  await pressControl('Send me a code');
   await screen.findByText(/We can't reach Steadykin/);
   expect(screen.getByLabelText('Email address')).toHaveDisplayValue('sam@example.com');
 });

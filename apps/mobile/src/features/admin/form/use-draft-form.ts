@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { useSchemaForm } from '../../../ui/form';
 import { createBlankValues, describeFields, normalizeValues, type Field } from './fields';
 
-export interface FieldProblem {
+interface FieldProblem {
   /** Dotted, such as `content.es.steps.0.title`. */
   path: string;
   message: string;

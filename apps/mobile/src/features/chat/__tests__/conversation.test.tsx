@@ -4,7 +4,7 @@ import { speak } from 'expo-speech';
 import { AccessibilityInfo } from 'react-native';
 import {
   openDeepLink,
-  press,
+  pressControl,
   renderScreen,
   reportNetworkState,
   setAppState,
@@ -92,7 +92,7 @@ test('after backgrounding mid-reply, the thread shows the stored message', async
 
 test('leaving the thread mid-reply loses no chunk', async () => {
   const { emitEvent } = await openStreamingThread();
-  await press('Back');
+  await pressControl('Back');
   await emitEvent('chat:chunk', { messageId: 'reply', delta: '** calm' });
   await openDeepLink(`conversation/${conversationId}`);
   expect(await screen.findByText('Stay calm')).toBeOnTheScreen();
@@ -108,8 +108,8 @@ test('a finished reply is announced once', async () => {
 
 test('Stop is sent before any message id is known', async () => {
   const { socket } = await openThread();
-  await press('How do I handle meltdowns?');
-  await press('Stop');
+  await pressControl('How do I handle meltdowns?');
+  await pressControl('Stop');
   expect(socket.sentEvents.at(-1)).toEqual({ name: 'chat:stop', payload: { conversationId } });
 });
 
@@ -126,7 +126,7 @@ test('Return adds a line and does not send', async () => {
 test('a refused message returns to the composer', async () => {
   const { emitEvent } = await openThread();
   await typeText('Ask anything', 'My question');
-  await press('Send');
+  await pressControl('Send');
   await emitEvent('chat:error', { error: { code: 'internal_error' } });
   expect(screen.getByLabelText('Ask anything')).toHaveDisplayValue('My question');
 });
@@ -134,7 +134,7 @@ test('a refused message returns to the composer', async () => {
 test('past the limit, an alert shows in place of the Paywall', async () => {
   const { emitEvent } = await openThread();
   await typeText('Ask anything', 'I want to kill myself');
-  await press('Send');
+  await pressControl('Send');
   await emitEvent('chat:limit', { conversationId });
   expect(screen.getByLabelText('Call 911')).toBeOnTheScreen();
   expect(screen.getByLabelText('Ask anything')).toBeOnTheScreen();
@@ -154,12 +154,12 @@ test('a stored alert shows when the thread is reopened', async () => {
 
 test('Copy puts plain text on the clipboard', async () => {
   await openThread([QUESTION, REPLY]);
-  await press('Copy');
+  await pressControl('Copy');
   expect(setStringAsync).toHaveBeenCalledWith('Stay calm.');
 });
 
 test("Read aloud speaks in the reply's language", async () => {
   await openThread([QUESTION, { ...REPLY, language: 'es' }]);
-  await press('Read aloud');
+  await pressControl('Read aloud');
   expect(speak).toHaveBeenCalledWith('Stay calm.', expect.objectContaining({ language: 'es' }));
 });

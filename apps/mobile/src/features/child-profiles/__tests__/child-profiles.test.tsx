@@ -1,6 +1,11 @@
 import { childProfileInputSchema } from '@steadykin/domain/child-profiles';
 import { screen, waitFor } from '@testing-library/react-native';
-import { closeApp, press, renderScreen, typeText } from '../../../../../../test/app/component';
+import {
+  closeApp,
+  pressControl,
+  renderScreen,
+  typeText,
+} from '../../../../../../test/app/component';
 
 const PROFILE = { id: 'child', ...childProfileInputSchema.parse({ nickname: 'Mia' }) };
 
@@ -15,7 +20,7 @@ function openProfiles() {
 
 test('switching the assistant off saves the flag', async () => {
   const { api } = await openProfiles();
-  await press(/^Let the assistant use this profile/);
+  await pressControl(/^Let the assistant use this profile/);
   await waitFor(() =>
     expect(api.requests.find(({ route }) => route === 'PUT /child-profiles/child')?.body).toEqual({
       ...PROFILE,
@@ -26,9 +31,9 @@ test('switching the assistant off saves the flag', async () => {
 
 test('a deleted profile disappears before the server is reached', async () => {
   await openProfiles();
-  await press('Edit Mia');
-  await press('Delete this profile');
-  await press('Delete');
+  await pressControl('Edit Mia');
+  await pressControl('Delete this profile');
+  await pressControl('Delete');
   expect(await screen.findByText('Tell us about your child')).toBeOnTheScreen();
 });
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { press, renderScreen } from '../../../../../../test/app/component';
+import { pressControl, renderScreen } from '../../../../../../test/app/component';
 
 const PRODUCT = {
   id: 'timer',
@@ -25,9 +25,9 @@ async function openCartAfterChange(currentProducts: object[]) {
     },
     services: { CardField: () => null },
   });
-  await press('One more Timer');
-  await press('Add to cart');
-  await press('View cart');
+  await pressControl('One more Timer');
+  await pressControl('Add to cart');
+  await pressControl('View cart');
 }
 
 test('the cart names the old and the new price', async () => {

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { recordCounts } from '../../../../../../bench/record-counts';
 import {
   FakeApiError,
-  press,
+  pressControl,
   renderScreen,
   reportNetworkState,
   TEST_USER,
@@ -36,10 +36,10 @@ const createPage = (...items: Post[]) => ({ items, nextCursor: null });
 const SPANISH_POST = createPost({ body: 'Durmió toda la noche', language: 'es' });
 
 async function publishPost(body: string): Promise<void> {
-  await press('New post');
-  await press('I agree');
+  await pressControl('New post');
+  await pressControl('I agree');
   await typeText('Your post', body);
-  await press('Publish');
+  await pressControl('Publish');
 }
 
 test('each text takes its own direction', async () => {
@@ -58,16 +58,16 @@ test('a translation is marked and can be switched back', async () => {
       [`POST /posts/${SPANISH_POST.id}/translations`]: { language: 'en', text: 'He slept' },
     },
   });
-  await press('Translate');
+  await pressControl('Translate');
   await screen.findByText('He slept');
   expect(screen.getByText('Machine translation')).toBeOnTheScreen();
-  await press('Show original');
+  await pressControl('Show original');
   expect(screen.getByText(SPANISH_POST.body)).toBeOnTheScreen();
 });
 
 test('a failed translation shows the original and a toast', async () => {
   await renderScreen('community', { routes: { 'GET /posts': createPage(SPANISH_POST) } });
-  await press('Translate');
+  await pressControl('Translate');
   await screen.findByText(/couldn't translate/);
   expect(screen.getByText(SPANISH_POST.body)).toBeOnTheScreen();
 });
@@ -89,7 +89,7 @@ test('a rejected post says why and can be edited', async () => {
   });
   await publishPost('Look at this');
   await screen.findByText(/^Not sent\. We can't open that file/);
-  await press('Edit');
+  await pressControl('Edit');
   expect(await screen.findByDisplayValue('Look at this')).toBeOnTheScreen();
 });
 
@@ -119,9 +119,9 @@ test('a feed response that predates a deletion does not restore the post', async
   });
   await screen.findByText(post.body);
   await reportNetworkState(false);
-  await press('Post options');
-  await press('Delete');
-  await press('Delete');
+  await pressControl('Post options');
+  await pressControl('Delete');
+  await pressControl('Delete');
 
   let sendStaleFeed: (page: object) => void;
   api.routes['GET /posts'] = () => new Promise(resolve => (sendStaleFeed = resolve));
@@ -147,7 +147,7 @@ test('a keystroke in the search field renders no list', async () => {
 test('"Show all posts" clears the search field', async () => {
   await renderScreen('community', { routes: { 'GET /posts': createPage() } });
   await typeText('Search posts', 'kite');
-  await press('Show all posts');
+  await pressControl('Show all posts');
   expect(screen.queryByDisplayValue('kite')).not.toBeOnTheScreen();
 });
 

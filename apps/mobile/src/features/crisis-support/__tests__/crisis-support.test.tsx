@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
 import { Linking } from 'react-native';
-import { press, renderScreen, typeText } from '../../../../../../test/app/component';
+import { pressControl, renderScreen, typeText } from '../../../../../../test/app/component';
 
 const setDeviceRegion = regionCode =>
   jest.mocked(getLocales).mockReturnValue([{ languageTag: 'en', regionCode }]);
@@ -11,16 +11,16 @@ beforeEach(() => setDeviceRegion('US'));
 test("signed out and offline, one tap dials the number of the device's region", async () => {
   setDeviceRegion('AU');
   await renderScreen('welcome', { user: null });
-  await press('Help now');
-  await press('Call 000');
+  await pressControl('Help now');
+  await pressControl('Call 000');
   expect(Linking.openURL).toHaveBeenCalledWith('tel:000');
 });
 
 test('changing the country changes the numbers', async () => {
   await renderScreen('help-now', { user: null });
-  await press(/^Country/);
+  await pressControl(/^Country/);
   await typeText('Search', 'new z');
-  await press('New Zealand');
+  await pressControl('New Zealand');
   expect(screen.getByLabelText('Call 111')).toBeOnTheScreen();
 });
 
@@ -43,7 +43,7 @@ test("the server's numbers replace the bundled ones", async () => {
 test('where services have separate numbers, the missing-child card dials the police', async () => {
   setDeviceRegion('BR');
   await renderScreen('help-now', { user: null });
-  await press('Missing child');
-  await press('Police: call 190');
+  await pressControl('Missing child');
+  await pressControl('Police: call 190');
   expect(Linking.openURL).toHaveBeenCalledWith('tel:190');
 });

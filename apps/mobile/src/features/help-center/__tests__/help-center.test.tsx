@@ -1,5 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { closeApp, press, renderScreen, typeText } from '../../../../../../test/app/component';
+import {
+  closeApp,
+  pressControl,
+  renderScreen,
+  typeText,
+} from '../../../../../../test/app/component';
 
 test('search keeps only the questions whose text matches', async () => {
   await renderScreen('help-center');
@@ -12,18 +17,18 @@ test('a line break in the subject is explained, and the message is kept', async 
   await renderScreen('contact');
   await typeText('Subject', 'One\nTwo');
   await typeText('How can we help?', 'My order is late');
-  await press('Send message');
+  await pressControl('Send message');
   await screen.findByText('Keep this on one line.');
   expect(screen.getByLabelText('How can we help?')).toHaveDisplayValue('My order is late');
 });
 
 test('feedback that is retried after a failure keeps its id', async () => {
   const { api } = await renderScreen('feedback');
-  await press('4 out of 5');
-  await press('Send feedback');
+  await pressControl('4 out of 5');
+  await pressControl('Send feedback');
   await screen.findByText(/We can't reach Steadykin/);
   api.routes['POST /feedback'] = {};
-  await press('Send feedback');
+  await pressControl('Send feedback');
   await screen.findByText('Thank you');
   const [first, second] = api.requests.filter(request => request.route === 'POST /feedback');
   expect(second.body).toEqual({ id: first.body.id, kind: 'suggestion', rating: 4, text: '' });
@@ -32,7 +37,7 @@ test('feedback that is retried after a failure keeps its id', async () => {
 test('a sent message is not restored as a draft', async () => {
   await renderScreen('contact?subject=Order', { routes: { 'POST /feedback': {} } });
   await typeText('How can we help?', 'My order is late');
-  await press('Send message');
+  await pressControl('Send message');
   await screen.findByText('We got your message');
   await closeApp();
   await renderScreen('contact?subject=Order');

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { printAsync } from 'expo-print';
 import {
   FakeApiError,
-  press,
+  pressControl,
   renderScreen,
   reportNetworkState,
   typeText,
@@ -38,13 +38,13 @@ test.each([
 ])('invalid input in "%s" is explained at the field', async (label, text, expectedError) => {
   await openJournal('journal/entry');
   await typeText(label, text);
-  await press('Save');
+  await pressControl('Save');
   expect(await screen.findByText(expectedError)).toBeOnTheScreen();
 });
 
 test('a future date is explained at the field', async () => {
   await openJournal('journal/entry');
-  await press(/^Date, /);
+  await pressControl(/^Date, /);
   const [calendar] = screen.UNSAFE_getAllByProps({ mode: 'single' });
   await act(async () => fireEvent(calendar, 'confirm', { date: new Date(2098, 0, 1) }));
   expect(await screen.findByText(/^That time hasn't come yet/)).toBeOnTheScreen();
@@ -52,10 +52,10 @@ test('a future date is explained at the field', async () => {
 
 test('a deleted entry returns on Undo', async () => {
   await openJournal('journal', [createJournalEntry(CHILD.id, 'win')]);
-  await press(/^Win, Today/);
-  await press('Delete this moment');
+  await pressControl(/^Win, Today/);
+  await pressControl('Delete this moment');
   await screen.findByText('No moments yet');
-  await press('Undo');
+  await pressControl('Undo');
   expect(await screen.findByLabelText(/^Win, Today/)).toBeOnTheScreen();
 });
 
@@ -65,9 +65,9 @@ test('an edit that the server refuses stays visible with its text', async () => 
   api.routes[`PUT ${ENTRIES_URL}/${entry.id}`] = () => {
     throw new FakeApiError(400, 'entry_in_future');
   };
-  await press(/^Win, Today/);
+  await pressControl(/^Win, Today/);
   await typeText('Note', 'Tried a pear');
-  await press('Save');
+  await pressControl('Save');
   await screen.findByText(/is saved only on this phone/);
   expect(screen.getByText('Tried a pear')).toBeOnTheScreen();
 });
@@ -81,15 +81,15 @@ test('the report omits notes when they are switched off', async () => {
   await openJournal('journal/report', [
     { ...createJournalEntry(CHILD.id, 'meal'), note: 'Private' },
   ]);
-  await press('Include my notes');
-  await press('Print');
+  await pressControl('Include my notes');
+  await pressControl('Print');
   await waitFor(() => expect(printAsync).toHaveBeenCalled());
   expect(jest.mocked(printAsync).mock.lastCall[0].html).not.toContain('Private');
 });
 
 test('an entry logged before the first profile load goes to the existing child', async () => {
   const { api } = await renderScreen('journal');
-  await press('Log: Win');
+  await pressControl('Log: Win');
   await screen.findByLabelText(/^Win, Today/);
   api.routes['GET /child-profiles'] = { items: [CHILD], nextCursor: null };
   await reportNetworkState(false);
@@ -108,10 +108,10 @@ test("an entry moved to a sibling leaves the first child's journal", async () =>
       [`GET ${ENTRIES_URL}`]: { items: [createJournalEntry(CHILD.id, 'win')], nextCursor: null },
     },
   });
-  await press(/^Win, Today/);
-  await press('Leo');
-  await press('Save');
+  await pressControl(/^Win, Today/);
+  await pressControl('Leo');
+  await pressControl('Save');
   await screen.findByText('No moments yet');
-  await press('Leo');
+  await pressControl('Leo');
   expect(await screen.findByLabelText(/^Win, Today/)).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { DEFAULT_NOTIFICATION_PREFERENCES } from '@steadykin/domain/notification
 import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   FakeApiError,
-  press,
+  pressControl,
   renderScreen,
   setAppState,
 } from '../../../../../../test/app/component';
@@ -37,7 +37,7 @@ async function renderWithEmptyInbox(path: string, preferences: object = {}) {
 }
 
 async function turnAlertsOn() {
-  await press('Turn on alerts');
+  await pressControl('Turn on alerts');
   await waitFor(() => expect(notificationCenter.triggers.size).toBe(1));
 }
 
@@ -75,7 +75,7 @@ test('a reminder in quiet hours is scheduled, inexactly, for their end', async (
 test('a denied permission offers the system settings and schedules nothing', async () => {
   notificationCenter.authorizationStatus = AuthorizationStatus.DENIED;
   await renderWithEmptyInbox('notifications/settings');
-  await press('Turn on alerts');
+  await pressControl('Turn on alerts');
   expect(await screen.findByLabelText('Open Settings')).toBeOnTheScreen();
   expect(notifee.createTriggerNotification).not.toHaveBeenCalled();
 });
@@ -86,13 +86,13 @@ test('the end of the session cancels scheduled alerts', async () => {
   api.routes['PUT /notification-preferences'] = () => {
     throw new FakeApiError(401, 'unauthorized');
   };
-  await press(/^Replies/);
+  await pressControl(/^Replies/);
   await waitFor(() => expect(notificationCenter.triggers.size).toBe(0));
 });
 
 test('a preference that fails to save is restored', async () => {
   await renderWithEmptyInbox('notifications/settings');
-  await press(/^Replies/);
+  await pressControl(/^Replies/);
   await screen.findByText(/can't reach Steadykin/);
   expect(screen.getByLabelText(/^Replies/)).toBeChecked();
 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { press, renderScreen, typeText } from '../../../../../../test/app/component';
+import { pressControl, renderScreen, typeText } from '../../../../../../test/app/component';
 
 test.each([
   ['15', /^These questions start at 16 months.*Ask your child's doctor/],
@@ -9,6 +9,6 @@ test.each([
 ])('the age %s is explained instead of starting', async (ageText, expectedText) => {
   await renderScreen('questionnaire');
   await typeText("Your child's age in months", ageText);
-  await press('Start');
+  await pressControl('Start');
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

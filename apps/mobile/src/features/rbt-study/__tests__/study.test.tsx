@@ -4,7 +4,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { recordCounts } from '../../../../../../bench/record-counts';
 import {
-  press,
+  pressControl,
   renderScreen,
   reportNetworkState,
   setAppState,
@@ -79,7 +79,7 @@ beforeEach(() => {
 
 async function pressAfterPause(name: string | RegExp) {
   monotonicMs += DOUBLE_TAP_WINDOW_MS;
-  await press(name);
+  await pressControl(name);
 }
 
 describe('flashcards', () => {
@@ -89,7 +89,7 @@ describe('flashcards', () => {
   });
 
   test('a double tap never both flips and grades a card', async () => {
-    await press('I know it');
+    await pressControl('I know it');
     expect(screen.getByText('Latency explained')).toBeOnTheScreen();
     expect(screen.getByText('0 of 2 known')).toBeOnTheScreen();
   });
@@ -165,9 +165,9 @@ describe('flashcards on a bad connection', () => {
 test('a question reported offline is sent when the connection returns', async () => {
   const api = await openAttempt('practice');
   await reportNetworkState(false);
-  await press('Report a problem with this question');
-  await press("It's wrong");
-  await press('Send report');
+  await pressControl('Report a problem with this question');
+  await pressControl("It's wrong");
+  await pressControl('Send report');
   await reportNetworkState(true);
   expect(await waitForRequestBody(api, 'POST /reports')).toMatchObject({
     targetType: 'question',
@@ -180,7 +180,7 @@ test('the review of a set finished offline stays open when the connection return
   const api = await openAttempt('practice');
   await reportNetworkState(false);
   for (const name of ['A. Count', 'Next', 'A. Count', 'Finish', 'Review every question'])
-    await press(name);
+    await pressControl(name);
   const attempt = createAttempt('practice');
   let resolveSubmit: (attempt: object) => void;
   Object.assign(api.routes, {
@@ -197,14 +197,14 @@ test('the review of a set finished offline stays open when the connection return
 
 test('a practice answer shows why each option is right or wrong', async () => {
   await openAttempt('practice');
-  await press('A. Count');
+  await pressControl('A. Count');
   expect(screen.getAllByText(/^Why /)).toHaveLength(4);
 });
 
 test('"Ask about this" opens chat with the question', async () => {
   await openAttempt('practice');
-  await press('A. Count');
-  await press('Ask about this');
+  await pressControl('A. Count');
+  await pressControl('Ask about this');
   expect(
     await screen.findByDisplayValue(/First stem\s+Requests \(Session\): 2, 5\s+A\. Count/)
   ).toBeOnTheScreen();
@@ -218,8 +218,8 @@ test("a question's graph has a text equivalent", async () => {
 describe('a mock exam', () => {
   test('moves to the next question with no response from the server', async () => {
     await openAttempt('mock');
-    await press('A. Count');
-    await press('Next');
+    await pressControl('A. Count');
+    await pressControl('Next');
     expect(screen.getByText('Second stem')).toBeOnTheScreen();
   });
 
@@ -251,8 +251,8 @@ describe('a mock exam', () => {
     const api = await openAttempt('mock');
     await reportNetworkState(false);
     monotonicMs += 90 * 60_000;
-    await press('Keep going');
-    await press('A. Count');
+    await pressControl('Keep going');
+    await pressControl('A. Count');
     monotonicMs += 5000;
     await reportNetworkState(true);
     expect(await waitForRequestBody(api, 'PUT /exams/attempt/answers/0')).toMatchObject({
@@ -263,7 +263,7 @@ describe('a mock exam', () => {
   test('sends no age for an answer given before the app was in the background', async () => {
     const api = await openAttempt('mock');
     await reportNetworkState(false);
-    await press('A. Count');
+    await pressControl('A. Count');
     await setAppState('background');
     await setAppState('active');
     await reportNetworkState(true);
@@ -274,8 +274,8 @@ describe('a mock exam', () => {
 
   test('shows a flag in the review grid', async () => {
     await openAttempt('mock');
-    await press('Flag this question');
-    await press('All questions');
+    await pressControl('Flag this question');
+    await pressControl('All questions');
     expect(await screen.findByLabelText('Question 1, not answered, flagged')).toBeOnTheScreen();
   });
 });

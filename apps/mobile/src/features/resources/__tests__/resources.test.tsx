@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import { animateToRegion } from 'react-native-maps';
-import { press, renderScreen } from '../../../../../../test/app/component';
+import { pressControl, renderScreen } from '../../../../../../test/app/component';
 import { GoogleMapView, MAP_LOAD_TIMEOUT_MS } from '../../../platform/maps/GoogleMapView';
 
 const SAVED_AREA = { lat: 35.78, lng: -78.64, areaName: 'Raleigh, NC' };
@@ -41,7 +41,7 @@ function openResources(items, services = {}) {
 
 async function openReleaseMap(items) {
   await openResources(items, { MapView: GoogleMapView });
-  await press('Map');
+  await pressControl('Map');
   await screen.findAllByTestId('native-marker');
 }
 
@@ -76,7 +76,7 @@ test('a map that never loads gives way to the list', async () => {
   await openResources([CLINIC], { MapView: GoogleMapView });
   await screen.findByText('Oak Clinic');
   jest.useFakeTimers();
-  await press('Map');
+  await pressControl('Map');
   await act(() => jest.advanceTimersByTimeAsync(MAP_LOAD_TIMEOUT_MS));
   jest.useRealTimers();
   expect(await screen.findByText('Oak Clinic')).toBeOnTheScreen();
@@ -100,19 +100,19 @@ test("the device's location overrides the saved area", async () => {
 
 test('an empty radius offers a wider one', async () => {
   await openResources(({ radiusKm }) => (radiusKm === 25 ? [SCHOOL] : []));
-  await press('Search within 25 km');
+  await pressControl('Search within 25 km');
   expect(await screen.findByText('Pine School')).toBeOnTheScreen();
 });
 
 test('Call dials the number and pauses before its extension', async () => {
   await openResources([CLINIC]);
-  await press('Call, Oak Clinic');
+  await pressControl('Call, Oak Clinic');
   expect(Linking.openURL).toHaveBeenCalledWith('tel:+19195550100,12');
 });
 
 test("Directions to an approximate pin send the address to the phone's maps app", async () => {
   await openResources([{ ...CLINIC, isApproximate: true }]);
-  await press('Directions, Oak Clinic');
+  await pressControl('Directions, Oak Clinic');
   const prefix = Platform.OS === 'ios' ? 'https://maps.apple.com/?daddr=' : 'geo:0,0?q=';
   expect(Linking.openURL).toHaveBeenCalledWith(`${prefix}1%20Elm%20St%2C%20Raleigh`);
 });

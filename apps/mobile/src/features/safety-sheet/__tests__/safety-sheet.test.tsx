@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   FakeApiError,
   openDeepLink,
-  press,
+  pressControl,
   renderScreen,
   setAppState,
 } from '../../../../../../test/app/component';
@@ -38,7 +38,7 @@ test('with an expired token, the sheet survives a return to the foreground', asy
 test('with an expired token, the sheet can be removed from the device', async () => {
   await expireToken();
   await openDeepLink('safety-sheet');
-  await press('Remove my data from this phone');
-  await press('Sign out');
+  await pressControl('Remove my data from this phone');
+  await pressControl('Sign out');
   expect(await screen.findByText(/^There is no safety sheet on this phone/)).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { press, renderScreen } from '../../../../../../test/app/component';
+import { pressControl, renderScreen } from '../../../../../../test/app/component';
 
 const routes = {
   'GET /subscription': { isPremium: false, state: null, plan: null, expiresAt: null },
@@ -33,7 +33,7 @@ test.each([
     routes,
     services: { billing: createBilling(status) },
   });
-  await press('Subscribe');
+  await pressControl('Subscribe');
   await screen.findByText(message);
   expect(api.requests.map(request => request.route)).not.toContain('POST /subscription');
 });

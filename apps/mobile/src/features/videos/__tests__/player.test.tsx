@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { press, renderScreen } from '../../../../../../test/app/component';
+import { pressControl, renderScreen } from '../../../../../../test/app/component';
 
 const VIDEO = {
   id: 'lesson',
@@ -37,13 +37,13 @@ async function renderPlayer() {
 test('synthetic narration is silent until the user turns it on', async () => {
   await renderPlayer();
   expect(getPlayerProps().muted).toBe(true);
-  await press('Voice');
+  await pressControl('Voice');
   expect(getPlayerProps().muted).toBe(false);
 });
 
 test('the caption follows playback', async () => {
   await renderPlayer();
-  await press('Play');
+  await pressControl('Play');
   await act(async () => getPlayerProps().onProgress({ currentTime: 6 }));
   expect(screen.getByTestId('caption')).toHaveTextContent('Then wait.');
 });
@@ -55,7 +55,7 @@ test('a failed video keeps its transcript, and Retry loads a new URL', async () 
 
   const url = VIDEO.url.replace('first', 'second');
   api.routes['GET /videos/lesson'] = { ...VIDEO, url };
-  await press('Retry');
+  await pressControl('Retry');
   await waitFor(() =>
     expect(getPlayerProps()).toMatchObject({ source: { uri: url }, paused: false })
   );
@@ -92,8 +92,8 @@ test('a cancelled drag leaves the position', async () => {
 
 test('playback continues from its position in full screen', async () => {
   await renderPlayer();
-  await press('Play');
+  await pressControl('Play');
   await act(async () => getPlayerProps().onProgress({ currentTime: 6 }));
-  await press('Full screen');
+  await pressControl('Full screen');
   expect(getPlayerProps()).toMatchObject({ source: { startPosition: 6000 }, paused: false });
 });

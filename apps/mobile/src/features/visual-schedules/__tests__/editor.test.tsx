@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import {
   closeApp,
   openDeepLink,
-  press,
+  pressControl,
   renderScreen,
   typeText,
 } from '../../../../../../test/app/component';
@@ -12,7 +12,7 @@ const EDITOR_PATH = 'routines/edit/haircut';
 test('an unsaved routine is restored after a restart', async () => {
   await renderScreen(EDITOR_PATH);
   await typeText('Step 1', 'Drive to Sam');
-  await press('Move down: Step 1');
+  await pressControl('Move down: Step 1');
   await closeApp();
   await renderScreen(EDITOR_PATH);
   expect(await screen.findByLabelText('Step 2')).toHaveDisplayValue('Drive to Sam');
@@ -21,8 +21,8 @@ test('an unsaved routine is restored after a restart', async () => {
 test('a discarded routine is not restored', async () => {
   await renderScreen(EDITOR_PATH);
   await typeText('Step 1', 'Drive to Sam');
-  await press('Back');
-  await press('Discard changes');
+  await pressControl('Back');
+  await pressControl('Discard changes');
   await openDeepLink(EDITOR_PATH);
   expect(await screen.findByLabelText('Step 1')).not.toHaveDisplayValue('Drive to Sam');
 });

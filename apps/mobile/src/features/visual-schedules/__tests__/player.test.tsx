@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { speak } from 'expo-speech';
 import {
-  press,
+  pressControl,
   pressAndroidBack,
   renderScreen,
   setAppState,
@@ -28,14 +28,14 @@ test('the timer accounts for time spent in the background', async () => {
 
 test("neither a tap nor Android's back button leaves the player", async () => {
   await renderScreen('routines/play/morning');
-  await press('Hold to leave');
+  await pressControl('Hold to leave');
   await pressAndroidBack();
   expect(screen.getByLabelText('Done: Wake up')).toBeOnTheScreen();
 });
 
 test("a guide's template speaks its first step once speech is on", async () => {
   await renderScreen('routines?templateId=first-then');
-  await press('Say each step aloud');
-  await press('Start');
+  await pressControl('Say each step aloud');
+  await pressControl('Start');
   expect(speak).toHaveBeenCalledWith('First, Shoes on', expect.anything());
 });

@@ -3,7 +3,12 @@ import { createAudioPlayer, fakeMicrophone, requestRecordingPermissionsAsync } f
 import { speak } from 'expo-speech';
 import { ExpoSpeechRecognitionModule, fakeRecognizer } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
-import { closeApp, press, renderScreen, setAppState } from '../../../../../../test/app/component';
+import {
+  closeApp,
+  pressControl,
+  renderScreen,
+  setAppState,
+} from '../../../../../../test/app/component';
 import {
   emitRecognizedText,
   emitRecognizerEvent,
@@ -26,20 +31,20 @@ test('the microphone stays closed until the caller interrupts the voice', async 
   await renderScreen('call');
   await waitFor(() => expect(requestRecordingPermissionsAsync).toHaveBeenCalled());
   expect(ExpoSpeechRecognitionModule.start).not.toHaveBeenCalled();
-  await press('Tap to interrupt');
+  await pressControl('Tap to interrupt');
   await waitForRecognizer();
 });
 
 test('Mute stops capture', async () => {
   await renderScreen('call');
   await waitForRecognizer();
-  await press('Mute');
+  await pressControl('Mute');
   expect(fakeRecognizer.isRunning).toBe(false);
 });
 
 test('quiet mode is remembered for the next call', async () => {
   await renderScreen('call');
-  await press('Quiet');
+  await pressControl('Quiet');
   await closeApp();
   jest.mocked(speak).mockClear();
   await renderScreen('call');
@@ -73,7 +78,7 @@ test('a lost connection moves the call to the on-device recognizer', async () =>
 
 test("a sentence from the server plays in the server's voice", async () => {
   const socket = await renderServerCall({ canTranscribe: false, enhancesReplies: true });
-  await press("Yes, we're safe");
+  await pressControl("Yes, we're safe");
   const { turnId } = socket.sentEvents.at(-1).payload;
   const audioUri = 'data:audio/mpeg;base64,AAAA';
   const sentence = {
@@ -99,7 +104,7 @@ test('the permission notice gives way to a caption after the first reply', async
   jest.mocked(requestRecordingPermissionsAsync).mockResolvedValueOnce({ granted: false });
   await renderScreen('call');
   await screen.findByText(/The microphone is off/);
-  await press("Yes, we're safe");
+  await pressControl("Yes, we're safe");
   expect(await screen.findByText(/I can't hear you right now/)).toBeOnTheScreen();
 });
 
@@ -113,7 +118,7 @@ test('a word that vanishes from the final result still counts', async () => {
 test("the iOS patch's error leaves the buttons, and recognition is not retried", async () => {
   await renderScreen('call');
   await emitRecognizerEvent('error', { error: 'language-not-supported' });
-  await press("Yes, we're safe");
+  await pressControl("Yes, we're safe");
   await screen.findByText('Your turn');
   expect(jest.mocked(ExpoSpeechRecognitionModule.start).mock.calls).toEqual([
     [expect.objectContaining({ requiresOnDeviceRecognition: true })],
@@ -133,6 +138,6 @@ testOnAndroid('a missing language pack can be downloaded', async () => {
   await renderScreen('call');
   await screen.findByLabelText('Download speech pack');
   getSupportedLocales.mockResolvedValue({ locales: ['en-US'], installedLocales: ['en-US'] });
-  await press('Download speech pack');
+  await pressControl('Download speech pack');
   await waitForRecognizer();
 });

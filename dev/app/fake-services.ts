@@ -6,7 +6,7 @@ import { createFakePaymentServices } from './payments';
 
 export const API_PORT = process.env.EXPO_PUBLIC_API_PORT || '3000';
 
-export function injectStandIns(services: AppServices): AppServices {
+export function injectFakeServices(services: AppServices): AppServices {
   return {
     ...services,
     ...createFakeMapServices(services.apiUrl),
