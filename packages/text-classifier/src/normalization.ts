@@ -52,8 +52,5 @@ export function isHanCharacter(token: string): boolean {
 /** Limits a run of one letter to two, so that "heeeelp" and "heeelp" are the same token. */
 function shortenRepeatedLetters(token: string): string {
   if (!REPEATED_LETTER.test(token)) return token;
-  return token
-    .split('')
-    .filter((letter, index) => letter !== token[index - 1] || letter !== token[index - 2])
-    .join('');
+  return token.replace(/(.)\1{2,}/g, '$1$1');
 }

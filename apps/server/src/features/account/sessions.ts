@@ -4,6 +4,7 @@ import { and, desc, eq, gt, lte, sql } from 'drizzle-orm';
 import { createNotFoundError } from '../../platform/api-error';
 import type { Authenticator, Caller } from '../../platform/caller';
 import type { ServerContext } from '../../platform/context';
+import { batchReads } from '../../platform/database/batching';
 import { getSessionRoom } from '../../platform/socket/events';
 import { sessions, users } from './tables';
 import { userProfileColumns } from './users';
@@ -37,15 +38,24 @@ export async function createSession(
 }
 
 export function createAuthenticator({ db, getNow }: ServerContext): Authenticator {
-  const selectCaller = db
-    .select({ ...userProfileColumns, sessionId: sessions.id, lastUsedAt: sessions.lastUsedAt })
+  const selectCallers = db
+    .select({
+      ...userProfileColumns,
+      sessionId: sessions.id,
+      lastUsedAt: sessions.lastUsedAt,
+      tokenHash: sessions.tokenHash,
+    })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('select_caller');
+    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`)
+    .prepare('select_callers');
+  const findCaller = batchReads(async tokenHashes => {
+    const rows = await selectCallers.execute({ tokenHashes });
+    return new Map(rows.map(({ tokenHash, ...caller }) => [tokenHash, caller]));
+  });
 
   return async token => {
-    const [caller] = await selectCaller.execute({ tokenHash: hashToken(token) });
+    const caller = await findCaller(hashToken(token));
     const now = getNow();
     if (!caller || caller.lastUsedAt <= getIdleCutoff(now)) return undefined;
     if (now.getTime() - Date.parse(caller.lastUsedAt) > LAST_USED_RESOLUTION_MS) {

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { collectCompletion } from '@steadykin/assistant/model';
 import {
   buildCrisisRequest,
@@ -13,6 +14,8 @@ import type { ActiveReply } from './active-replies';
 import type { MessageRow } from './messages';
 import { messages } from './tables';
 
+// Lets the replies of a burst start before their second opinions compete with them.
+const CRISIS_OPINION_DELAY_MS = 500;
 const FOLLOW_UP_TIMEOUT_MS = 5000;
 
 /** Raises an alert that the local detector missed. It never lowers one, and never rejects. */
@@ -23,6 +26,7 @@ export async function requestCrisisOpinion(
 ): Promise<void> {
   if (!chatModel || question.crisis?.level === 'alert') return;
   try {
+    await sleep(CRISIS_OPINION_DELAY_MS);
     const kind = parseCrisisOpinion(
       await collectCompletion(chatModel, buildCrisisRequest(question.text))
     );

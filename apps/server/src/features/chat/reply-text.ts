@@ -14,7 +14,8 @@ import type { MessageRow } from './messages';
 // Paces a guide reply so that it arrives word by word, as a model's does.
 const GUIDE_WORD_INTERVAL_MS = 10;
 const WORD = /\p{Script=Han}{1,3}|[^\s\p{Script=Han}]+\s*|\s+/gu;
-const SENTENCE_END = /[.!?。！？؟\n]/;
+// Longer than the name of any unsafe treatment, which can span several deltas.
+const TREATMENT_WINDOW_LENGTH = 32;
 
 export interface ReplyDelta {
   text: string;
@@ -28,7 +29,7 @@ async function* streamGuideText(text: string, signal: AbortSignal): AsyncGenerat
   }
 }
 
-/** Filters the model's output, and ends it with a warning if a sentence brings up an unsafe treatment. */
+/** Filters the model's output, and ends it with a warning if it brings up an unsafe treatment. */
 async function* streamModelText(
   model: ChatModel,
   request: ChatRequest,
@@ -39,15 +40,18 @@ async function* streamModelText(
     phoneNumber: phrases.removedNumber,
     dose: phrases.removedDose,
   });
-  let sentence = '';
+  let recentText = '';
   try {
     for await (const delta of model.streamCompletion(request)) {
-      sentence += delta;
-      if (mentionsUnsafeTreatment(sentence)) {
+      recentText += delta;
+      if (mentionsUnsafeTreatment(recentText)) {
         yield { text: `…\n\n${phrases.unsafeTreatment}`, origin: 'model' };
         return;
       }
-      if (SENTENCE_END.test(delta)) sentence = delta;
+      if (recentText.length > TREATMENT_WINDOW_LENGTH) {
+        // Without its first word, which the cut may have turned into another.
+        recentText = recentText.slice(-TREATMENT_WINDOW_LENGTH).replace(/^[a-z]+/i, '');
+      }
       const text = filter.pushDelta(delta);
       if (text) yield { text, origin: 'model' };
     }

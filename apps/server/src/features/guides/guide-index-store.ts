@@ -1,6 +1,7 @@
 import { createGuideIndex, type GuideIndex } from '@steadykin/assistant/guides';
 import { deserializeClassifier, type SerializedClassifier } from '@steadykin/text-classifier';
 import { sql } from 'drizzle-orm';
+import { deduplicateReads } from '../../platform/database/batching';
 import type { Database } from '../../platform/database/connection';
 import { enqueueJob } from '../../platform/jobs';
 import { forkWorkerProcess } from '../../worker-process';
@@ -71,10 +72,11 @@ export function createGuideIndexLoader(db: Database): () => Promise<GuideIndex> 
     .select({ revision: guideIndexState.revision })
     .from(guideIndexState)
     .prepare('select_guide_revision');
+  const readRevision = deduplicateReads(() => selectRevision.execute());
   let cache: { revision: number | undefined; index: Promise<GuideIndex> } | undefined;
 
   return async () => {
-    const revision = (await selectRevision.execute())[0]?.revision;
+    const revision = (await readRevision())[0]?.revision;
     if (!cache || cache.revision !== revision) {
       cache = { revision, index: loadGuideIndex(db) };
       cache.index.catch(() => (cache = undefined));

@@ -1,6 +1,7 @@
 import { homeSchema, type ContinueCard, type Home } from '@steadykin/domain/home';
 import type { Caller } from '../../platform/caller';
 import type { ServerContext } from '../../platform/context';
+import { deduplicateReads } from '../../platform/database/batching';
 import type { ServerFeature } from '../../platform/feature';
 import { defineRoute } from '../../platform/http/route';
 import { listLatestNews } from '../news/latest-news';
@@ -22,16 +23,18 @@ async function findContinueCard(
   return nextStep ? { kind: 'path_step', ...nextStep } : null;
 }
 
-async function getHome(context: ServerContext, user: Caller): Promise<Home> {
-  const [[tip = null, ...upcomingTips], continueCard, news] = await Promise.all([
-    getDailyTips(context, user),
-    findContinueCard(context, user),
-    listLatestNews(context, HEADLINE_COUNT),
-  ]);
-  return { tip, upcomingTips, continueCard, news };
-}
-
 export function createHomeFeature(context: ServerContext): ServerFeature {
+  const listHeadlines = deduplicateReads(() => listLatestNews(context, HEADLINE_COUNT));
+
+  async function getHome(user: Caller): Promise<Home> {
+    const [[tip = null, ...upcomingTips], continueCard, news] = await Promise.all([
+      getDailyTips(context, user),
+      findContinueCard(context, user),
+      listHeadlines(),
+    ]);
+    return { tip, upcomingTips, continueCard, news };
+  }
+
   return {
     routes: [
       defineRoute({
@@ -40,7 +43,7 @@ export function createHomeFeature(context: ServerContext): ServerFeature {
         summary: 'Get everything that Home shows',
         access: 'member',
         response: homeSchema,
-        handle: ({ user }) => getHome(context, user),
+        handle: ({ user }) => getHome(user),
       }),
     ],
   };

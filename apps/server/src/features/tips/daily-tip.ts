@@ -9,6 +9,7 @@ import {
 import { sql } from 'drizzle-orm';
 import type { Caller } from '../../platform/caller';
 import type { ServerContext } from '../../platform/context';
+import { deduplicateReads } from '../../platform/database/batching';
 import { getSingleRow, type Database } from '../../platform/database/connection';
 import { cacheStatement } from '../../platform/database/statements';
 import { tips } from './tables';
@@ -58,12 +59,20 @@ export async function listScheduledTips(
   );
 }
 
+const getWeekReader = cacheStatement(db =>
+  deduplicateReads((audience: TipAudience, firstDate: string) =>
+    listScheduledTips(db, audience, listTipDates(firstDate))
+  )
+);
+
 /** Returns the tips for the user's current date and the following week, in date order. */
 export async function getDailyTips(
   { db, getNow }: ServerContext,
   user: Pick<Caller, 'role' | 'language' | 'timeZone'>
 ): Promise<DailyTip[]> {
-  const dates = listTipDates(getLocalDate(getNow(), user.timeZone));
-  const scheduledTips = await listScheduledTips(db, getTipAudience(user.role), dates);
+  const scheduledTips = await getWeekReader(db)(
+    getTipAudience(user.role),
+    getLocalDate(getNow(), user.timeZone)
+  );
   return scheduledTips.map(tip => ({ ...tip, text: selectLocalized(tip.text, user.language) }));
 }
