@@ -1,10 +1,4 @@
-import {
-  countStrings,
-  createStringTable,
-  findStringIndexes,
-  readString,
-  type StringTable,
-} from './string-table';
+import { createStringTable, findStringIndexes, readString, type StringTable } from './string-table';
 
 export type IndexName = 'cities' | 'postcodes';
 

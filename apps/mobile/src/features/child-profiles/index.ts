@@ -1,5 +1,4 @@
 import type { AppFeature } from '../../ui/feature';
-import { formDraftsSlice } from '../../ui/form-drafts-slice';
 import { ChildProfileEditorScreen } from './ChildProfileEditorScreen';
 import { ChildProfilesScreen } from './ChildProfilesScreen';
 import { ChildProfilesSync, childProfileWriter } from './endpoints';
@@ -19,7 +18,6 @@ export const childProfilesFeature: AppFeature = {
       getComponent: () => ChildProfileEditorScreen,
     },
   },
-  persistedSlices: [formDraftsSlice],
   getOutboxHandlers: () => [childProfileWriter.handler],
   SessionEffects: ChildProfilesSync,
 };
