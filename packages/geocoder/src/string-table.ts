@@ -15,7 +15,7 @@ export function createStringTable(values: string[]): StringTable {
   return { bytes: Buffer.from(values.join('')), offsets };
 }
 
-export function countStrings(table: StringTable): number {
+function countStrings(table: StringTable): number {
   return table.offsets.length - 1;
 }
 

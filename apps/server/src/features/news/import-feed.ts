@@ -3,9 +3,8 @@ import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/connection';
 import { FeedError } from './feed-error';
-import { fetchFeed } from './fetch-feed';
 import { containsKeyword } from './keywords';
-import { parseFeedEntries, type FeedEntry } from './parse-feed';
+import type { FeedEntry } from './parse-feed';
 import { importedNewsEntries, newsFeeds, newsItems } from './tables';
 
 const FETCH_INTERVAL_MS = 30 * 60 * 1000;
@@ -72,6 +71,11 @@ async function importFeedEntries(context: ServerContext, feed: NewsFeed): Promis
   const isThisFeed = eq(newsFeeds.id, feed.id);
 
   try {
+    // Loaded on demand, so that a server with no feeds does not hold their libraries in memory.
+    const [{ fetchFeed }, { parseFeedEntries }] = await Promise.all([
+      import('./fetch-feed'),
+      import('./parse-feed'),
+    ]);
     const document = await fetchFeed(feed.url, attempt, context.services.feedFetchPolicy);
     const entries = document ? parseFeedEntries(document.text, feed.url) : [];
     const matchingEntries = entries.filter(entry => matchesKeywords(entry, feed.keywords));
