@@ -5,6 +5,7 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 import { ApiError, createNotFoundError } from '../../platform/api-error';
 import type { Caller } from '../../platform/caller';
 import type { ServerContext } from '../../platform/context';
+import { batchReads } from '../../platform/database/batching';
 import { detectLanguage } from '../../platform/language-detection';
 import { createAuthenticator } from '../account/sessions';
 import { childProfiles } from '../child-profiles/tables';
@@ -53,15 +54,22 @@ export function createReplyInputLoader(context: ServerContext): ReplyInputLoader
     .select()
     .from(childProfiles)
     .where(
-      and(eq(childProfiles.userId, sql.placeholder('userId')), childProfiles.isSharedWithAssistant)
+      and(
+        sql`${childProfiles.userId} = any(${sql.placeholder('userIds')})`,
+        childProfiles.isSharedWithAssistant
+      )
     )
     .prepare('select_shared_children');
+  const readChildren = batchReads(async userIds => {
+    const rows = await selectChildren.execute({ userIds });
+    return new Map(userIds.map(userId => [userId, rows.filter(row => row.userId === userId)]));
+  });
 
   return async (token, userId, conversationId) => {
-    const [user, historyRows, children, index] = await Promise.all([
+    const [user, historyRows, children = [], index] = await Promise.all([
       authenticateToken(token),
       selectHistory.execute({ conversationId, userId }),
-      selectChildren.execute({ userId }),
+      readChildren(userId),
       getGuideIndex(),
     ]);
     if (!user) throw new ApiError(401, 'unauthorized', 'The socket token is unknown or expired');

@@ -2,33 +2,38 @@ import { isSubscriptionEntitled, type PremiumStatus } from '@steadykin/domain/su
 import { eq, sql } from 'drizzle-orm';
 import { createNotFoundError } from '../../platform/api-error';
 import type { ServerContext } from '../../platform/context';
+import { batchReads } from '../../platform/database/batching';
 import { cacheStatement } from '../../platform/database/statements';
 import { users } from '../account/tables';
 import { premiumGrants, subscriptions } from './tables';
 
 type AccessContext = Pick<ServerContext, 'db' | 'getNow'>;
 
-function prepareStatusQuery(db: AccessContext['db']) {
+function createStatusReader(db: AccessContext['db']) {
   const { plan, state, expiresAt, willRenew } = subscriptions;
-  return db
+  const statement = db
     .select({
+      userId: users.id,
       subscription: { plan, state, expiresAt, willRenew },
       grantExpiresAt: premiumGrants.expiresAt,
     })
     .from(users)
     .leftJoin(subscriptions, eq(subscriptions.userId, users.id))
     .leftJoin(premiumGrants, eq(premiumGrants.userId, users.id))
-    .where(eq(users.id, sql.placeholder('userId')))
+    .where(sql`${users.id} = any(${sql.placeholder('userIds')})`)
     .prepare('get_premium_status');
+  return batchReads(
+    async userIds => new Map((await statement.execute({ userIds })).map(row => [row.userId, row]))
+  );
 }
 
-const getStatusStatement = cacheStatement(prepareStatusQuery);
+const getStatusReader = cacheStatement(createStatusReader);
 
 export async function getPremiumStatus(
   { db, getNow }: AccessContext,
   userId: string
 ): Promise<PremiumStatus> {
-  const [row] = await getStatusStatement(db).execute({ userId });
+  const row = await getStatusReader(db)(userId);
 
   const now = getNow();
   const grantedUntil =
