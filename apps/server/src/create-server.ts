@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { createServer as createHttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
-import { sql } from 'drizzle-orm';
 import { createContext, type ContextOptions } from './create-context';
 import { createFeatures } from './create-features';
 import { createAuthenticator } from './features/account/sessions';
@@ -10,9 +9,9 @@ import type { ServerContext } from './platform/context';
 import type { ServerFeature } from './platform/feature';
 import { createHttpApp } from './platform/http/app';
 import { startJobRunner, type Job } from './platform/jobs';
+import { acquireLock } from './platform/locks';
 import { attachSocketServer } from './platform/socket/server';
 
-const SEED_LOCK_ID = 7_310_002;
 const DRAIN_TIMEOUT_MS = 10_000;
 // Long enough for a 2 GB video upload. The idle timeout ends a request that stalls.
 const REQUEST_TIMEOUT_MS = 2 * 60 * 60_000;
@@ -34,7 +33,7 @@ export interface ServerHandle {
 
 async function seedContent(context: ServerContext, features: ServerFeature[]): Promise<void> {
   await context.db.transaction(async transaction => {
-    await transaction.execute(sql`select pg_advisory_xact_lock(${SEED_LOCK_ID})`);
+    await acquireLock(transaction, 'seed');
     for (const feature of features) await feature.seedContent?.(transaction);
   });
 }

@@ -1,6 +1,9 @@
 import { DateTime, IANAZone } from 'luxon';
 import { z } from 'zod';
 
+/** The zone whose clocks are furthest ahead. A time that is still to come there is in the future everywhere. */
+export const MOST_ADVANCED_TIME_ZONE = 'UTC+14';
+
 export const timeZoneSchema = z
   .string()
   .max(64)

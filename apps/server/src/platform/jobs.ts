@@ -29,7 +29,6 @@ export function defineJob<Payload>(job: {
 }
 
 export interface EnqueueOptions {
-  runAt?: Date;
   /** Replaces a pending job that has the same key. */
   jobKey?: string;
 }
@@ -42,8 +41,7 @@ export async function enqueueJob(
   options: EnqueueOptions = {}
 ): Promise<void> {
   await db.execute(sql`select graphile_worker.add_job(
-    ${name}, ${JSON.stringify(payload)}::json,
-    run_at => ${options.runAt?.toISOString() ?? null}::timestamptz, job_key => ${options.jobKey ?? null}
+    ${name}, ${JSON.stringify(payload)}::json, job_key => ${options.jobKey ?? null}
   )`);
 }
 

@@ -1,5 +1,6 @@
 import type { UpdateUserRequest, User } from '@steadykin/domain/account';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { createNotFoundError } from '../../platform/api-error';
 import { getSingleRow, type Database } from '../../platform/database/connection';
 import { users } from './tables';
 
@@ -53,4 +54,9 @@ export async function setStaffAccess(
     .returning({ id: users.id });
   if (rows.length === 0)
     throw new Error(`No account has the address ${authId}; sign in with it first`);
+}
+
+export async function assertUserExists(db: Database, userId: string): Promise<void> {
+  if ((await db.$count(users, eq(users.id, userId))) === 0)
+    throw createNotFoundError('User', userId);
 }

@@ -5,8 +5,9 @@ import { alias } from 'drizzle-orm/pg-core';
 import type { Caller } from '../../platform/caller';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/connection';
+import { orderByCreation, selectPage } from '../../platform/pagination';
 import { users } from '../account/tables';
-import { matchSearch, orderByCreation, selectPage } from './list-page';
+import { matchSearch } from './match-search';
 import { auditEntries } from './tables';
 
 type AuditEvent = Pick<

@@ -11,13 +11,19 @@ import { and, eq, getTableColumns, gt, isNotNull, isNull, sql } from 'drizzle-or
 import { z } from 'zod';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/connection';
-import { createPage, createSinglePage, decodeCursor } from '../../platform/pagination';
+import {
+  createPage,
+  createSinglePage,
+  decodeCursor,
+  orderByCreation,
+  selectPage,
+} from '../../platform/pagination';
 import { users } from '../account/tables';
 import { orders } from '../commerce/tables';
 import { feedback, FEEDBACK_SEARCH_TEXT } from '../help-center/tables';
 import { suspensions } from '../moderation/tables';
 import { premiumGrants } from '../subscriptions/tables';
-import { matchSearch, orderByCreation, selectPage } from './list-page';
+import { matchSearch } from './match-search';
 
 const FEEDBACK_CONDITIONS = {
   open: isNull(feedback.handledAt),

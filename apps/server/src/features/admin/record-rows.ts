@@ -15,7 +15,8 @@ import { createNotFoundError } from '../../platform/api-error';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/connection';
 import { createTitleSortKey } from '../../platform/database/title-indexes';
-import { matchSearch, orderByCreation, selectPage, type ListOrder } from './list-page';
+import { orderByCreation, selectPage, type ListOrder } from '../../platform/pagination';
+import { matchSearch } from './match-search';
 import { RECORD_STORES, type RecordStore } from './record-stores';
 import { listMediaReferences } from './uploads';
 

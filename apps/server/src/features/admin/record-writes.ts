@@ -1,4 +1,4 @@
-import { getLocalDate } from '@steadykin/domain';
+import { getLocalDate, MOST_ADVANCED_TIME_ZONE } from '@steadykin/domain';
 import {
   isReviewable,
   RECORD_SCHEMAS,
@@ -28,9 +28,6 @@ import {
 } from './record-rows';
 import { RECORD_STORES } from './record-stores';
 import { assertMediaUploaded, releaseMedia } from './uploads';
-
-// The first time zone to reach each date.
-const EARLIEST_TIME_ZONE = 'Pacific/Kiritimati';
 
 function parseValues(type: RecordType, values: RecordValues): RecordValues {
   const result = RECORD_SCHEMAS[type].safeParse(values);
@@ -161,7 +158,7 @@ export async function setReview(
       'invalid_request',
       `type must be guides, questions or crisis-numbers; received ${type}`
     );
-  if (review && review.reviewedOn > getLocalDate(context.getNow(), EARLIEST_TIME_ZONE))
+  if (review && review.reviewedOn > getLocalDate(context.getNow(), MOST_ADVANCED_TIME_ZONE))
     throw new ApiError(
       400,
       'review_in_future',

@@ -1,4 +1,4 @@
-import { getLocalDate } from '@steadykin/domain';
+import { getLocalDate, MOST_ADVANCED_TIME_ZONE } from '@steadykin/domain';
 import {
   getAgeMonths,
   MAX_CHILD_PROFILE_COUNT,
@@ -9,11 +9,8 @@ import { and, eq, ne } from 'drizzle-orm';
 import { ApiError, createNotFoundError } from '../../platform/api-error';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/connection';
-import { users } from '../account/tables';
+import { acquireLock } from '../../platform/locks';
 import { childProfiles } from './tables';
-
-/** The zone whose clocks are furthest ahead. A time that is still to come there is in the future everywhere. */
-export const MOST_ADVANCED_TIME_ZONE = 'UTC+14';
 
 export function listChildProfiles(db: Database, userId: string): Promise<ChildProfile[]> {
   return db
@@ -57,12 +54,8 @@ export async function saveChildProfile(
 ): Promise<ChildProfile> {
   assertPastBirthMonth(input.birthMonth, context.getNow());
   return context.db.transaction(async transaction => {
-    // The lock serializes the count check among one user's requests.
-    await transaction
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.id, userId))
-      .for('no key update');
+    // Serializes the count check among one user's requests.
+    await acquireLock(transaction, `child-profiles:${userId}`);
     const isOwned = eq(childProfiles.userId, userId);
     const otherCount = await transaction.$count(
       childProfiles,

@@ -8,12 +8,13 @@ import {
   type CreateOrderRequest,
   type OrderItem,
 } from '@steadykin/domain/commerce';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { ApiError, createNotFoundError } from '../../platform/api-error';
 import type { Caller } from '../../platform/caller';
 import type { CardProcessor } from '../../platform/card-processor';
 import type { ServerContext } from '../../platform/context';
 import { getSingleRow, type Database } from '../../platform/database/connection';
+import { acquireLock } from '../../platform/locks';
 import type { ProductRow } from './catalog';
 import { applyPayment, type OrderRow } from './order-lifecycle';
 import { lockProducts, reserveStock } from './stock';
@@ -144,7 +145,7 @@ export async function placeOrder(
 
   const { order, isReplay } = await context.db.transaction(async transaction => {
     // Serializes the requests of a double tap, which have no row to lock yet.
-    await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${id}, 0))`);
+    await acquireLock(transaction, `order:${id}`);
     const [storedOrder] = await transaction.select().from(orders).where(eq(orders.id, id));
     if (storedOrder && storedOrder.userId !== user.id) throw createNotFoundError('Order', id);
     if (storedOrder) return { order: storedOrder, isReplay: true };

@@ -1,29 +1,22 @@
 import type { Page, PageQuery } from '@steadykin/domain';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import { createNotFoundError } from '../../platform/api-error';
 import type { Database } from '../../platform/database/connection';
-import { createPage, decodeCursor, instantCursorSchema } from '../../platform/pagination';
+import { orderByCreation, selectPage } from '../../platform/pagination';
 import type { OrderRow } from './order-lifecycle';
 import { orders } from './tables';
 
-export async function listOrders(
+export function listOrders(
   db: Database,
   userId: string,
-  { cursor, limit }: PageQuery
+  query: PageQuery
 ): Promise<Page<OrderRow>> {
-  const sortKey = decodeCursor(instantCursorSchema, cursor);
-  const rows = await db
-    .select()
-    .from(orders)
-    .where(
-      and(
-        eq(orders.userId, userId),
-        sortKey && sql`(${orders.createdAt}, ${orders.id}) < (${sortKey[0]}, ${sortKey[1]})`
-      )
-    )
-    .orderBy(desc(orders.createdAt), desc(orders.id))
-    .limit(limit + 1);
-  return createPage(rows, limit, row => [row.createdAt, row.id]);
+  return selectPage(
+    db.select({ ...getTableColumns(orders), sortKey: orders.createdAt }).from(orders),
+    eq(orders.userId, userId),
+    orderByCreation(orders, 'newest'),
+    query
+  );
 }
 
 export async function getOwnOrder(

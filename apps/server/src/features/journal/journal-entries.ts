@@ -1,42 +1,33 @@
-import { idSchema, type Page, type PageQuery } from '@steadykin/domain';
+import { MOST_ADVANCED_TIME_ZONE, type Page, type PageQuery } from '@steadykin/domain';
 import {
   getLocalDateTime,
   localDateTimeSchema,
   type JournalEntry,
 } from '@steadykin/domain/journal';
-import { and, desc, eq, sql } from 'drizzle-orm';
-import { z } from 'zod';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import { ApiError, createNotFoundError } from '../../platform/api-error';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/connection';
-import { createPage, decodeCursor } from '../../platform/pagination';
-import { assertChildOwner, MOST_ADVANCED_TIME_ZONE } from '../child-profiles/child-profiles';
+import { selectPage } from '../../platform/pagination';
+import { assertChildOwner } from '../child-profiles/child-profiles';
 import { journalEntries } from './tables';
 
 const MAX_CLOCK_SKEW_MS = 10 * 60_000;
-const cursorSchema = z.tuple([localDateTimeSchema, idSchema]);
 
 export async function listJournalEntries(
   db: Database,
   userId: string,
   childId: string,
-  { cursor, limit }: PageQuery
+  query: PageQuery
 ): Promise<Page<JournalEntry>> {
   await assertChildOwner(db, userId, childId);
   const { id, localDateTime } = journalEntries;
-  const lastKey = decodeCursor(cursorSchema, cursor);
-  const rows = await db
-    .select()
-    .from(journalEntries)
-    .where(
-      and(
-        eq(journalEntries.childId, childId),
-        lastKey && sql`(${localDateTime}, ${id}) < (${lastKey[0]}, ${lastKey[1]})`
-      )
-    )
-    .orderBy(desc(localDateTime), desc(id))
-    .limit(limit + 1);
-  return createPage(rows, limit, row => [row.localDateTime, row.id]);
+  return selectPage(
+    db.select({ ...getTableColumns(journalEntries), sortKey: localDateTime }).from(journalEntries),
+    eq(journalEntries.childId, childId),
+    { key: localDateTime, keySchema: localDateTimeSchema, id, isDescending: true },
+    query
+  );
 }
 
 export async function findJournalEntry(

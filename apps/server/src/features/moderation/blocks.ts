@@ -1,8 +1,9 @@
 import type { RestrictedUser } from '@steadykin/domain/moderation';
 import { and, desc, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { ApiError, createNotFoundError } from '../../platform/api-error';
+import { ApiError } from '../../platform/api-error';
 import type { Database } from '../../platform/database/connection';
 import { users } from '../account/tables';
+import { assertUserExists } from '../account/users';
 import { blocks } from './tables';
 
 /** True unless the author or the viewer has blocked the other. The subquery runs once per statement. */
@@ -21,8 +22,7 @@ export async function blockUser(
 ): Promise<void> {
   if (blockedUserId === userId)
     throw new ApiError(400, 'invalid_request', `id must be another user's; received ${userId}`);
-  if ((await db.$count(users, eq(users.id, blockedUserId))) === 0)
-    throw createNotFoundError('User', blockedUserId);
+  await assertUserExists(db, blockedUserId);
   await db.insert(blocks).values({ userId, blockedUserId }).onConflictDoNothing();
 }
 

@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
-import { ApiError, createNotFoundError } from '../../platform/api-error';
+import { ApiError } from '../../platform/api-error';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/connection';
-import { users } from '../account/tables';
+import { assertUserExists } from '../account/users';
 import { raiseModerationNotice } from './notices';
 import { suspensions } from './tables';
 
@@ -22,8 +22,7 @@ export function setUserSuspended(
   isSuspended: boolean
 ): Promise<void> {
   return context.db.transaction(async transaction => {
-    if ((await transaction.$count(users, eq(users.id, userId))) === 0)
-      throw createNotFoundError('User', userId);
+    await assertUserExists(transaction, userId);
     const [changedRow] = isSuspended
       ? await transaction.insert(suspensions).values({ userId }).onConflictDoNothing().returning()
       : await transaction.delete(suspensions).where(eq(suspensions.userId, userId)).returning();

@@ -1,6 +1,7 @@
 import type { ReportTargetReference, ReportTargetType } from '@steadykin/domain/moderation';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { Database } from '../../platform/database/connection';
+import { acquireLock } from '../../platform/locks';
 import { reports } from './tables';
 
 interface ReportTarget {
@@ -26,10 +27,8 @@ export interface ReportTargetHandler {
 export type ReportTargets = Record<ReportTargetType, ReportTargetHandler>;
 
 /** Serializes reports, decisions and deletions for one target until the transaction ends. */
-export async function lockTarget(transaction: Database, targetId: string): Promise<void> {
-  await transaction.execute(
-    sql`select pg_advisory_xact_lock(hashtextextended(${targetId}::uuid::text, 0))`
-  );
+export function lockTarget(transaction: Database, targetId: string): Promise<void> {
+  return acquireLock(transaction, `report-target:${targetId}`);
 }
 
 export function matchTarget({ targetType, targetId }: ReportTargetReference): SQL | undefined {

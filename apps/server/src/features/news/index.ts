@@ -1,10 +1,7 @@
-import { idSchema } from '@steadykin/domain';
-import { z } from 'zod';
 import type { ServerContext } from '../../platform/context';
 import type { ServerFeature } from '../../platform/feature';
-import { defineJob } from '../../platform/jobs';
 import { announceNewsItems } from './announce-news';
-import { importDueNewsFeeds, importNewsFeed } from './import-feed';
+import { importDueNewsFeeds } from './import-feed';
 import { createNewsRoutes } from './routes';
 
 export function createNewsFeature(context: ServerContext): ServerFeature {
@@ -19,11 +16,6 @@ export function createNewsFeature(context: ServerContext): ServerFeature {
           await announceNewsItems(context);
         },
       },
-      defineJob({
-        name: 'import_news_feed',
-        payload: z.object({ feedId: idSchema }),
-        run: ({ feedId }) => importNewsFeed(context, feedId),
-      }),
     ],
   };
 }

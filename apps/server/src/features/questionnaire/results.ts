@@ -4,11 +4,11 @@ import {
   type CreateResultRequest,
   type QuestionnaireResult,
 } from '@steadykin/domain/questionnaire';
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import { createNotFoundError } from '../../platform/api-error';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/connection';
-import { createPage, decodeCursor, instantCursorSchema } from '../../platform/pagination';
+import { orderByCreation, selectPage } from '../../platform/pagination';
 import { getItemIds, getItems } from './items';
 import { questionnaireResults } from './tables';
 
@@ -63,26 +63,17 @@ export async function createResult(
 export async function listResults(
   db: Database,
   user: Reader,
-  { cursor, limit }: PageQuery
+  query: PageQuery
 ): Promise<Page<QuestionnaireResult>> {
-  const { userId, createdAt, id } = questionnaireResults;
-  const sortKey = decodeCursor(instantCursorSchema, cursor);
-  const rows = await db
-    .select()
-    .from(questionnaireResults)
-    .where(
-      and(
-        eq(userId, user.id),
-        sortKey && sql`(${createdAt}, ${id}) < (${sortKey[0]}, ${sortKey[1]})`
-      )
-    )
-    .orderBy(desc(createdAt), desc(id))
-    .limit(limit + 1);
-  return createPage(
-    rows.map(row => toResult(row, user.language)),
-    limit,
-    result => [result.createdAt, result.id]
+  const page = await selectPage(
+    db
+      .select({ ...getTableColumns(questionnaireResults), sortKey: questionnaireResults.createdAt })
+      .from(questionnaireResults),
+    eq(questionnaireResults.userId, user.id),
+    orderByCreation(questionnaireResults, 'newest'),
+    query
   );
+  return { ...page, items: page.items.map(row => toResult(row, user.language)) };
 }
 
 export async function deleteResult(db: Database, userId: string, id: string): Promise<void> {

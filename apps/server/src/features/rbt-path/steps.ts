@@ -3,9 +3,10 @@ import { and, eq, sql } from 'drizzle-orm';
 import { createNotFoundError } from '../../platform/api-error';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/connection';
+import { cacheStatement } from '../../platform/database/statements';
 import { pathProgress, pathSteps } from './tables';
 
-function prepareStepList(db: Database) {
+const getStepListStatement = cacheStatement(db => {
   const { id, order, title, body, url } = pathSteps;
   return db
     .select({ id, order, title, body, url, doneAt: pathProgress.doneAt })
@@ -16,14 +17,10 @@ function prepareStepList(db: Database) {
     )
     .orderBy(order, id)
     .prepare('list_path_steps');
-}
-
-const stepListByDatabase = new WeakMap<Database, ReturnType<typeof prepareStepList>>();
+});
 
 export function listPathSteps(db: Database, userId: string): Promise<PathStep[]> {
-  const statement = stepListByDatabase.get(db) ?? prepareStepList(db);
-  stepListByDatabase.set(db, statement);
-  return statement.execute({ userId });
+  return getStepListStatement(db).execute({ userId });
 }
 
 export async function setPathStepDone(

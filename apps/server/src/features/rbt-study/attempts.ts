@@ -1,4 +1,4 @@
-import type { Page, PageQuery } from '@steadykin/domain';
+import { instantSchema, type Page, type PageQuery } from '@steadykin/domain';
 import {
   MOCK_DURATION_MINUTES,
   type ExamAttempt,
@@ -6,10 +6,10 @@ import {
   type ExamSummary,
   type StartExamRequest,
 } from '@steadykin/domain/rbt-study';
-import { and, desc, eq, getTableColumns, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import { ApiError } from '../../platform/api-error';
 import type { ServerContext } from '../../platform/context';
-import { createPage, decodeCursor, instantCursorSchema } from '../../platform/pagination';
+import { selectPage } from '../../platform/pagination';
 import { hasPremiumAccess } from '../subscriptions/premium-access';
 import {
   expireOverdueAttempts,
@@ -150,24 +150,15 @@ export async function submitAttempt(
 export async function listAttempts(
   context: ServerContext,
   userId: string,
-  { cursor, limit, mode }: PageQuery & { mode?: ExamMode }
+  query: PageQuery & { mode?: ExamMode }
 ): Promise<Page<ExamSummary>> {
-  const after = decodeCursor(instantCursorSchema, cursor);
   await expireOverdueAttempts(context, userId);
   const { snapshotHashes, answerTimes, ...summaryColumns } = getTableColumns(examAttempts);
-  const rows = await context.db
-    .select(summaryColumns)
-    .from(examAttempts)
-    .where(
-      and(
-        eq(examAttempts.userId, userId),
-        mode ? eq(examAttempts.mode, mode) : undefined,
-        after
-          ? sql`(${examAttempts.startedAt}, ${examAttempts.id}) < (${after[0]}, ${after[1]})`
-          : undefined
-      )
-    )
-    .orderBy(desc(examAttempts.startedAt), desc(examAttempts.id))
-    .limit(limit + 1);
-  return createPage(rows, limit, row => [row.startedAt, row.id]);
+  const { id, startedAt } = examAttempts;
+  return selectPage(
+    context.db.select({ ...summaryColumns, sortKey: startedAt }).from(examAttempts),
+    and(eq(examAttempts.userId, userId), query.mode && eq(examAttempts.mode, query.mode)),
+    { key: startedAt, keySchema: instantSchema, id, isDescending: true },
+    query
+  );
 }

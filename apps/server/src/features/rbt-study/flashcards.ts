@@ -10,6 +10,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/connection';
 import { createNotFoundError } from '../../platform/api-error';
+import { acquireLock } from '../../platform/locks';
 import { flashcardReviews, flashcards, flashcardStates } from './tables';
 
 export async function listFlashcards(db: Database): Promise<Flashcard[]> {
@@ -38,9 +39,7 @@ function updateReviewLog(
 ): Promise<ReviewResult> {
   return db.transaction(async transaction => {
     // Serializes two devices that review the same card.
-    await transaction.execute(
-      sql`select pg_advisory_xact_lock(hashtext(${userId}), hashtext(${cardId}))`
-    );
+    await acquireLock(transaction, `reviews:${userId}:${cardId}`);
     await changeLog(transaction);
     const reviews = await transaction
       .select()

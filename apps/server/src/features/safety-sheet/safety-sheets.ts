@@ -5,8 +5,8 @@ import {
 } from '@steadykin/domain/safety-sheet';
 import { eq } from 'drizzle-orm';
 import { getSingleRow, type Database } from '../../platform/database/connection';
+import { createInlinePhoto } from '../../platform/media/photos';
 import { assertChildOwner } from '../child-profiles/child-profiles';
-import { createInlinePhoto } from '../child-profiles/inline-photo';
 import { safetySheets } from './tables';
 
 export function listSafetySheets(db: Database, userId: string): Promise<SafetySheet[]> {

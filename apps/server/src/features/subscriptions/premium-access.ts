@@ -1,10 +1,10 @@
 import { isSubscriptionEntitled, type PremiumStatus } from '@steadykin/domain/subscriptions';
 import { eq, sql } from 'drizzle-orm';
-import { createNotFoundError } from '../../platform/api-error';
 import type { ServerContext } from '../../platform/context';
 import { batchReads } from '../../platform/database/batching';
 import { cacheStatement } from '../../platform/database/statements';
 import { users } from '../account/tables';
+import { assertUserExists } from '../account/users';
 import { premiumGrants, subscriptions } from './tables';
 
 type AccessContext = Pick<ServerContext, 'db' | 'getNow'>;
@@ -70,8 +70,7 @@ export async function grantPremium(
   expiresAt: string | null
 ): Promise<PremiumStatus> {
   const { db } = context;
-  if ((await db.$count(users, eq(users.id, userId))) === 0)
-    throw createNotFoundError('User', userId);
+  await assertUserExists(db, userId);
   if (expiresAt === null) {
     await db.delete(premiumGrants).where(eq(premiumGrants.userId, userId));
   } else {

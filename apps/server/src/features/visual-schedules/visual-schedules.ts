@@ -9,8 +9,8 @@ import {
 import { and, eq, ne, type SQL } from 'drizzle-orm';
 import { ApiError, createNotFoundError } from '../../platform/api-error';
 import type { Database } from '../../platform/database/connection';
-import { users } from '../account/tables';
-import { createInlinePhoto } from '../child-profiles/inline-photo';
+import { acquireLock } from '../../platform/locks';
+import { createInlinePhoto } from '../../platform/media/photos';
 import { visualSchedules } from './tables';
 
 const scheduleColumns = {
@@ -73,12 +73,8 @@ export async function saveSchedule(
   const values = { ...input, steps, photos };
 
   return db.transaction(async transaction => {
-    // The lock serializes the count check among one user's requests.
-    await transaction
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.id, userId))
-      .for('no key update');
+    // Serializes the count check among one user's requests.
+    await acquireLock(transaction, `schedules:${userId}`);
     const isOwned = eq(visualSchedules.userId, userId);
     const otherCount = await transaction.$count(
       visualSchedules,

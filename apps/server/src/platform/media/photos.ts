@@ -40,7 +40,7 @@ function decodeDataUri(dataUri: string): Buffer {
 }
 
 /** Returns the image as an upright, resized JPEG with no metadata. */
-export async function normalizePhoto(dataUri: string, maxEdgePx: number): Promise<Buffer> {
+async function normalizePhoto(dataUri: string, maxEdgePx: number): Promise<Buffer> {
   const bytes = decodeDataUri(dataUri);
   // Loaded on first use, which keeps libvips out of an idle process.
   const { default: sharp } = await import('sharp');
@@ -69,4 +69,10 @@ export async function savePhoto(
   dataUri: string
 ): Promise<string> {
   return media.saveFile(await normalizePhoto(dataUri, MAX_STORED_EDGE_PX), 'jpg');
+}
+
+/** Returns the normalized photo as a data URI, to store inside its record. */
+export async function createInlinePhoto(dataUri: string, maxEdgePx: number): Promise<string> {
+  const jpeg = await normalizePhoto(dataUri, maxEdgePx);
+  return `data:image/jpeg;base64,${jpeg.toString('base64')}`;
 }

@@ -1,7 +1,7 @@
 import type { SheetType } from '@steadykin/domain/admin';
 import { stringify } from 'csv-stringify/sync';
 import type { Database } from '../../../platform/database/connection';
-import { orderByCreation, selectPage } from '../list-page';
+import { orderByCreation, selectPage } from '../../../platform/pagination';
 import { getRowColumns } from '../record-rows';
 import { RECORD_STORES } from '../record-stores';
 import { escapeFormula } from './cells';

@@ -11,6 +11,7 @@ import { inArray, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Database } from '../../../platform/database/connection';
 import { createTitleSortKey } from '../../../platform/database/title-indexes';
+import { acquireLock } from '../../../platform/locks';
 import {
   cleanCell,
   readTable,
@@ -174,7 +175,7 @@ export async function importRecords(
     acceptedKeys: new Set(),
   };
   // Serializes imports of one type, so that a repeated commit adds nothing.
-  await db.execute(sql`select pg_advisory_xact_lock(hashtext(${`import:${type}`}))`);
+  await acquireLock(db, `import:${type}`);
   const aliases = Object.fromEntries(
     Object.entries(headerByColumn).map(([name, header]) => [name, [header]])
   );

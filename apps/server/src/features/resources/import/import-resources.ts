@@ -1,7 +1,8 @@
 import type { ResourceImportIssue, ResourceImportReport } from '@steadykin/domain/resources';
 import { loadBulkGeocoder } from '@steadykin/geocoder';
-import { sql, TransactionRollbackError } from 'drizzle-orm';
+import { TransactionRollbackError } from 'drizzle-orm';
 import type { Database } from '../../../platform/database/connection';
+import { acquireLock } from '../../../platform/locks';
 import type { SpreadsheetSource } from '../../../platform/spreadsheet';
 import { convertRecord, type ImportDefaults, type ImportedResource } from './convert-record';
 import { readSourceRecords } from './read-source';
@@ -10,7 +11,6 @@ import { upsertResources } from './upsert-resources';
 
 const BATCH_SIZE = 500;
 const PROGRESS_INTERVAL_ROWS = 50_000;
-const IMPORT_LOCK_ID = 7_310_020;
 
 export interface ImportOptions extends ImportDefaults {
   /** Replaces the recognition of column names. Columns that it does not list are not read. */
@@ -101,7 +101,7 @@ export async function importResources(
   try {
     await db.transaction(async transaction => {
       // Concurrent imports of overlapping files would deadlock.
-      await transaction.execute(sql`select pg_advisory_xact_lock(${IMPORT_LOCK_ID})`);
+      await acquireLock(transaction, 'import:resources');
       await writeRecords(transaction, source, options, report);
       if (options.isDryRun) transaction.rollback();
     });
