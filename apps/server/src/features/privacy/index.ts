@@ -1,37 +1,11 @@
-import { deleteAccountQuerySchema } from '@steadykin/domain/privacy';
-import { z } from 'zod';
 import type { ServerContext } from '../../platform/context';
 import type { ServerFeature } from '../../platform/feature';
-import { defineRoute } from '../../platform/http/route';
-import { deleteAccount } from './account-deletion';
-import { exportUserData } from './data-export';
 import { deleteOrphanedMedia } from './orphaned-media';
+import { createPrivacyRoutes } from './routes';
 
 export function createPrivacyFeature(context: ServerContext): ServerFeature {
   return {
-    routes: [
-      defineRoute({
-        method: 'get',
-        path: '/me/export',
-        summary: "Download all of the account's data, as one array of records per table",
-        access: 'member',
-        response: z.looseObject({ exportedAt: z.string() }),
-        rateLimit: { name: 'exports', maxCount: 6, windowSec: 3600 },
-        handle: async ({ user, http }) =>
-          http.body(await exportUserData(context, user.id), 200, {
-            'Content-Type': 'application/json; charset=utf-8',
-            'Content-Disposition': 'attachment; filename="steadykin-data.json"',
-          }),
-      }),
-      defineRoute({
-        method: 'delete',
-        path: '/me',
-        summary: 'Delete the account and its data',
-        access: 'member',
-        query: deleteAccountQuerySchema,
-        handle: ({ user, query }) => deleteAccount(context, user.id, query.posts),
-      }),
-    ],
+    routes: createPrivacyRoutes(context),
     jobs: [
       {
         name: 'delete_orphaned_media',

@@ -3,7 +3,7 @@ import type { ServerFeature } from '../../platform/feature';
 import { REMINDER_SCHEDULE } from '../notifications/daily-notifications';
 import { raiseMorningTips } from './morning-tip';
 import { createTipRoutes } from './routes';
-import { seedTips } from './seed-tips';
+import { seedTips } from './seed';
 
 export function createTipsFeature(context: ServerContext): ServerFeature {
   return {
