@@ -1,7 +1,7 @@
 import type { ServerContext } from '../../platform/context';
 import type { ServerFeature } from '../../platform/feature';
-import { seedProgrammes } from './programmes';
 import { createResourceRoutes } from './routes';
+import { seedProgrammes } from './seed';
 
 export function createResourcesFeature(context: ServerContext): ServerFeature {
   return { routes: createResourceRoutes(context), seedContent: seedProgrammes };

@@ -2,6 +2,7 @@ import { MAX_SAVED_RESOURCE_COUNT, type Resource } from '@steadykin/domain/resou
 import { and, desc, eq, getTableColumns, ne } from 'drizzle-orm';
 import { ApiError, createNotFoundError } from '../../platform/api-error';
 import type { Database } from '../../platform/database/connection';
+import { acquireLock } from '../../platform/locks';
 import { resources, savedResources } from './tables';
 
 export async function getResource(db: Database, id: string): Promise<Resource> {
@@ -25,18 +26,22 @@ export async function saveResource(
   resourceId: string
 ): Promise<void> {
   await getResource(db, resourceId);
-  const otherCount = await db.$count(
-    savedResources,
-    and(eq(savedResources.userId, userId), ne(savedResources.resourceId, resourceId))
-  );
-  if (otherCount >= MAX_SAVED_RESOURCE_COUNT) {
-    throw new ApiError(
-      409,
-      'saved_resource_limit',
-      `A user can save at most ${MAX_SAVED_RESOURCE_COUNT} resources`
+  await db.transaction(async transaction => {
+    // Serializes the count check among one user's requests.
+    await acquireLock(transaction, `saved-resources:${userId}`);
+    const otherCount = await transaction.$count(
+      savedResources,
+      and(eq(savedResources.userId, userId), ne(savedResources.resourceId, resourceId))
     );
-  }
-  await db.insert(savedResources).values({ userId, resourceId }).onConflictDoNothing();
+    if (otherCount >= MAX_SAVED_RESOURCE_COUNT) {
+      throw new ApiError(
+        409,
+        'saved_resource_limit',
+        `A user can save at most ${MAX_SAVED_RESOURCE_COUNT} resources`
+      );
+    }
+    await transaction.insert(savedResources).values({ userId, resourceId }).onConflictDoNothing();
+  });
 }
 
 export async function unsaveResource(

@@ -8,7 +8,7 @@ import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { useTestServer, type TestUser } from '../../../../../../test/server/test-server';
-import { seedProgrammes } from '../programmes';
+import { seedProgrammes } from '../seed';
 import { programmes, resources, savedResources } from '../tables';
 
 const RALEIGH = { lat: 35.78, lng: -78.64 };
@@ -127,6 +127,20 @@ describe('saving a resource', () => {
     expect((await user.api.put(`/saved-resources/${extraRow!.id}`)).data.error.code).toBe(
       'saved_resource_limit'
     );
+  });
+
+  test('concurrently cannot exceed the limit', async () => {
+    const rows = await insertResources(
+      Array.from({ length: MAX_SAVED_RESOURCE_COUNT + 9 }, () => RALEIGH)
+    );
+    const unsavedRows = rows.splice(MAX_SAVED_RESOURCE_COUNT - 1);
+    await server.db
+      .insert(savedResources)
+      .values(rows.map(row => ({ userId: user.id, resourceId: row.id })));
+    // Opens the connections first, so that the writes overlap.
+    await Promise.all(unsavedRows.map(() => user.api.get('/saved-resources')));
+    await Promise.all(unsavedRows.map(row => user.api.put(`/saved-resources/${row.id}`)));
+    expect(await server.db.$count(savedResources)).toBe(MAX_SAVED_RESOURCE_COUNT);
   });
 });
 
