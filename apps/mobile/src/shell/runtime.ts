@@ -8,7 +8,7 @@ import { observeStore } from '../sync/observe-store';
 import { startOutboxProcessor } from '../sync/outbox-processor';
 import { restoreSession } from '../sync/session-thunks';
 import { startSocketConnection } from '../sync/socket';
-import { formDraftsSlice } from '../ui/form-drafts-slice';
+import { formDraftPhotosSlice, formDraftsSlice } from '../ui/form-drafts-slice';
 import { FEATURES } from './features';
 import { loadFonts } from './fonts';
 
@@ -25,7 +25,11 @@ export function createRuntime(services: AppServices): Runtime {
   const i18n = createI18n();
   const { store, extra } = createStore(
     services,
-    [formDraftsSlice, ...FEATURES.flatMap(feature => feature.persistedSlices ?? [])],
+    [
+      formDraftsSlice,
+      formDraftPhotosSlice,
+      ...FEATURES.flatMap(feature => feature.persistedSlices ?? []),
+    ],
     FEATURES.flatMap(feature => feature.transientSlices ?? [])
   );
 

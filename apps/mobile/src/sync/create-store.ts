@@ -16,6 +16,8 @@ export interface FeatureSlice {
   reducerPath: string;
   // `never` accepts a reducer of any state type.
   reducer(state: never, action: never): unknown;
+  /** Persists each key of the slice's state as its own record. */
+  isStoredPerKey?: boolean;
 }
 
 export interface StoreHandle {
@@ -60,10 +62,7 @@ export function createStore(
     get socket() {
       return (socket ??= createSocket(services.apiUrl));
     },
-    persistence: createPersistence(
-      () => store,
-      persistedSlices.map(slice => slice.reducerPath)
-    ),
+    persistence: createPersistence(() => store, persistedSlices),
     sendRequest: createRequestSender(
       services,
       () => store.getState().session.token,

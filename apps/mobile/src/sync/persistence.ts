@@ -1,6 +1,7 @@
 import type { User } from '@steadykin/domain/account';
 import { shallowEqual } from 'react-redux';
 import { connectionChanged } from './connection';
+import type { FeatureSlice } from './create-store';
 import type { OutboxEntry } from './outbox';
 import { selectPersistedQueries, toStoredQuery } from './persisted-queries';
 import { preferencesChanged, type PreferencesState } from './preferences';
@@ -43,7 +44,7 @@ function getRecordsByName(records: Records, prefix: string): Record<string, unkn
 
 export function createPersistence(
   getStore: () => AppStore,
-  persistedSliceNames: string[]
+  persistedSlices: FeatureSlice[]
 ): Persistence {
   const writtenRevisions = new Map<string, unknown>();
   let lastWrite = Promise.resolve();
@@ -78,8 +79,13 @@ export function createPersistence(
     if (!state.session.user) return snapshot;
 
     const prefix = getAccountPrefix(state.session.user.id);
-    for (const name of persistedSliceNames)
-      addRecord(`${prefix}slice/${name}`, state[name as keyof AppState]);
+    for (const { reducerPath, isStoredPerKey } of persistedSlices) {
+      const sliceState = state[reducerPath as keyof AppState];
+      if (isStoredPerKey) {
+        for (const [key, value] of Object.entries(sliceState as object))
+          addRecord(`${prefix}${reducerPath}/${key}`, value);
+      } else addRecord(`${prefix}slice/${reducerPath}`, sliceState);
+    }
     for (const entry of state.outbox) addRecord(`${prefix}outbox/${entry.id}`, entry);
     return new Map([...snapshot, ...getQuerySnapshot(state, prefix)]);
   }
@@ -126,7 +132,7 @@ export function createPersistence(
       state.connection.isForeground,
       state.api.queries,
       state.api.provided,
-      ...persistedSliceNames.map(name => state[name as keyof AppState]),
+      ...persistedSlices.map(({ reducerPath }) => state[reducerPath as keyof AppState]),
     ];
     if (shallowEqual(sources, flushedSources)) return;
     flushedSources = sources;
@@ -159,8 +165,13 @@ export function createPersistence(
       const outbox = (
         Object.values(getRecordsByName(records, `${prefix}outbox/`)) as OutboxEntry[]
       ).sort((left, right) => left.sequence - right.sequence);
+      const slices = getRecordsByName(records, `${prefix}slice/`);
+      for (const { reducerPath, isStoredPerKey } of persistedSlices) {
+        if (isStoredPerKey)
+          slices[reducerPath] = getRecordsByName(records, `${prefix}${reducerPath}/`);
+      }
       return {
-        slices: { ...getRecordsByName(records, `${prefix}slice/`), outbox },
+        slices: { ...slices, outbox },
         queries: getRecordsByName(records, `${prefix}query/`),
       };
     },

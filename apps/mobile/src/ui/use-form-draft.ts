@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useAppStore } from '../sync/store-types';
-import { formDraftRemoved, formDraftSaved } from './form-drafts-slice';
+import { formDraftRemoved, formDraftSaved, readFormDraft } from './form-drafts-slice';
 
 interface FormDraftOptions<Input> {
-  /** A field that is too large to store at every keystroke. */
+  /** A field that is not stored, and so keeps its initial value in a restored form. */
   omittedField?: keyof Input & string;
   /** Removes the draft while the screen stays open. */
   isSubmitted?: boolean;
@@ -26,8 +26,8 @@ export function useFormDraft<Input extends FieldValues, Output>(
   useEffect(() => {
     if (!draftKey) return undefined;
     if (isSubmitted) return void store.dispatch(formDraftRemoved(draftKey));
-    const draft = store.getState().formDrafts[draftKey];
-    if (draft) reset({ ...getValues(), ...copyValues(draft) }, { keepDefaultValues: true });
+    const draft = readFormDraft(store.getState(), draftKey);
+    if (draft) reset({ ...getValues(), ...draft }, { keepDefaultValues: true });
 
     // A discard guard can cancel the removal, so the draft is kept until the screen unmounts.
     let isRemovalRequested = false;
@@ -40,7 +40,7 @@ export function useFormDraft<Input extends FieldValues, Output>(
         // An update without a field name comes from mounting or resetting the form.
         if (!name) return;
         const storedValues = omittedField ? { ...values, [omittedField]: undefined } : values;
-        store.dispatch(formDraftSaved({ draftKey, values: copyValues(storedValues) }));
+        store.dispatch(formDraftSaved({ draftKey, values: storedValues }));
       },
     });
     return () => {
@@ -49,9 +49,4 @@ export function useFormDraft<Input extends FieldValues, Output>(
       if (isRemovalRequested) store.dispatch(formDraftRemoved(draftKey));
     };
   }, [draftKey, getValues, isSubmitted, navigation, omittedField, reset, store, subscribe]);
-}
-
-/** The form mutates its values and the store freezes its own, so they must share no object. */
-function copyValues(values: object): object {
-  return JSON.parse(JSON.stringify(values)) as object;
 }

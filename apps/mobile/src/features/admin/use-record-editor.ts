@@ -82,7 +82,7 @@ export function useRecordEditor(type: RecordType, record: AdminRecord | undefine
       normalizeValues(fields, form.getValues()),
       remote.values
     );
-    form.reset(merge.values);
+    form.reset({ ...merge.values, uploads: form.getValues('uploads') });
     setBase(remote);
     setConflicts(merge.conflicts);
   }

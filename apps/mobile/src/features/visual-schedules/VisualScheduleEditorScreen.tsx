@@ -57,7 +57,7 @@ function ScheduleEditor({ source }: { source: ScheduleWithPhotos | undefined }):
     name: 'steps',
   });
   const closeEditor = useCloseEditor(form.formState.isDirty);
-  useFormDraft(`visual-schedule/${source?.id ?? schedule.kind}`, form, { omittedField: 'photos' });
+  useFormDraft(`visual-schedule/${source?.id ?? schedule.kind}`, form);
   const isSequence = schedule.kind === 'sequence';
 
   const saveSchedule = form.handleSubmit(input => {

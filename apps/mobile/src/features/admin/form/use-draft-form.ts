@@ -50,6 +50,11 @@ function listProblems(errors: unknown, path: string[] = []): FieldProblem[] {
   );
 }
 
+/** `uploads` is a form value but no record field, so a restored draft can still show its media. */
+function listUploads(draft: RecordValues): Upload[] {
+  return (draft.uploads as Upload[] | undefined) ?? [];
+}
+
 export function useDraftForm(
   type: string,
   schema: z.ZodObject,
@@ -68,8 +73,9 @@ export function useDraftForm(
   const draft = useWatch({ control: form.control }) as RecordValues;
   const [language, setLanguage] = useState<Language>('en');
   const [focusRequest, setFocusRequest] = useState<{ path: string }>();
-  const [uploadUrls, setUploadUrls] = useState<Record<string, string>>({});
   const [uploadCount, setUploadCount] = useState(0);
+
+  const uploadUrls = Object.fromEntries(listUploads(draft).map(({ key, url }) => [key, url]));
 
   const trackUpload = useCallback(() => {
     setUploadCount(count => count + 1);
@@ -97,7 +103,7 @@ export function useDraftForm(
       setLanguage(nextLanguage);
     },
     mediaUrls: { ...initialMediaUrls, ...uploadUrls },
-    addUpload: ({ key, url }) => setUploadUrls(urls => ({ ...urls, [key]: url })),
+    addUpload: upload => form.setValue('uploads', [...listUploads(form.getValues()), upload]),
     isUploading: uploadCount > 0,
     trackUpload,
     submit: onValid => form.handleSubmit(onValid, revealFirstProblem)(),
