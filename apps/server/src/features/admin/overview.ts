@@ -21,18 +21,23 @@ async function countByDay(
   column: PgColumn,
   condition?: SQL
 ): Promise<Overview['activity'][ActivityMetric]> {
+  const days = Array.from({ length: ACTIVITY_DAY_COUNT + 1 }, (_, index) =>
+    firstDay.plus({ days: index })
+  );
+  // The bounds are computed here because PostgreSQL fails the statement on a zone name that it lacks.
+  const bounds = sql.param(days.map(day => day.toISO()));
   const rows = await db
     .select({
-      date: sql<string>`to_char(${column} at time zone ${firstDay.zoneName}, 'YYYY-MM-DD')`,
+      dayIndex: sql<number>`width_bucket(${column}, ${bounds}::timestamptz[]) - 1`,
       count: count(),
     })
     .from(column.table)
     .where(and(gte(column, firstDay.toISO()), condition))
     .groupBy(sql`1`);
-  return Array.from({ length: ACTIVITY_DAY_COUNT }, (_, days) => {
-    const date = firstDay.plus({ days }).toISODate() as string;
-    return { date, count: rows.find(row => row.date === date)?.count ?? 0 };
-  });
+  return days.slice(0, -1).map((day, dayIndex) => ({
+    date: day.toISODate() as string,
+    count: rows.find(row => row.dayIndex === dayIndex)?.count ?? 0,
+  }));
 }
 
 /** Reads counts only, and never the text of a private record. */

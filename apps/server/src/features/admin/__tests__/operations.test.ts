@@ -195,3 +195,8 @@ test("the overview counts a sign-up on the staff member's local date", async () 
     count: 1,
   });
 });
+
+test('the overview loads in a time zone that PostgreSQL does not know', async () => {
+  const sydneyStaff = await server.createUser({ isStaff: true, timeZone: 'AET' });
+  expect((await sydneyStaff.api.get('/admin/overview')).status).toBe(200);
+});
