@@ -5,7 +5,7 @@ import { useTheme } from './theme';
 import { SPACING } from './tokens';
 import { useRefreshControl } from './use-refresh-control';
 
-interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
+export interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
   ref?: Ref<FlashListRef<Item>>;
   onRefresh?(): unknown;
   /** The result of an infinite query, whose next page loads near the end of the list. */

@@ -15,8 +15,8 @@ import { ErrorNotice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
 import { DebouncedSearchField } from '../../ui/DebouncedSearchField';
+import { AdminList } from './AdminList';
 import { useGrantPremiumMutation, useListAdminAccountsInfiniteQuery } from './endpoints';
-import { PagedList } from './PagedList';
 import { useSuspensionToggle } from './use-suspension';
 
 const DEFAULT_GRANT_DURATION = { months: 3 };
@@ -140,7 +140,7 @@ export function AccountListScreen(): ReactElement {
   );
   return (
     <Screen title={t('accounts.title')} isScrollable={false}>
-      <PagedList
+      <AdminList
         query={query}
         controls={controls}
         emptyState={{
@@ -148,8 +148,8 @@ export function AccountListScreen(): ReactElement {
           title: t(address ? 'common:noMatches' : 'list.emptyTitle'),
           text: t('accounts.emptyText'),
         }}
-        getKey={account => account.id}
-        renderItem={account => (
+        keyExtractor={account => account.id}
+        renderItem={({ item: account }) => (
           <AccountCard account={account} onGrant={() => setAccountToGrant(account)} />
         )}
       />

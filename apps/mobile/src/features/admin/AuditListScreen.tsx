@@ -8,10 +8,11 @@ import { Tag } from '../../ui/Chip';
 import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { SPACING } from '../../ui/tokens';
+import { AdminList } from './AdminList';
 import { useListAuditEntriesInfiniteQuery } from './endpoints';
-import { PagedList, TIME_SORTS, useListFilters } from './PagedList';
 import { isRecordType } from './record-appearance';
 import { translateRuntimeKey } from './runtime-keys';
+import { TIME_SORTS, useListFilters } from './use-list-filters';
 
 function AuditCard({
   entry: { action, targetType, title, actorName, createdAt },
@@ -54,13 +55,13 @@ export function AuditListScreen(): ReactElement {
   const query = useListAuditEntriesInfiniteQuery({ q, sort });
   return (
     <Screen title={t('audit.title')} isScrollable={false}>
-      <PagedList
+      <AdminList
         query={query}
         controls={renderControls(t('common:search'))}
         isSearching={Boolean(q)}
         emptyState={{ icon: 'history', title: t('list.emptyTitle'), text: t('audit.emptyText') }}
-        getKey={entry => entry.id}
-        renderItem={entry => <AuditCard entry={entry} />}
+        keyExtractor={entry => entry.id}
+        renderItem={({ item: entry }) => <AuditCard entry={entry} />}
       />
     </Screen>
   );

@@ -10,9 +10,10 @@ import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { useOpenUrl } from '../../ui/use-open-url';
+import { AdminList } from './AdminList';
 import { useListAdminFeedbackInfiniteQuery, useSetFeedbackHandledMutation } from './endpoints';
-import { PagedList, TIME_SORTS, useListFilters } from './PagedList';
 import { useActionReport } from './use-action-report';
+import { TIME_SORTS, useListFilters } from './use-list-filters';
 
 const STAR_NUMBERS = [1, 2, 3, 4, 5];
 
@@ -101,7 +102,7 @@ export function FeedbackListScreen(): ReactElement {
   ));
   return (
     <Screen title={t('attention.feedback')} isScrollable={false}>
-      <PagedList
+      <AdminList
         query={query}
         controls={renderControls(t('common:search'), chips)}
         isSearching={Boolean(q)}
@@ -110,8 +111,8 @@ export function FeedbackListScreen(): ReactElement {
           title: t(state === 'open' ? 'list.allDone' : 'list.emptyTitle'),
           text: t('feedback.emptyText'),
         }}
-        getKey={item => item.id}
-        renderItem={item => <FeedbackCard item={item} />}
+        keyExtractor={item => item.id}
+        renderItem={({ item }) => <FeedbackCard item={item} />}
       />
     </Screen>
   );

@@ -20,13 +20,14 @@ import { Screen } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
 import { useToast } from '../../ui/toast';
 import { ORDER_APPEARANCE } from '../commerce/order-appearance';
+import { AdminList } from './AdminList';
 import {
   useCancelAdminOrderMutation,
   useListAdminOrdersInfiniteQuery,
   useShipAdminOrderMutation,
 } from './endpoints';
-import { PagedList, TIME_SORTS, useListFilters } from './PagedList';
 import { useActionReport } from './use-action-report';
+import { TIME_SORTS, useListFilters } from './use-list-filters';
 
 const STATE_FILTERS = ['paid', 'shipped', undefined] as const;
 
@@ -148,7 +149,7 @@ export function OrderListScreen(): ReactElement {
   ));
   return (
     <Screen title={t('attention.orders')} isScrollable={false}>
-      <PagedList
+      <AdminList
         query={query}
         controls={renderControls(t('orders.search'), chips)}
         isSearching={Boolean(q)}
@@ -157,8 +158,10 @@ export function OrderListScreen(): ReactElement {
           title: t(state === 'paid' ? 'list.allDone' : 'list.emptyTitle'),
           text: t('orders.emptyText'),
         }}
-        getKey={order => order.id}
-        renderItem={order => <OrderCard order={order} onShip={() => setOrderToShip(order)} />}
+        keyExtractor={order => order.id}
+        renderItem={({ item: order }) => (
+          <OrderCard order={order} onShip={() => setOrderToShip(order)} />
+        )}
       />
       {orderToShip && <ShipSheet order={orderToShip} onClose={() => setOrderToShip(undefined)} />}
     </Screen>

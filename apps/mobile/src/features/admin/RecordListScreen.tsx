@@ -13,13 +13,14 @@ import { Chip } from '../../ui/Chip';
 import { Column } from '../../ui/layout';
 import { useNavigator, useRouteParams } from '../../ui/navigation';
 import { Screen } from '../../ui/Screen';
+import { AdminList } from './AdminList';
 import { useListAdminRecordsInfiniteQuery, useMovePathStepMutation } from './endpoints';
-import { PagedList, TIME_SORTS, useListFilters } from './PagedList';
 import { isRecordType, RECORD_ICONS } from './record-appearance';
 import { RecordRow } from './RecordRow';
 import { shareExport } from './transfers';
 import { UnknownTypeScreen } from './UnknownTypeScreen';
 import { useActionReport } from './use-action-report';
+import { TIME_SORTS, useListFilters } from './use-list-filters';
 
 function listSorts(type: RecordType): [RecordSort, ...RecordSort[]] {
   if (type === 'path-steps') return ['position', 'newest', 'title'];
@@ -98,6 +99,7 @@ function RecordList({ type }: { type: RecordType }): ReactElement {
   const { navigate } = useNavigator();
   const { q, sort, renderControls } = useListFilters(listSorts(type));
   const query = useListAdminRecordsInfiniteQuery({ type, q, sort });
+  const records = query.currentData?.pages.flatMap(page => page.items) ?? [];
   const isReorderable = sort === 'position' && !q;
   return (
     <Screen
@@ -111,8 +113,9 @@ function RecordList({ type }: { type: RecordType }): ReactElement {
         />
       }
     >
-      <PagedList
+      <AdminList
         query={query}
+        data={records}
         controls={renderControls(
           t('common:search'),
           isSheetType(type) && <SheetChips type={type} />
@@ -123,8 +126,8 @@ function RecordList({ type }: { type: RecordType }): ReactElement {
           title: t('list.emptyTitle'),
           text: t('list.emptyText'),
         }}
-        getKey={record => record.id}
-        renderItem={(record, index, records) => (
+        keyExtractor={record => record.id}
+        renderItem={({ item: record, index }) => (
           <RecordRow
             type={type}
             record={record}

@@ -15,8 +15,8 @@ import { useNavigator } from '../../ui/navigation';
 import { Screen } from '../../ui/Screen';
 import { createStyles } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
+import { AdminList } from './AdminList';
 import { useListReportQueueInfiniteQuery, useResolveReportsMutation } from './endpoints';
-import { PagedList } from './PagedList';
 import { useActionReport } from './use-action-report';
 import { useSuspensionToggle } from './use-suspension';
 
@@ -160,15 +160,15 @@ export function ReportQueueScreen(): ReactElement {
   const query = useListReportQueueInfiniteQuery({});
   return (
     <Screen title={t('attention.reports')} isScrollable={false}>
-      <PagedList
+      <AdminList
         query={query}
         emptyState={{
           icon: 'flag-checkered',
           title: t('list.allDone'),
           text: t('reports.emptyText'),
         }}
-        getKey={item => item.targetId}
-        renderItem={item => <ReportCard item={item} />}
+        keyExtractor={item => item.targetId}
+        renderItem={({ item }) => <ReportCard item={item} />}
       />
     </Screen>
   );

@@ -7,13 +7,11 @@ import { useAppDispatch } from '../../sync/store-types';
 import { Button, IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { useConfirm } from '../../ui/confirm';
-import { EmptyState } from '../../ui/EmptyState';
 import { Column, Row } from '../../ui/layout';
-import { List } from '../../ui/List';
 import { ListRow, RowGroup } from '../../ui/ListRow';
 import { useNavigator } from '../../ui/navigation';
 import { ActionSheet } from '../../ui/OptionSheet';
-import { QueryView } from '../../ui/QueryView';
+import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { useToast } from '../../ui/toast';
 import { useIsolatedText } from '../../ui/use-isolated-text';
@@ -85,14 +83,13 @@ export function ConversationListScreen(): ReactElement {
       isScrollable={false}
       footer={<Button icon="plus" label={t('newChat')} onPress={() => navigate('Conversation')} />}
     >
-      <List
+      <PagedList
+        query={query}
         data={conversations}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <ConversationRow conversation={item} onOpenMenu={() => setMenuTarget(item)} />
         )}
-        pagination={query}
-        onRefresh={query.refetch}
         ListHeaderComponent={
           <RowGroup>
             <ListRow
@@ -109,17 +106,11 @@ export function ConversationListScreen(): ReactElement {
             />
           </RowGroup>
         }
-        ListEmptyComponent={
-          <QueryView query={query}>
-            {() => (
-              <EmptyState
-                icon="chat-processing-outline"
-                title={t('empty.title')}
-                text={t('empty.text')}
-              />
-            )}
-          </QueryView>
-        }
+        emptyState={{
+          icon: 'chat-processing-outline',
+          title: t('empty.title'),
+          text: t('empty.text'),
+        }}
       />
       {menuTarget && (
         <ActionSheet

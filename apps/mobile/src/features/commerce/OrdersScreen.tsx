@@ -5,11 +5,9 @@ import { useFormatters } from '../../i18n/format';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Tag } from '../../ui/Chip';
-import { EmptyState } from '../../ui/EmptyState';
 import { Row } from '../../ui/layout';
-import { List } from '../../ui/List';
 import { useNavigator } from '../../ui/navigation';
-import { QueryView } from '../../ui/QueryView';
+import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { useListOrdersInfiniteQuery } from './endpoints';
 import { ORDER_APPEARANCE } from './order-appearance';
@@ -48,24 +46,16 @@ export function OrdersScreen(): ReactElement {
   const query = useListOrdersInfiniteQuery();
   return (
     <Screen title={t('orders.title')} isScrollable={false}>
-      <List
-        data={query.currentData?.pages.flatMap(page => page.items)}
+      <PagedList
+        query={query}
         keyExtractor={order => order.id}
         renderItem={({ item }) => <OrderCard order={item} />}
-        pagination={query}
-        onRefresh={query.refetch}
-        ListEmptyComponent={
-          <QueryView query={query}>
-            {() => (
-              <EmptyState
-                icon="package-variant-closed"
-                title={t('orders.emptyTitle')}
-                text={t('orders.emptyText')}
-                action={{ label: t('browse'), onPress: () => navigate('Store') }}
-              />
-            )}
-          </QueryView>
-        }
+        emptyState={{
+          icon: 'package-variant-closed',
+          title: t('orders.emptyTitle'),
+          text: t('orders.emptyText'),
+          action: { label: t('browse'), onPress: () => navigate('Store') },
+        }}
       />
     </Screen>
   );

@@ -12,12 +12,10 @@ import { useServices } from '../../platform/services';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Chip, ChipBar } from '../../ui/Chip';
-import { EmptyState } from '../../ui/EmptyState';
 import { Column } from '../../ui/layout';
-import { List } from '../../ui/List';
 import { useNavigator } from '../../ui/navigation';
 import { Notice } from '../../ui/Notice';
-import { QueryView } from '../../ui/QueryView';
+import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../ui/tokens';
 import { CartButton } from './CartButton';
@@ -85,35 +83,25 @@ export function StoreScreen(): ReactElement {
           ))}
         </ChipBar>
       </Column>
-      <List
+      <PagedList
         key={`${columnCount} ${category}`}
-        data={query.currentData?.pages.flatMap(page => page.items)}
+        query={query}
         numColumns={columnCount}
         keyExtractor={product => product.id}
         renderItem={({ item }) => <ProductTile product={item} />}
         ItemSeparatorComponent={null}
         contentContainerStyle={styles.grid}
-        pagination={query}
-        onRefresh={query.refetch}
         ListHeaderComponent={
           !CardField || settings?.isOrderingOpen === false ? (
             <Notice tone="pending" text={t('errors.ordering_closed')} />
           ) : null
         }
-        ListEmptyComponent={
-          <QueryView query={query}>
-            {() => (
-              <EmptyState
-                icon="shopping-outline"
-                title={t('empty.title')}
-                text={t('empty.text')}
-                action={
-                  category && { label: t('common:seeAll'), onPress: () => setCategory(undefined) }
-                }
-              />
-            )}
-          </QueryView>
-        }
+        emptyState={{
+          icon: 'shopping-outline',
+          title: t('empty.title'),
+          text: t('empty.text'),
+          action: category && { label: t('common:seeAll'), onPress: () => setCategory(undefined) },
+        }}
       />
     </Screen>
   );

@@ -2,10 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
-import { EmptyState } from '../../ui/EmptyState';
-import { List } from '../../ui/List';
 import { useNavigator } from '../../ui/navigation';
-import { QueryView } from '../../ui/QueryView';
+import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { useListNewsInfiniteQuery } from './endpoints';
 import { NewsRow } from './NewsRow';
@@ -17,7 +15,8 @@ export function NewsScreen(): ReactElement {
   const items = query.currentData?.pages.flatMap(page => page.items) ?? [];
   return (
     <Screen title={t('title')} isScrollable={false}>
-      <List
+      <PagedList
+        query={query}
         data={items}
         keyExtractor={item => item.id}
         renderItem={({ item }) => (
@@ -25,8 +24,6 @@ export function NewsScreen(): ReactElement {
             <NewsRow item={item} showsSummary />
           </Card>
         )}
-        pagination={query}
-        onRefresh={query.refetch}
         ListHeaderComponent={
           items.length > 0 ? (
             <AppText variant="caption" color="muted">
@@ -34,18 +31,12 @@ export function NewsScreen(): ReactElement {
             </AppText>
           ) : null
         }
-        ListEmptyComponent={
-          <QueryView query={query}>
-            {() => (
-              <EmptyState
-                icon="newspaper-variant-outline"
-                title={t('empty.title')}
-                text={t('empty.text')}
-                action={{ label: t('empty.action'), onPress: () => navigate('Videos') }}
-              />
-            )}
-          </QueryView>
-        }
+        emptyState={{
+          icon: 'newspaper-variant-outline',
+          title: t('empty.title'),
+          text: t('empty.text'),
+          action: { label: t('empty.action'), onPress: () => navigate('Videos') },
+        }}
       />
     </Screen>
   );

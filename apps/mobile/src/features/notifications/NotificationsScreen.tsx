@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../i18n/error-text';
 import { useAppDispatch, useAppSelector } from '../../sync/store-types';
 import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
-import { List } from '../../ui/List';
 import { useNavigator } from '../../ui/navigation';
-import { QueryView } from '../../ui/QueryView';
+import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { useToast } from '../../ui/toast';
 import {
@@ -59,14 +57,13 @@ export function NotificationsScreen(): ReactElement {
         )
       }
     >
-      <List
+      <PagedList
+        query={query}
         data={items}
         keyExtractor={item => item.id}
         renderItem={({ item }) => (
           <NotificationRow notification={item} onPress={() => openRow(item)} />
         )}
-        pagination={query}
-        onRefresh={query.refetch}
         ListHeaderComponent={
           items.length > 0 ? (
             <Button
@@ -78,18 +75,12 @@ export function NotificationsScreen(): ReactElement {
             />
           ) : null
         }
-        ListEmptyComponent={
-          <QueryView query={query}>
-            {() => (
-              <EmptyState
-                icon="bell-outline"
-                title={t('empty.title')}
-                text={t('empty.text')}
-                action={{ label: t('empty.action'), onPress: openSettings }}
-              />
-            )}
-          </QueryView>
-        }
+        emptyState={{
+          icon: 'bell-outline',
+          title: t('empty.title'),
+          text: t('empty.text'),
+          action: { label: t('empty.action'), onPress: openSettings },
+        }}
       />
     </Screen>
   );

@@ -3,11 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/format';
 import { Card } from '../../ui/Card';
-import { EmptyState } from '../../ui/EmptyState';
-import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
 import { useNavigator } from '../../ui/navigation';
-import { QueryView } from '../../ui/QueryView';
+import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { useListExamsInfiniteQuery } from './endpoints';
 
@@ -38,24 +36,16 @@ export function ExamHistoryScreen(): ReactElement {
   const query = useListExamsInfiniteQuery();
   return (
     <Screen title={t('attempts.title')} isScrollable={false}>
-      <List
-        data={query.currentData?.pages.flatMap(page => page.items) ?? []}
+      <PagedList
+        query={query}
         keyExtractor={attempt => attempt.id}
         renderItem={({ item }) => <AttemptRow attempt={item} />}
-        pagination={query}
-        onRefresh={query.refetch}
-        ListEmptyComponent={
-          <QueryView query={query}>
-            {() => (
-              <EmptyState
-                icon="history"
-                title={t('attempts.emptyTitle')}
-                text={t('attempts.emptyText')}
-                action={{ label: t('practice.title'), onPress: () => navigate('Practice') }}
-              />
-            )}
-          </QueryView>
-        }
+        emptyState={{
+          icon: 'history',
+          title: t('attempts.emptyTitle'),
+          text: t('attempts.emptyText'),
+          action: { label: t('practice.title'), onPress: () => navigate('Practice') },
+        }}
       />
     </Screen>
   );

@@ -1,9 +1,7 @@
 import type { VideoCategory } from '@steadykin/domain/videos';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../ui/EmptyState';
-import { List } from '../../ui/List';
-import { QueryView } from '../../ui/QueryView';
+import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { SPACING } from '../../ui/tokens';
 import { CategoryTabs } from './CategoryTabs';
@@ -17,26 +15,18 @@ export function VideosScreen(): ReactElement {
   return (
     <Screen title={t('title')} isScrollable={false}>
       <CategoryTabs value={category} onChange={setCategory} />
-      <List
+      <PagedList
         key={category}
-        data={query.currentData?.pages.flatMap(page => page.items) ?? []}
+        query={query}
         keyExtractor={video => video.id}
         renderItem={({ item }) => <VideoRow video={item} />}
-        pagination={query}
-        onRefresh={query.refetch}
         contentContainerStyle={{ paddingTop: SPACING.md }}
-        ListEmptyComponent={
-          <QueryView query={query}>
-            {() => (
-              <EmptyState
-                icon="play-circle-outline"
-                title={t('empty.title')}
-                text={t('empty.text')}
-                action={{ label: t('empty.action'), onPress: () => void query.refetch() }}
-              />
-            )}
-          </QueryView>
-        }
+        emptyState={{
+          icon: 'play-circle-outline',
+          title: t('empty.title'),
+          text: t('empty.text'),
+          action: { label: t('empty.action'), onPress: () => void query.refetch() },
+        }}
       />
     </Screen>
   );
