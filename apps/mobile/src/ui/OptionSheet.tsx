@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { normalizeSearchText } from '../i18n/typed-text';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { ChoiceRow, ListRow, RowGroup } from './ListRow';
@@ -24,14 +25,6 @@ interface OptionSheetProps<Value> {
   onClose(): void;
 }
 
-function normalizeLabel(label: string): string {
-  return label
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .trim();
-}
-
 export function OptionSheet<Value>({
   title,
   options,
@@ -42,7 +35,7 @@ export function OptionSheet<Value>({
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const matches = options.filter(option =>
-    normalizeLabel(option.label).includes(normalizeLabel(query))
+    normalizeSearchText(option.label).includes(normalizeSearchText(query))
   );
   return (
     <Sheet title={title} onClose={onClose}>

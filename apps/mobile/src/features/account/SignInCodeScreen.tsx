@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../i18n/error-text';
 import { useLanguage } from '../../i18n/language';
+import { normalizeDigits } from '../../i18n/typed-text';
 import { startSession } from '../../sync/session-thunks';
 import { useAppDispatch } from '../../sync/store-types';
 import { AppText } from '../../ui/AppText';
@@ -17,14 +18,6 @@ import { SPACING, TYPOGRAPHY } from '../../ui/tokens';
 import { useRequestSignInCodeMutation, useVerifySignInCodeMutation } from './endpoints';
 
 const MAX_DEVICE_NAME_LENGTH = 80;
-
-/** An Arabic keyboard types Arabic-Indic digits, whose low four bits are their value. */
-function extractDigits(text: string): string {
-  return text
-    .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, digit => String(digit.charCodeAt(0) & 0xf))
-    .replace(/\D/g, '')
-    .slice(0, SIGN_IN_CODE_LENGTH);
-}
 
 export function SignInCodeScreen(): ReactElement {
   const { t } = useTranslation('account');
@@ -45,7 +38,7 @@ export function SignInCodeScreen(): ReactElement {
   }
 
   function changeCode(text: string): void {
-    const digits = extractDigits(text);
+    const digits = normalizeDigits(text).replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
     setCode(digits);
     if (digits.length === SIGN_IN_CODE_LENGTH && digits !== code) void submitCode(digits);
   }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { normalizeSearchText } from '../../i18n/typed-text';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { DebouncedSearchField } from '../../ui/DebouncedSearchField';
@@ -19,22 +20,15 @@ const FAQ_GROUPS = [
   { topic: 'account', entryIds: ['visibility', 'calls', 'lostPhone', 'language', 'deletion'] },
 ] as const;
 
-// Latin accents and Arabic vowel marks.
-const DIACRITICS = /[\u0300-\u036f\u064b-\u065f]/g;
-
 interface FaqEntry {
   question: string;
   answer: string;
 }
 
-function normalizeText(text: string): string {
-  return text.normalize('NFD').replace(DIACRITICS, '').toLowerCase();
-}
-
 /** Matches substrings, because Chinese has no spaces between words. */
 function matchesQuery({ question, answer }: FaqEntry, query: string): boolean {
-  const text = normalizeText(`${question} ${answer}`);
-  return normalizeText(query)
+  const text = normalizeSearchText(`${question} ${answer}`);
+  return normalizeSearchText(query)
     .split(/[\s?？؟¿,.]+/)
     .every(term => text.includes(term));
 }

@@ -2,6 +2,7 @@ import { MAX_CHILD_AGE_MONTHS, MIN_CHILD_AGE_MONTHS } from '@steadykin/domain/qu
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { normalizeDigits } from '../../i18n/typed-text';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { useNavigator } from '../../ui/navigation';
@@ -13,12 +14,8 @@ const MONTHS_PER_YEAR = 12;
 
 type AgeProblem = 'invalid' | 'tooYoung' | 'tooOld';
 
-/** Accepts the Arabic-Indic and full-width digits that some keyboards type. */
 function parseMonths(text: string): number | undefined {
-  const digits = text
-    .trim()
-    .normalize('NFKC')
-    .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, digit => String(digit.charCodeAt(0) % 16));
+  const digits = normalizeDigits(text).trim();
   return /^\d+$/.test(digits) ? Number(digits) : undefined;
 }
 

@@ -1,11 +1,8 @@
-const ARABIC_INDIC_ZERO = 0x660;
+import { normalizeDigits } from '../../../i18n/typed-text';
 
-/** Accepts a comma as the decimal mark, and Arabic-Indic digits. Returns null for no text and NaN for other text. */
+/** Accepts a comma as the decimal mark. Returns null for no text and NaN for other text. */
 export function parseDecimal(text: string): number | null {
-  const normalized = text
-    .trim()
-    .replace(/[٠-٩]/g, digit => String(digit.charCodeAt(0) - ARABIC_INDIC_ZERO))
-    .replace(/[,٫]/, '.');
+  const normalized = normalizeDigits(text).trim().replace(/[,٫]/, '.');
   if (normalized === '') return null;
   return /^-?(\d+\.?\d*|\.\d+)$/.test(normalized) ? Number(normalized) : NaN;
 }
@@ -22,6 +19,6 @@ export function getCurrencyDigitCount(currency: string): number {
 export function parsePriceMinor(text: string, digitCount: number): number | null {
   const amount = parseDecimal(text);
   if (amount === null) return null;
-  const decimalCount = text.trim().split(/[.,٫]/)[1]?.length ?? 0;
+  const decimalCount = normalizeDigits(text).trim().split(/[.,٫]/)[1]?.length ?? 0;
   return decimalCount > digitCount ? NaN : Math.round(amount * 10 ** digitCount);
 }
