@@ -30,7 +30,8 @@ export function createRuntime(services: AppServices): Runtime {
       formDraftPhotosSlice,
       ...FEATURES.flatMap(feature => feature.persistedSlices ?? []),
     ],
-    FEATURES.flatMap(feature => feature.transientSlices ?? [])
+    FEATURES.flatMap(feature => feature.transientSlices ?? []),
+    state => FEATURES.some(feature => feature.selectHasUnqueuedWrites?.(state))
   );
 
   function startListeners(): (() => void)[] {

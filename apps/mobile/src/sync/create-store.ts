@@ -29,7 +29,8 @@ export interface StoreHandle {
 export function createStore(
   services: AppServices,
   persistedSlices: FeatureSlice[],
-  transientSlices: FeatureSlice[]
+  transientSlices: FeatureSlice[],
+  selectHasUnqueuedWrites?: (state: AppState) => boolean
 ): StoreHandle {
   const featureReducers = Object.fromEntries(
     [...persistedSlices, ...transientSlices].map(slice => [
@@ -63,6 +64,8 @@ export function createStore(
       return (socket ??= createSocket(services.apiUrl));
     },
     persistence: createPersistence(() => store, persistedSlices),
+    hasUnsentWrites: () =>
+      store.getState().outbox.length > 0 || Boolean(selectHasUnqueuedWrites?.(store.getState())),
     sendRequest: createRequestSender(
       services,
       () => store.getState().session.token,

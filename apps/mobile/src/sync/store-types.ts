@@ -23,6 +23,8 @@ export interface ThunkExtra {
   sendRequest: SendRequest;
   socket: AppSocket;
   persistence: Persistence;
+  /** Whether signing out would lose saved data that the server does not have. */
+  hasUnsentWrites(): boolean;
 }
 
 export type AppDispatch = ThunkDispatch<AppState, ThunkExtra, UnknownAction>;

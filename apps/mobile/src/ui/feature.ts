@@ -2,7 +2,7 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import type { ComponentType } from 'react';
 import type { FeatureSlice } from '../sync/create-store';
 import type { OutboxHandler } from '../sync/outbox';
-import type { AppStore, ThunkExtra } from '../sync/store-types';
+import type { AppState, AppStore, ThunkExtra } from '../sync/store-types';
 import type { RouteName } from './navigation';
 
 export type ScreenAccess = 'public' | 'signedOut' | 'onboarding' | 'member' | 'staff';
@@ -24,6 +24,8 @@ export interface AppFeature {
   persistedSlices?: FeatureSlice[];
   transientSlices?: FeatureSlice[];
   getOutboxHandlers?(): OutboxHandler[];
+  /** Whether a slice holds saved data that is not in the outbox yet. Sign-out warns about it. */
+  selectHasUnqueuedWrites?(state: AppState): boolean;
   /** Runs once stored state has loaded. Returns a function that removes its listeners. */
   startListeners?(store: AppStore, extra: ThunkExtra): () => void;
   /** The same, but after the first frame and before the socket connects. */

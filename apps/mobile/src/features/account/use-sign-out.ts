@@ -10,8 +10,8 @@ export function useSignOut(): () => Promise<void> {
   const requestConfirmation = useConfirm();
 
   return () =>
-    dispatch(async (_dispatch, getState, { sendRequest }) => {
-      const hasUnsentWrites = getState().outbox.length > 0;
+    dispatch(async (_dispatch, _getState, extra) => {
+      const hasUnsentWrites = extra.hasUnsentWrites();
       const isConfirmed = await requestConfirmation({
         title: t('signOut.title'),
         message: t(hasUnsentWrites ? 'signOut.unsentWarning' : 'signOut.text'),
@@ -20,7 +20,7 @@ export function useSignOut(): () => Promise<void> {
       });
       if (!isConfirmed) return;
       // Signing out must work offline; the device forgets the token either way.
-      sendRequest({ method: 'post', url: '/auth/sign-out' }).catch(() => undefined);
+      extra.sendRequest({ method: 'post', url: '/auth/sign-out' }).catch(() => undefined);
       await dispatch(clearSession());
     });
 }

@@ -29,5 +29,6 @@ export const journalFeature: AppFeature = {
   },
   persistedSlices: [unassignedEntriesSlice],
   getOutboxHandlers: () => [journalWriter.handler],
+  selectHasUnqueuedWrites: state => state.unassignedJournalEntries.length > 0,
   SessionEffects: JournalSync,
 };

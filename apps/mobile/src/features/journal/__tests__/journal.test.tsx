@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { printAsync } from 'expo-print';
 import {
   FakeApiError,
+  openDeepLink,
   pressControl,
   renderScreen,
   reportNetworkState,
@@ -96,6 +97,14 @@ test('an entry logged before the first profile load goes to the existing child',
   await reportNetworkState(true);
   const findFirstWrite = () => api.requests.find(({ route }) => route.startsWith('PUT /child-'));
   await waitFor(() => expect(findFirstWrite()?.route).toContain(ENTRIES_URL));
+});
+
+test('sign-out warns about an entry that awaits the first profile load', async () => {
+  await renderScreen('journal');
+  await pressControl('Log: Win');
+  await openDeepLink('profile');
+  await pressControl('Sign out');
+  expect(await screen.findByText(/^Some of your changes have not been sent/)).toBeOnTheScreen();
 });
 
 test("an entry moved to a sibling leaves the first child's journal", async () => {
