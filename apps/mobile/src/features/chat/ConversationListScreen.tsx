@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../i18n/error-text';
 import { useFormatters } from '../../i18n/format';
+import { discardCachedQuery } from '../../sync/retain-cached-queries';
 import { useAppDispatch } from '../../sync/store-types';
 import { Button, IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -73,8 +74,10 @@ export function ConversationListScreen(): ReactElement {
     });
     if (!isConfirmed) return;
     const { error } = await deleteConversation(id);
-    if (error) showToast(getErrorText(error));
-    else dispatch(draftChanged({ key: id, text: '' }));
+    if (error) return showToast(getErrorText(error));
+    dispatch(draftChanged({ key: id, text: '' }));
+    dispatch(discardCachedQuery('getConversation', id));
+    dispatch(discardCachedQuery('listMessages', id));
   }
 
   return (

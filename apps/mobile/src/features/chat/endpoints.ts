@@ -5,7 +5,7 @@ import { api, cursorPagination } from '../../sync/api';
 const MESSAGE_PAGE_SIZE = 30;
 
 export const chatApi = api
-  .enhanceEndpoints({ addTagTypes: ['Conversations', 'Messages', 'MessageQuota'] })
+  .enhanceEndpoints({ addTagTypes: ['Conversations', 'MessageQuota'] })
   .injectEndpoints({
     endpoints: build => ({
       listConversations: build.infiniteQuery<Page<Conversation>, void, string | null>({
@@ -27,8 +27,7 @@ export const chatApi = api
       }),
       deleteConversation: build.mutation<void, string>({
         query: id => ({ method: 'delete', url: `/conversations/${id}` }),
-        invalidatesTags: (_result, error, id) =>
-          error ? [] : ['Conversations', { type: 'Messages', id }],
+        invalidatesTags: (_result, error) => (error ? [] : ['Conversations']),
       }),
       listMessages: build.infiniteQuery<Page<Message>, string, string | null>({
         infiniteQueryOptions: cursorPagination,
@@ -36,7 +35,7 @@ export const chatApi = api
           url: `/conversations/${encodeURIComponent(queryArg)}/messages`,
           params: { cursor: pageParam, limit: MESSAGE_PAGE_SIZE },
         }),
-        providesTags: (_result, _error, id) => ['Offline', { type: 'Messages', id }],
+        providesTags: ['Offline'],
       }),
       getMessageQuota: build.query<MessageQuota, void>({
         query: () => ({ url: '/me/message-quota' }),

@@ -2,13 +2,14 @@ import type { Comment, Post } from '@steadykin/domain/community';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../i18n/error-text';
-import { useAppDispatch, useAppSelector } from '../../sync/store-types';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../sync/store-types';
 import { useConfirm } from '../../ui/confirm';
 import { ActionSheet, type SheetAction } from '../../ui/OptionSheet';
 import { useToast } from '../../ui/toast';
 import { moderationApi } from '../moderation/endpoints';
 import { ReportSheet } from '../moderation/ReportSheet';
 import { deleteComment, deletePost } from './actions';
+import { removeCachedAuthor } from './cache-updates';
 
 interface ContributionMenuProps {
   target: Post | Comment;
@@ -25,6 +26,7 @@ export function ContributionMenu({
 }: ContributionMenuProps): ReactElement | null {
   const { t } = useTranslation(['community', 'common', 'moderation']);
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const requestConfirmation = useConfirm();
   const showToast = useToast();
   const getErrorText = useErrorText();
@@ -57,7 +59,9 @@ export function ContributionMenu({
       moderationApi.endpoints.setUserBlocked.initiate({ userId: blockedUserId, isBlocked: true })
     );
     showToast(error ? getErrorText(error) : t('moderation:blocks.blocked', { name }));
-    if (!error) onRemoved?.();
+    if (error) return;
+    removeCachedAuthor(store, blockedUserId);
+    onRemoved?.();
   }
 
   function listActions(): SheetAction[] {

@@ -1,6 +1,7 @@
 import type { Page } from '@steadykin/domain';
 import type { Comment, Post, PostFilters } from '@steadykin/domain/community';
 import { applyCacheUpdate } from '../../sync/apply-cache-update';
+import { discardCachedQuery } from '../../sync/retain-cached-queries';
 import type { AppState, AppStore } from '../../sync/store-types';
 import { communityApi } from './endpoints';
 
@@ -106,6 +107,29 @@ export function removeCachedComment(store: AppStore, postId: string, id: string)
   store.dispatch(
     communityApi.util.updateQueryData('listComments', postId, ({ pages }) => removeItem(pages, id))
   );
+}
+
+function removeAuthorItems(pages: Page<Post | Comment>[], authorId: string): void {
+  for (const page of pages) {
+    if (page.items.some(item => item.authorId === authorId))
+      page.items = page.items.filter(item => item.authorId !== authorId);
+  }
+}
+
+/** An offline copy is refetched only when its screen opens, and must not show a blocked author. */
+export function removeCachedAuthor(store: AppStore, authorId: string): void {
+  const { selectCachedArgsForQuery, updateQueryData } = communityApi.util;
+  const state = store.getState() as CommunityState;
+  updateFeeds(store, pages => removeAuthorItems(pages, authorId));
+  for (const postId of selectCachedArgsForQuery(state, 'listComments')) {
+    store.dispatch(
+      updateQueryData('listComments', postId, ({ pages }) => removeAuthorItems(pages, authorId))
+    );
+  }
+  for (const postId of selectCachedArgsForQuery(state, 'getPost')) {
+    if (communityApi.endpoints.getPost.select(postId)(state).data?.authorId === authorId)
+      store.dispatch(discardCachedQuery('getPost', postId));
+  }
 }
 
 export function applyCommunityUpdate(store: AppStore, updateCache: () => void): void {

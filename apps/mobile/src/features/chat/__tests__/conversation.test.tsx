@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { speak } from 'expo-speech';
 import { AccessibilityInfo } from 'react-native';
@@ -11,6 +11,7 @@ import {
   typeText,
 } from '../../../../../../test/app/component';
 import { watchRenders } from '../../../../../../test/app/render-counts';
+import { readRecords } from '../../../sync/record-storage';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
@@ -162,4 +163,19 @@ test("Read aloud speaks in the reply's language", async () => {
   await openThread([QUESTION, { ...REPLY, language: 'es' }]);
   await pressControl('Read aloud');
   expect(speak).toHaveBeenCalledWith('Stay calm.', expect.objectContaining({ language: 'es' }));
+});
+
+test("a deleted conversation's messages leave storage", async () => {
+  const readStoredJson = async () => JSON.stringify([...(await readRecords('account/'))]);
+  const { api } = await openThread([QUESTION]);
+  await waitFor(async () => expect(await readStoredJson()).toContain(QUESTION.text));
+  const conversation = { id: conversationId, title: 'Sleep', updatedAt: BASE_MESSAGE.createdAt };
+  api.routes['GET /conversations'] = { items: [conversation], nextCursor: null };
+  api.routes[`DELETE /conversations/${conversationId}`] = {};
+  await pressControl('Back');
+  await pressControl('Ask');
+  await pressControl('Options for Sleep');
+  await pressControl('Delete');
+  await pressControl('Delete');
+  await waitFor(async () => expect(await readStoredJson()).not.toContain(QUESTION.text));
 });

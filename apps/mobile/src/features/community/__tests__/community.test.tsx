@@ -134,6 +134,21 @@ test('a feed response that predates a deletion does not restore the post', async
   expect(screen.queryByText(post.body)).not.toBeOnTheScreen();
 });
 
+test("a blocked author's post leaves the cached feed without a refetch", async () => {
+  const post = createPost();
+  const otherPost = { ...SPANISH_POST, id: 'other', authorId: 'other' };
+  const { api } = await renderScreen('community', {
+    routes: { 'GET /posts': createPage(otherPost, post), [`PUT /blocks/${post.authorId}`]: {} },
+  });
+  await screen.findByText(post.body);
+  delete api.routes['GET /posts'];
+  await pressControl('Post options');
+  await pressControl('Block Maya');
+  await pressControl('Block');
+  await screen.findByText(otherPost.body);
+  await waitFor(() => expect(screen.queryByText(post.body)).toBeNull());
+});
+
 test('a keystroke in the search field renders no list', async () => {
   const listSpy = jest.spyOn(listModule, 'List');
   await renderScreen('community', { routes: { 'GET /posts': createPage(createPost()) } });
