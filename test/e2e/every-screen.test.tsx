@@ -100,6 +100,8 @@ async function findScreenProblems(accessLevels: string[], paramsByRoute: ParamsB
         throw new Error(`Route ${routeName} did not finish loading`);
     });
     const failureTitles = screen.queryAllByText(FAILURE_TITLES).map(text => text.props.children);
+    if (routeName !== 'CrisisSupport' && screen.queryAllByLabelText('Help now').length === 0)
+      problems.push(`${routeName}: Help now is missing`);
     const tree = screen.toJSON();
     for (const problem of [
       ...failureTitles,

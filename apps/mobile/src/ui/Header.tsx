@@ -25,7 +25,7 @@ export interface HeaderProps {
   headerAction?: ReactNode;
 }
 
-function CrisisSupportButton(): ReactElement {
+export function CrisisSupportButton(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { navigate } = useNavigator();

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../ui/Button';
-import { Header } from '../../ui/Header';
+import { CrisisSupportButton, Header } from '../../ui/Header';
 import { Row } from '../../ui/layout';
 import { createStyles } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
@@ -27,12 +27,16 @@ interface FullScreenPlayerProps extends PlayerProps {
   onExit(): void;
 }
 
-/** The header gives its height to the picture during playback. The controls never hide. */
+/**
+ * The app's own layout, because nothing can be drawn over the native full-screen player. During
+ * playback the header gives its height to the picture, and its Help now joins the controls.
+ */
 export function FullScreenPlayer({ video, playback, onExit }: FullScreenPlayerProps): ReactElement {
   const { t } = useTranslation('videos');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isPlaying = playback.status === 'playing';
   useLandscapeOrientation();
   useAndroidBack(isFocused ? onExit : undefined);
   const padding = {
@@ -43,7 +47,7 @@ export function FullScreenPlayer({ video, playback, onExit }: FullScreenPlayerPr
   return (
     <View style={[styles.screen, padding]}>
       {isFocused && <StatusBar hidden />}
-      {playback.status !== 'playing' && <Header title={video.title} onBack={onExit} />}
+      {!isPlaying && <Header title={video.title} onBack={onExit} />}
       <VideoPicture video={video} playback={playback} />
       <Caption video={video} playback={playback} lineCount={1} />
       <Row style={styles.controls}>
@@ -55,6 +59,7 @@ export function FullScreenPlayer({ video, playback, onExit }: FullScreenPlayerPr
             onSeek={playback.seekTo}
           />
         </View>
+        {isPlaying && <CrisisSupportButton />}
         <IconButton
           icon="fullscreen-exit"
           color="text"

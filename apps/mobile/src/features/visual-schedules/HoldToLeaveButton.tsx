@@ -22,6 +22,8 @@ export function HoldToLeaveButton({ onLeave }: { onLeave(): void }): ReactElemen
       onPressOut={() => setIsHeld(false)}
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={onLeave}
+      // iOS reports VoiceOver's double tap here, and not as the `activate` action.
+      onAccessibilityTap={onLeave}
       style={styles.button}
     >
       <Icon name={isHeld ? 'lock-open-variant-outline' : 'lock-outline'} size={20} color="muted" />

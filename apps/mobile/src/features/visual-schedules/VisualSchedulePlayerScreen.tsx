@@ -43,10 +43,10 @@ function useStepSpeech(text: string, stepIndex: number): void {
 }
 
 function SchedulePlayer({ schedule }: { schedule: ScheduleWithPhotos }): ReactElement {
-  const { t } = useTranslation('visual-schedules');
+  const { t } = useTranslation(['visual-schedules', 'common']);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { goBack } = useNavigator();
+  const { goBack, navigate } = useNavigator();
   const [stepIndex, setStepIndex] = useState(0);
   const [pictureSize, setPictureSize] = useState(INITIAL_PICTURE_SIZE);
   const lastAdvanceMs = useRef(0);
@@ -109,7 +109,15 @@ function SchedulePlayer({ schedule }: { schedule: ScheduleWithPhotos }): ReactEl
           isDisabled={stepIndex === 0}
           onPress={() => setStepIndex(stepIndex - 1)}
         />
-        <HoldToLeaveButton onLeave={goBack} />
+        <Row style={styles.adultControls}>
+          {/* Muted and without text, so that it does not draw the child's attention. */}
+          <IconButton
+            icon="lifebuoy"
+            label={t('common:helpNow')}
+            onPress={() => navigate('CrisisSupport')}
+          />
+          <HoldToLeaveButton onLeave={goBack} />
+        </Row>
       </Row>
       <StepStrip schedule={schedule} currentIndex={stepIndex} />
       {step?.durationMin ? <VisualTimer key={step.id} durationMin={step.durationMin} /> : null}
@@ -150,6 +158,7 @@ export function VisualSchedulePlayerScreen(): ReactElement {
 
 const useStyles = createStyles(colors => ({
   screen: { backgroundColor: colors.background },
+  adultControls: { flexShrink: 1 },
   card: {
     flex: 1,
     gap: SPACING.lg,

@@ -97,3 +97,11 @@ test('playback continues from its position in full screen', async () => {
   await pressControl('Full screen');
   expect(getPlayerProps()).toMatchObject({ source: { startPosition: 6000 }, paused: false });
 });
+
+test('Help now opens from a lesson that plays in full screen', async () => {
+  await renderPlayer();
+  await pressControl('Play');
+  await pressControl('Full screen');
+  await pressControl('Help now');
+  expect(await screen.findByLabelText(/^Call 911/)).toBeOnTheScreen();
+});

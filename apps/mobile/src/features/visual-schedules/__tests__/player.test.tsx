@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { speak } from 'expo-speech';
 import {
   pressControl,
@@ -38,4 +38,16 @@ test("a guide's template speaks its first step once speech is on", async () => {
   await pressControl('Say each step aloud');
   await pressControl('Start');
   expect(speak).toHaveBeenCalledWith('First, Shoes on', expect.anything());
+});
+
+test("Help now opens from the child's view", async () => {
+  await renderScreen('routines/play/morning');
+  await pressControl('Help now');
+  expect(await screen.findByLabelText(/^Call 911/)).toBeOnTheScreen();
+});
+
+test("VoiceOver's double tap leaves the player", async () => {
+  await renderScreen('routines/play/morning');
+  await act(async () => fireEvent(screen.getByLabelText('Hold to leave'), 'accessibilityTap'));
+  expect(screen.queryByLabelText('Done: Wake up')).toBeNull();
 });
