@@ -1,23 +1,17 @@
 import type { ChatModel, ChatRequest } from '@steadykin/assistant/model';
+import { createParser } from 'eventsource-parser';
 import type OpenAI from 'openai';
 import type { ChatConfig } from './config';
+import { createModelClient } from './model-client';
 
-/** Throws unless the stream ends with a finish reason: the client ends a cut-off stream silently. */
-async function* streamFromModel(
+function requestCompletion(
   client: OpenAI,
   model: string,
   request: ChatRequest,
-  timeoutMs: number
-): AsyncGenerator<string> {
-  const timeoutController = new AbortController();
-  const timer = setTimeout(() => timeoutController.abort(), timeoutMs);
-  const signal = AbortSignal.any([
-    timeoutController.signal,
-    ...(request.signal ? [request.signal] : []),
-  ]);
-  let finishReason: string | undefined;
-  try {
-    const stream = await client.chat.completions.create(
+  signal: AbortSignal
+): Promise<Response> {
+  return client.chat.completions
+    .create(
       {
         model,
         messages: request.messages,
@@ -30,16 +24,50 @@ async function* streamFromModel(
         stream: true,
       },
       { signal }
-    );
-    for await (const chunk of stream) {
-      signal.throwIfAborted();
+    )
+    .asResponse();
+}
+
+/**
+ * Yields the text of each network read as one delta, so that a process that lags sends fewer and
+ * longer chunks. Throws unless the stream ends with a finish reason.
+ */
+async function* streamFromModel(
+  client: OpenAI,
+  model: string,
+  request: ChatRequest,
+  timeoutMs: number
+): AsyncGenerator<string> {
+  const controller = new AbortController();
+  const abortRequest = (): void => controller.abort();
+  request.signal?.throwIfAborted();
+  request.signal?.addEventListener('abort', abortRequest);
+  const timer = setTimeout(abortRequest, timeoutMs);
+
+  let text = '';
+  let finishReason: string | undefined;
+  const decoder = new TextDecoder();
+  const parser = createParser({
+    onEvent({ data }) {
+      if (data === '[DONE]') return;
       timer.refresh();
-      const choice = chunk.choices[0];
+      // An error event has no `choices`.
+      const choice = (JSON.parse(data) as Partial<OpenAI.ChatCompletionChunk>).choices?.[0];
       finishReason = choice?.finish_reason ?? finishReason;
-      if (choice?.delta.content) yield choice.delta.content;
+      text += choice?.delta.content ?? '';
+    },
+  });
+  try {
+    const response = await requestCompletion(client, model, request, controller.signal);
+    for await (const bytes of response.body ?? []) {
+      controller.signal.throwIfAborted();
+      parser.feed(decoder.decode(bytes, { stream: true }));
+      if (text) yield text;
+      text = '';
     }
   } finally {
     clearTimeout(timer);
+    request.signal?.removeEventListener('abort', abortRequest);
   }
   const isFinished =
     finishReason === 'stop' || (finishReason === 'length' && request.allowsTruncation);
@@ -47,15 +75,10 @@ async function* streamFromModel(
     throw new Error(`finish_reason of model ${model} must be "stop"; received ${finishReason}`);
 }
 
-/** Returns undefined when STEADYKIN_CHAT_URL is unset. The client library is loaded only if it is set. */
+/** Returns undefined when STEADYKIN_CHAT_URL is unset. */
 export async function createChatModel(config: ChatConfig): Promise<ChatModel | undefined> {
   if (!config.STEADYKIN_CHAT_URL) return undefined;
-  const { default: OpenAiClient } = await import('openai');
-  const client = new OpenAiClient({
-    baseURL: config.STEADYKIN_CHAT_URL,
-    apiKey: config.STEADYKIN_CHAT_KEY ?? 'none',
-    maxRetries: 0,
-  });
+  const client = await createModelClient(config.STEADYKIN_CHAT_URL, config.STEADYKIN_CHAT_KEY);
 
   return {
     async *streamCompletion(request) {

@@ -8,6 +8,10 @@ import { conversations, messages } from './tables';
 
 export type MessageRow = typeof messages.$inferSelect;
 export type NewMessage = typeof messages.$inferInsert;
+/** The columns that the end of a reply sets, besides its text. */
+export type ReplyOutcome = Partial<
+  Pick<MessageRow, 'status' | 'origin' | 'followUps' | 'sources' | 'showsCrisisLink' | 'replyState'>
+>;
 
 export const HEARTBEAT_INTERVAL_MS = 500;
 const HEARTBEAT_TIMEOUT_MS = 5 * HEARTBEAT_INTERVAL_MS;
@@ -128,6 +132,36 @@ export async function insertExchange(
     crisisJson: question.crisis ? JSON.stringify(question.crisis) : null,
   });
   return rows as [MessageRow, MessageRow];
+}
+
+const getFinishStatement = cacheStatement(db =>
+  db
+    .update(messages)
+    .set({
+      text: sql`${sql.placeholder('text')}`,
+      status: sql`${sql.placeholder('status')}`,
+      origin: sql`${sql.placeholder('origin')}`,
+      followUps: sql`${sql.placeholder('followUps')}`,
+      sources: sql`${sql.placeholder('sourcesJson')}`,
+      showsCrisisLink: sql`${sql.placeholder('showsCrisisLink')}`,
+      replyState: sql`${sql.placeholder('replyStateJson')}`,
+    })
+    .where(eq(messages.id, sql.placeholder('id')))
+    .returning({ id: messages.id })
+    .prepare('finish_chat_reply')
+);
+
+/** Stores the text and `ReplyOutcome` of `reply`. Returns undefined if it was deleted meanwhile. */
+export async function finishReply(
+  db: Database,
+  reply: MessageRow
+): Promise<MessageRow | undefined> {
+  const rows = await getFinishStatement(db).execute({
+    ...reply,
+    sourcesJson: JSON.stringify(reply.sources),
+    replyStateJson: reply.replyState && JSON.stringify(reply.replyState),
+  });
+  return rows.length > 0 ? reply : undefined;
 }
 
 /** Returns undefined unless `messageId` is a failed or stopped reply, so a double retry starts one. */

@@ -1,7 +1,7 @@
 import type { GuideIndex } from '@steadykin/assistant/guides';
 import { planReply, type ReplyPlan, type ReplyRequest } from '@steadykin/assistant/replies';
 import type { ChildProfile } from '@steadykin/domain/child-profiles';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, sql } from 'drizzle-orm';
 import { ApiError, createNotFoundError } from '../../platform/api-error';
 import type { Caller } from '../../platform/caller';
 import type { ServerContext } from '../../platform/context';
@@ -12,10 +12,8 @@ import { childProfiles } from '../child-profiles/tables';
 import { createGuideIndexLoader } from '../guides/guide-index-store';
 import { findQuotedQuestion } from './exam-question-search';
 import { findMatchingFlashcards } from './flashcard-search';
+import { createHistoryReader } from './history';
 import type { MessageRow } from './messages';
-import { conversations, messages } from './tables';
-
-const HISTORY_MESSAGE_COUNT = 20;
 
 export interface ReplyInputs {
   user: Caller;
@@ -36,20 +34,7 @@ export function createReplyInputLoader(context: ServerContext): ReplyInputLoader
   const { db } = context;
   const authenticateToken = createAuthenticator(context);
   const getGuideIndex = createGuideIndexLoader(db);
-  // The left join yields one row for an owned conversation that has no messages.
-  const selectHistory = db
-    .select({ message: messages })
-    .from(conversations)
-    .leftJoin(messages, eq(messages.conversationId, conversations.id))
-    .where(
-      and(
-        eq(conversations.id, sql.placeholder('conversationId')),
-        eq(conversations.userId, sql.placeholder('userId'))
-      )
-    )
-    .orderBy(desc(messages.sequence))
-    .limit(HISTORY_MESSAGE_COUNT)
-    .prepare('select_chat_history');
+  const readHistory = createHistoryReader(db);
   const selectChildren = db
     .select()
     .from(childProfiles)
@@ -66,20 +51,15 @@ export function createReplyInputLoader(context: ServerContext): ReplyInputLoader
   });
 
   return async (token, userId, conversationId) => {
-    const [user, historyRows, children = [], index] = await Promise.all([
+    const [user, conversation, children = [], index] = await Promise.all([
       authenticateToken(token),
-      selectHistory.execute({ conversationId, userId }),
+      readHistory(conversationId),
       readChildren(userId),
       getGuideIndex(),
     ]);
     if (!user) throw new ApiError(401, 'unauthorized', 'The socket token is unknown or expired');
-    if (historyRows.length === 0) throw createNotFoundError('Conversation', conversationId);
-    return {
-      user,
-      children,
-      index,
-      history: historyRows.flatMap(row => row.message ?? []).reverse(),
-    };
+    if (conversation?.userId !== userId) throw createNotFoundError('Conversation', conversationId);
+    return { user, children, index, history: conversation.history };
   };
 }
 

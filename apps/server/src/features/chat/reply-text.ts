@@ -17,24 +17,35 @@ const WORD = /\p{Script=Han}{1,3}|[^\s\p{Script=Han}]+\s*|\s+/gu;
 // Longer than the name of any unsafe treatment, which can span several deltas.
 const TREATMENT_WINDOW_LENGTH = 32;
 
-export interface ReplyDelta {
-  text: string;
-  origin: 'model' | 'guide';
+export type ReplyOrigin = 'model' | 'guide';
+
+interface ReplyOutput {
+  signal: AbortSignal;
+  sendDelta(text: string, origin: ReplyOrigin): void;
 }
 
-async function* streamGuideText(text: string, signal: AbortSignal): AsyncGenerator<ReplyDelta> {
-  for (const word of text.match(WORD) ?? []) {
-    yield { text: word, origin: 'guide' };
-    await sleep(GUIDE_WORD_INTERVAL_MS, undefined, { signal });
+/** A process that lags sends all words that are due as one delta. */
+async function streamGuideText(text: string, { signal, sendDelta }: ReplyOutput): Promise<void> {
+  const words = text.match(WORD) ?? [];
+  const startMs = performance.now();
+  let sentCount = 0;
+  while (sentCount < words.length) {
+    signal.throwIfAborted();
+    const dueCount = Math.floor((performance.now() - startMs) / GUIDE_WORD_INTERVAL_MS);
+    const endIndex = Math.max(dueCount, sentCount + 1);
+    sendDelta(words.slice(sentCount, endIndex).join(''), 'guide');
+    sentCount = endIndex;
+    await sleep(GUIDE_WORD_INTERVAL_MS);
   }
 }
 
 /** Filters the model's output, and ends it with a warning if it brings up an unsafe treatment. */
-async function* streamModelText(
+async function streamModelText(
   model: ChatModel,
   request: ChatRequest,
-  language: string
-): AsyncGenerator<ReplyDelta> {
+  language: string,
+  sendText: (text: string) => void
+): Promise<void> {
   const phrases = getPhrases(language);
   const filter = createOutputFilter({
     phoneNumber: phrases.removedNumber,
@@ -44,23 +55,20 @@ async function* streamModelText(
   try {
     for await (const delta of model.streamCompletion(request)) {
       recentText += delta;
-      if (mentionsUnsafeTreatment(recentText)) {
-        yield { text: `…\n\n${phrases.unsafeTreatment}`, origin: 'model' };
-        return;
-      }
+      if (mentionsUnsafeTreatment(recentText)) return sendText(`…\n\n${phrases.unsafeTreatment}`);
       if (recentText.length > TREATMENT_WINDOW_LENGTH) {
         // Without its first word, which the cut may have turned into another.
         recentText = recentText.slice(-TREATMENT_WINDOW_LENGTH).replace(/^[a-z]+/i, '');
       }
       const text = filter.pushDelta(delta);
-      if (text) yield { text, origin: 'model' };
+      if (text) sendText(text);
     }
   } catch (error) {
     const text = filter.flush();
-    if (text) yield { text, origin: 'model' };
+    if (text) sendText(text);
     throw error;
   }
-  yield { text: filter.flush(), origin: 'model' };
+  sendText(filter.flush());
 }
 
 function toChatTurns(history: MessageRow[]): ChatTurn[] {
@@ -76,13 +84,14 @@ function isContextOverflow(error: unknown): boolean {
 }
 
 /** The model answers where it may. The guide answers otherwise, and when no model produces any text. */
-export async function* streamReplyText(
+export async function streamReplyText(
   context: ServerContext,
   request: ReplyRequest,
   plan: ReplyPlan,
   history: MessageRow[],
-  signal: AbortSignal
-): AsyncGenerator<ReplyDelta> {
+  output: ReplyOutput
+): Promise<void> {
+  const { signal, sendDelta } = output;
   if (context.chatModel && plan.allowsModel) {
     const sharingChildren = request.children.filter(child => child.sharesPatternsWithAssistant);
     const journalPatterns = Object.fromEntries(
@@ -98,17 +107,16 @@ export async function* streamReplyText(
     };
     let hasOutput = false;
     try {
-      for await (const delta of streamModelText(context.chatModel, chatRequest, request.language)) {
+      return await streamModelText(context.chatModel, chatRequest, request.language, text => {
         hasOutput = true;
-        yield delta;
-      }
-      return;
+        sendDelta(text, 'model');
+      });
     } catch (error) {
       if (hasOutput || signal.aborted) throw error;
       if (history.length > 0 && isContextOverflow(error))
-        return yield* streamReplyText(context, request, plan, [], signal);
+        return streamReplyText(context, request, plan, [], output);
       context.logger.warn({ error }, 'chat model failed; the guide answers');
     }
   }
-  yield* streamGuideText(plan.text, signal);
+  await streamGuideText(plan.text, output);
 }

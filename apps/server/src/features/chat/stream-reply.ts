@@ -1,15 +1,13 @@
 import type { ReplyPlan } from '@steadykin/assistant/replies';
 import { selectLocalized } from '@steadykin/domain';
 import { messageSchema } from '@steadykin/domain/chat';
-import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
 import type { ClientSocket } from '../../platform/socket/events';
 import type { AbortReason, ActiveReply } from './active-replies';
-import type { MessageRow, NewMessage } from './messages';
+import { finishReply, type MessageRow, type ReplyOutcome } from './messages';
 import { requestCrisisOpinion, requestFollowUps } from './model-requests';
 import { prepareReply, type ReplyInputs } from './reply-inputs';
-import { streamReplyText, type ReplyDelta } from './reply-text';
-import { messages } from './tables';
+import { streamReplyText, type ReplyOrigin } from './reply-text';
 
 interface ReplyJob {
   socket: ClientSocket;
@@ -25,8 +23,8 @@ async function describeCompletedReply(
   context: ServerContext,
   { question, reply }: ReplyJob,
   plan: ReplyPlan,
-  origin: ReplyDelta['origin']
-): Promise<Partial<NewMessage>> {
+  origin: ReplyOrigin
+): Promise<ReplyOutcome> {
   const modelFollowUps =
     origin === 'model' && !plan.guide
       ? await requestFollowUps(context, question, reply)
@@ -42,26 +40,24 @@ async function describeCompletedReply(
   };
 }
 
-async function generateReply(context: ServerContext, job: ReplyJob): Promise<Partial<NewMessage>> {
+async function generateReply(context: ServerContext, job: ReplyJob): Promise<ReplyOutcome> {
   const { socket, reply, question, inputs } = job;
-  let origin: ReplyDelta['origin'] | undefined;
+  let origin: ReplyOrigin | null = null;
+
+  function sendDelta(delta: string, deltaOrigin: ReplyOrigin): void {
+    reply.signal.throwIfAborted();
+    const isFirstDelta = origin === null;
+    origin = deltaOrigin;
+    reply.text += delta;
+    if (delta) socket.emit('chat:chunk', { messageId: reply.id, delta });
+    // After the first chunk, so that the two requests do not compete for the model.
+    if (isFirstDelta) void requestCrisisOpinion(context, socket, question);
+  }
+
   try {
     const { request, plan } = await prepareReply(context, inputs, question);
-    for await (const delta of streamReplyText(
-      context,
-      request,
-      plan,
-      inputs.history,
-      reply.signal
-    )) {
-      reply.signal.throwIfAborted();
-      const isFirstDelta = origin === undefined;
-      origin = delta.origin;
-      reply.text += delta.text;
-      if (delta.text) socket.emit('chat:chunk', { messageId: reply.id, delta: delta.text });
-      // After the first chunk, so that the two requests do not compete for the model.
-      if (isFirstDelta) void requestCrisisOpinion(context, socket, question);
-    }
+    const output = { signal: reply.signal, sendDelta };
+    await streamReplyText(context, request, plan, inputs.history, output);
     return { origin, ...(await describeCompletedReply(context, job, plan, origin ?? 'guide')) };
   } catch (error) {
     if (reply.signal.aborted) return { origin, status: reply.signal.reason as AbortReason };
@@ -74,16 +70,11 @@ async function generateReply(context: ServerContext, job: ReplyJob): Promise<Par
 async function storeReply(
   { db, logger }: ServerContext,
   { reply, emptyReply }: ReplyJob,
-  result: Partial<NewMessage>
+  outcome: ReplyOutcome
 ): Promise<MessageRow | undefined> {
   const text = reply.text.toWellFormed();
   try {
-    const rows = await db
-      .update(messages)
-      .set({ ...result, text })
-      .where(eq(messages.id, reply.id))
-      .returning();
-    return rows[0];
+    return await finishReply(db, { ...emptyReply, ...outcome, text });
   } catch (error) {
     logger.error({ error }, 'storing the reply failed');
     return { ...emptyReply, text, status: 'failed' };

@@ -85,7 +85,7 @@ describe('the reply', () => {
   test('ends with a warning when the model brings up an unsafe treatment', async () => {
     scriptReply({ deltas: ['Try ', 'chel', 'ation', ' daily.'] });
     expect((await (await openNewChat()).sendMessage(QUESTION)).message.text).toMatch(
-      /^Try chel…\n\nI stopped there/
+      /^(Try |Try chel)?…\n\nI stopped there/
     );
   });
 
