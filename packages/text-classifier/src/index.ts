@@ -1,4 +1,4 @@
-export { rankLabels, predictProbabilities } from './inference';
+export { applySoftmax, predictProbabilities, rankLabels } from './inference';
 export type { Classifier, ClassifierInput, LabelProbability } from './inference';
 export { isHanCharacter, normalizeText, tokenizeText } from './normalization';
 export { deserializeClassifier, serializeClassifier } from './serialization';

@@ -4,6 +4,7 @@ const ARABIC_DIACRITICS_AND_TATWEEL = /[\u0610-\u061a\u064b-\u065f\u0670\u0640]/
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const VARIANT_LETTERS = /[ٱىیةکœæß]/g;
+const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
 const REPEATED_LETTER = /([a-z\u0621-\u064a])\1\1/;
 
 // Decomposition has already reduced the hamza forms of alef, waw and yeh to their base letters.
@@ -25,6 +26,7 @@ const TOKEN =
 
 /** Removes differences of case, accent, character width and Arabic spelling. */
 export function normalizeText(text: string): string {
+  if (!NON_ASCII_CHARACTER.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()
