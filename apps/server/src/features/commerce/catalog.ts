@@ -7,6 +7,7 @@ import type {
 } from '@steadykin/domain/commerce';
 import { and, desc, eq, inArray, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
+import { preparePageQuery } from '../../platform/database/page-query';
 import { createPage, decodeCursor, instantCursorSchema } from '../../platform/pagination';
 import { products } from './tables';
 
@@ -44,7 +45,7 @@ export function getStoreSettings({ config, services }: ServerContext): StoreSett
 export function createProductLister(
   context: ServerContext
 ): (query: ProductQuery, languageTag: string) => Promise<Page<ProductSummary>> {
-  const prepareStatement = (name: string, limit: number, isFiltered: boolean) =>
+  const buildQuery = (filter?: SQL) =>
     context.db
       .select({
         ...createSummaryColumns(sql.placeholder('language')),
@@ -55,22 +56,19 @@ export function createProductLister(
       .where(
         and(
           eq(products.isPublished, true),
-          isFiltered ? eq(products.category, sql.placeholder('category')) : undefined,
+          filter,
           sql`(${products.createdAt}, ${products.id}) < (${sql.placeholder('createdAt')}, ${sql.placeholder('id')})`
         )
       )
-      .orderBy(desc(products.createdAt), desc(products.id))
-      // A literal limit lets PostgreSQL reuse one plan; with a parameter it plans every execution.
-      .limit(sql.raw(String(limit + 1)) as unknown as number)
-      .prepare(name);
-  const statements = new Map<string, ReturnType<typeof prepareStatement>>();
+      .orderBy(desc(products.createdAt), desc(products.id));
+  const selectPage = preparePageQuery('list_products', buildQuery);
+  const selectCategoryPage = preparePageQuery('list_category_products', () =>
+    buildQuery(eq(products.category, sql.placeholder('category')))
+  );
 
   return async ({ category, cursor, limit }, languageTag) => {
     const [createdAt, id] = decodeCursor(instantCursorSchema, cursor) ?? FIRST_PAGE_CURSOR;
-    const name = `list_${category ? 'category' : 'all'}_products_${limit}`;
-    const statement = statements.get(name) ?? prepareStatement(name, limit, category !== undefined);
-    statements.set(name, statement);
-    const rows = await statement.execute({
+    const rows = await (category ? selectCategoryPage : selectPage)(limit, {
       category,
       createdAt,
       id,

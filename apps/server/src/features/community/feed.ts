@@ -4,6 +4,7 @@ import { and, desc, eq, fillPlaceholders, sql, type Query, type SQL } from 'driz
 import { z } from 'zod';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/connection';
+import { toLiteralLimit } from '../../platform/database/page-query';
 import { createPage, createSinglePage, decodeCursor } from '../../platform/pagination';
 import { selectPostRows, toPost, type PostRow } from './post-rows';
 import { createSearchQuery } from './search';
@@ -45,11 +46,6 @@ interface FeedStatement extends Query {
 }
 
 export type FeedReader = (viewerId: string, query: ListPostsQuery) => Promise<Page<Post>>;
-
-/** A literal limit lets PostgreSQL reuse one plan; with a parameter it plans every execution. */
-function toLiteralLimit(rowCount: number): number {
-  return sql.raw(String(rowCount)) as unknown as number;
-}
 
 function buildFeedQuery(db: Database, shape: FeedShape): Query {
   const viewerId = sql.placeholder('viewerId');

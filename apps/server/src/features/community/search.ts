@@ -2,6 +2,7 @@ import { findSupportedLanguage, type Language } from '@steadykin/domain';
 import { normalizeText } from '@steadykin/text-classifier';
 import { sql } from 'drizzle-orm';
 import type { Database } from '../../platform/database/connection';
+import { cacheStatement } from '../../platform/database/statements';
 
 const MAX_WORD_LENGTH = 64;
 const TOKEN = /\p{Script=Han}+|(?:(?!\p{Script=Han})[\p{L}\p{M}\p{N}])+/gu;
@@ -37,6 +38,21 @@ function createGrams(text: string, length: number): string[] {
     .map((_, index) => characters.slice(index, index + length).join(''));
 }
 
+const getStemStatement = cacheStatement(db =>
+  db
+    .select({
+      stems: sql<string[]>`array(
+        select language || ':' || coalesce((ts_lexize(dictionary, word))[1], word)
+        from unnest(${sql.placeholder('languages')}::text[], ${sql.placeholder('dictionaries')}::regdictionary[])
+          as stemmers (language, dictionary))`,
+    })
+    .from(
+      sql`unnest(${sql.placeholder('words')}::text[]) with ordinality as words (word, position)`
+    )
+    .orderBy(sql`position`)
+    .prepare('stem_words')
+);
+
 /**
  * Returns each word's stems, each prefixed with its language: otherwise the Spanish stem of "care"
  * would find the English "car". A stop word is its own stem.
@@ -47,14 +63,8 @@ async function stemWords(
   languages: Language[]
 ): Promise<string[][]> {
   if (words.length === 0) return [];
-  const stems = languages.map(
-    language =>
-      sql`${`${language}:`} || coalesce((ts_lexize(${STEMMERS[language]}::regdictionary, word))[1], word)`
-  );
-  const { rows } = await db.execute<{ stems: string[] }>(sql`
-    select array[${sql.join(stems, sql`, `)}] as stems
-    from unnest(${sql.param(words)}::text[]) with ordinality as words (word, position)
-    order by position`);
+  const dictionaries = languages.map(language => STEMMERS[language]);
+  const rows = await getStemStatement(db).execute({ words, languages, dictionaries });
   return rows.map(row => row.stems);
 }
 

@@ -14,20 +14,24 @@ export type PageQueryRunner<Row> = (
   values: Record<string, unknown>
 ) => Promise<Row[]>;
 
-/**
- * Prepares one statement for each page size in use. With the limit as a parameter, PostgreSQL
- * plans the query again on every execution, which takes longer than running it.
- */
+/** With the limit as a parameter, PostgreSQL plans every execution, which takes longer than running it. */
+export function toLiteralLimit(rowCount: number): number {
+  // Drizzle inlines an SQL fragment as the limit, although its type declares only a number.
+  return sql.raw(String(rowCount)) as unknown as number;
+}
+
+/** Prepares one statement for each page size in use. */
 export function preparePageQuery<Row>(
   name: string,
   buildQuery: () => LimitableQuery<Row>
 ): PageQueryRunner<Row> {
   const queriesByLimit = new Map<number, PreparedQuery<Row>>();
   return (limit, values) => {
-    // Drizzle inlines an SQL fragment as the limit, although its type declares only a number.
-    const rowCount = sql.raw(String(limit + 1)) as unknown as number;
     const query =
-      queriesByLimit.get(limit) ?? buildQuery().limit(rowCount).prepare(`${name}_${limit}`);
+      queriesByLimit.get(limit) ??
+      buildQuery()
+        .limit(toLiteralLimit(limit + 1))
+        .prepare(`${name}_${limit}`);
     queriesByLimit.set(limit, query);
     return query.execute(values);
   };

@@ -2,6 +2,7 @@ import { OpenAPIHono, type RouteConfig } from '@hono/zod-openapi';
 import { errorResponseSchema } from '@steadykin/domain';
 import type { Context, MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
+import { z } from 'zod';
 import { ApiError, createValidationError } from '../api-error';
 import type { Authenticator, Caller } from '../caller';
 import type { ServerContext } from '../context';
@@ -108,24 +109,27 @@ function describeRoute(route: Route): RouteConfig {
   };
 }
 
-async function handleRequest(
+function createRequestHandler(
   context: ServerContext,
-  route: Route,
-  http: Context<HttpEnvironment>
-): Promise<Response> {
-  const getValidated = (target: 'param' | 'query' | 'json'): ValidatedInput =>
-    http.req.valid(target as never);
-  const result = await route.handle({
-    user: http.get('user'),
-    params: getValidated('param'),
-    query: getValidated('query'),
-    body: getValidated('json'),
-    getClientAddress: () => context.getClientAddress(http.env.incoming),
-    http,
-  });
-  if (result instanceof Response) return result;
-  if (!route.response) return http.body(null, 204);
-  return http.json(route.response.parse(result), route.status ?? 200);
+  route: Route
+): (http: Context<HttpEnvironment>) => Promise<Response> {
+  let compiledResponseSchema: z.ZodType | undefined;
+  return async http => {
+    const getValidated = (target: 'param' | 'query' | 'json'): ValidatedInput =>
+      http.req.valid(target as never);
+    const result = await route.handle({
+      user: http.get('user'),
+      params: getValidated('param'),
+      query: getValidated('query'),
+      body: getValidated('json'),
+      getClientAddress: () => context.getClientAddress(http.env.incoming),
+      http,
+    });
+    if (result instanceof Response) return result;
+    if (!route.response) return http.body(null, 204);
+    compiledResponseSchema ??= z.compile(route.response);
+    return http.json(compiledResponseSchema.parse(result), route.status ?? 200);
+  };
 }
 
 export function createApi(
@@ -147,7 +151,7 @@ export function createApi(
     if (route.body) middleware.push(guardJsonBody);
     api.openapi(
       { ...describeRoute(route), middleware },
-      (http: Context<HttpEnvironment>) => handleRequest(context, route, http) as never
+      createRequestHandler(context, route) as never
     );
   }
 
