@@ -10,7 +10,6 @@ import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/layout';
 import { ChoiceRow, RowGroup } from '../../ui/ListRow';
-import { useNavigator } from '../../ui/navigation';
 import { ErrorNotice } from '../../ui/Notice';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Screen } from '../../ui/Screen';
@@ -19,6 +18,7 @@ import { useAndroidBack } from '../../ui/use-android-back';
 import { AreaField } from './AreaField';
 import { useUpdateUserMutation } from './endpoints';
 import { LanguageRow } from './LanguageRow';
+import { LegalLinks } from './LegalLinks';
 import { onboardingChanged, type OnboardingDraft } from './onboarding-slice';
 import { CountryRow, InterestsField, RoleField } from './profile-fields';
 import { useSignOut } from './use-sign-out';
@@ -29,7 +29,6 @@ export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const dispatch = useAppDispatch();
   const signOut = useSignOut();
-  const { navigate } = useNavigator();
   const { notifier } = useServices();
   const draft = useAppSelector(state => state.onboarding);
   const { language, country } = useAppSelector(state => state.preferences);
@@ -139,16 +138,7 @@ export function OnboardingScreen(): ReactElement {
           </RowGroup>
           {showsErrors && !hasAcceptedTerms && <FieldError text={t('onboarding.termsRequired')} />}
           <Row wraps>
-            <Button
-              variant="text"
-              label={t('common:terms')}
-              onPress={() => navigate('Legal', { document: 'terms' })}
-            />
-            <Button
-              variant="text"
-              label={t('common:privacy')}
-              onPress={() => navigate('Legal', { document: 'privacy' })}
-            />
+            <LegalLinks />
           </Row>
           <ErrorNotice error={error} />
         </>

@@ -60,7 +60,7 @@ export function MockRunner({
 }): ReactElement {
   const { t } = useTranslation(['rbt-study', 'common']);
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const isOnline = useAppSelector(selectIsOnline);
   const [isTimerAtZero, setIsTimerAtZero] = useState(false);
   // Offline, a phone clock set ahead cannot be told from a real expiry. The server decides later.
@@ -82,7 +82,7 @@ export function MockRunner({
 
   async function finishExam(): Promise<void> {
     setIsGridOpen(false);
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('mock.confirmTitle'),
       message: `${answeredText}\n${t('mock.confirmText')}`,
       confirmLabel: t('mock.submit'),

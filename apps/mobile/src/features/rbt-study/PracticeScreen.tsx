@@ -24,13 +24,13 @@ function StoredSets(): ReactElement | null {
   const { formatDateTime } = useFormatters();
   const { navigate } = useNavigator();
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const sets = useOpenAttempts().filter(({ attempt }) => attempt.mode === 'practice');
   if (sets.length === 0) return null;
 
   async function endSet(id: string): Promise<void> {
     if (
-      await confirm({
+      await requestConfirmation({
         title: t('practice.endSet'),
         message: t('practice.endSetText'),
         confirmLabel: t('finish'),

@@ -15,6 +15,7 @@ import { Notice } from '../../ui/Notice';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { useToast } from '../../ui/toast';
+import { LegalLinks } from '../account/LegalLinks';
 import { useGetPremiumStatusQuery, useListPlanOffersQuery } from './endpoints';
 import { PlanCard } from './PlanCard';
 import { usePurchaseFlow } from './use-purchase-flow';
@@ -102,7 +103,7 @@ export function PaywallScreen(): ReactElement {
   const { t, i18n } = useTranslation(['subscriptions', 'common']);
   const { billing } = useServices();
   const navigation = useNavigation();
-  const { navigate, goBack } = useNavigator();
+  const { goBack } = useNavigator();
   const { formatPrice } = useFormatters();
   const showToast = useToast();
   const offersQuery = useListPlanOffersQuery();
@@ -180,16 +181,7 @@ export function PaywallScreen(): ReactElement {
         </>
       )}
       <Row wraps style={{ justifyContent: 'center' }}>
-        <Button
-          variant="text"
-          label={t('common:terms')}
-          onPress={() => navigate('Legal', { document: 'terms' })}
-        />
-        <Button
-          variant="text"
-          label={t('common:privacy')}
-          onPress={() => navigate('Legal', { document: 'privacy' })}
-        />
+        <LegalLinks />
       </Row>
       {billing?.PaywallFooter && <billing.PaywallFooter />}
     </Screen>
