@@ -1,4 +1,4 @@
-import { addDays } from '@steadykin/domain/journal';
+import { addDays } from '@steadykin/domain';
 import type { Scene, SceneTools } from '../scene';
 import { createSampleChild } from './child-profiles';
 

@@ -20,3 +20,8 @@ export function getNextLocalMidnight(instant: Date, timeZone: string): Date {
     .startOf('day')
     .toJSDate();
 }
+
+/** `date` and the result are YYYY-MM-DD. */
+export function addDays(date: string, dayCount: number): string {
+  return DateTime.fromISO(date, { zone: 'utc' }).plus({ days: dayCount }).toISODate() as string;
+}

@@ -1,4 +1,4 @@
-import { findSupportedLanguage, type Language } from '@steadykin/domain';
+import { findSupportedLanguage, getLocalDate, type Language } from '@steadykin/domain';
 import { getCalendars, getLocales } from 'expo-localization';
 
 export function getDeviceLanguage(): Language {
@@ -17,4 +17,9 @@ export function getDeviceCountry(): string | null {
 
 export function getDeviceTimeZone(): string {
   return getCalendars()[0]?.timeZone ?? 'UTC';
+}
+
+/** Returns the date on the device, as YYYY-MM-DD. */
+export function getDeviceDate(): string {
+  return getLocalDate(new Date(), getDeviceTimeZone());
 }

@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import { addDays } from '../local-date';
 import {
   getEntryDate,
   type JournalEntry,
@@ -53,10 +53,6 @@ export interface JournalPatterns {
 }
 
 export type PatternEntry = Pick<JournalEntry, 'kind' | 'localDateTime' | 'triggers' | 'supports'>;
-
-export function addDays(date: string, dayCount: number): string {
-  return DateTime.fromISO(date, { zone: 'utc' }).plus({ days: dayCount }).toISODate() as string;
-}
 
 export function createRangeOfWeeks(toDate: string, weekCount: number): DateRange {
   return { fromDate: addDays(toDate, 1 - weekCount * DAYS_PER_WEEK), toDate };

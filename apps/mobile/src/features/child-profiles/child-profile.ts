@@ -1,11 +1,10 @@
-import { getLocalDate } from '@steadykin/domain';
 import {
   childProfileInputSchema,
   getAgeMonths,
   type ChildProfile,
 } from '@steadykin/domain/child-profiles';
 import { useTranslation } from 'react-i18next';
-import { getDeviceTimeZone } from '../../platform/device-locale';
+import { getDeviceDate } from '../../platform/device-locale';
 
 export const EMPTY_CHILD_DETAILS = {
   nickname: '',
@@ -20,7 +19,7 @@ const MONTHS_PER_YEAR = 12;
 const TODDLER_MAX_AGE_MONTHS = 24;
 
 export function getCurrentAgeMonths(birthMonth: string): number {
-  return getAgeMonths(birthMonth, getLocalDate(new Date(), getDeviceTimeZone()));
+  return getAgeMonths(birthMonth, getDeviceDate());
 }
 
 export function useAgeText(birthMonth: string | null): string | undefined {

@@ -1,8 +1,10 @@
-import { addDays, getEntryDate, type JournalEntry } from '@steadykin/domain/journal';
+import { addDays } from '@steadykin/domain';
+import { getEntryDate, type JournalEntry } from '@steadykin/domain/journal';
 import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/language';
+import { getDeviceDate } from '../../platform/device-locale';
 import { selectIsOnline } from '../../sync/connection';
 import { useAppSelector } from '../../sync/store-types';
 import { AppText, getTextDirection } from '../../ui/AppText';
@@ -13,7 +15,7 @@ import { Column, Row } from '../../ui/layout';
 import { useNavigator } from '../../ui/navigation';
 import { SPACING } from '../../ui/tokens';
 import { journalWriter } from './endpoints';
-import { getCurrentLocalDate, KIND_STYLES } from './journal-entry';
+import { KIND_STYLES } from './journal-entry';
 import { describeEntry, formatWallClock } from './journal-text';
 import { UNASSIGNED_CHILD_ID } from './unassigned-entries-slice';
 
@@ -34,7 +36,7 @@ export function JournalEntryRow({ entry, isFirstOfDay }: JournalEntryRowProps): 
         journalWriter.selectEntries(state).some(({ payload }) => payload.record.id === entry.id))
   );
   const date = getEntryDate(entry);
-  const today = getCurrentLocalDate();
+  const today = getDeviceDate();
   const relativeDays = { [today]: t('today'), [addDays(today, -1)]: tCommon('time.yesterday') };
   const dayText =
     relativeDays[date] ?? formatWallClock(date, locale, DateTime.DATE_MED_WITH_WEEKDAY);

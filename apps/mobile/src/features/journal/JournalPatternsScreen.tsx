@@ -8,6 +8,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/language';
+import { getDeviceDate } from '../../platform/device-locale';
 import { useAppDispatch } from '../../sync/store-types';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -24,7 +25,6 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { ChildPicker } from '../child-profiles/ChildPicker';
 import { childProfileWriter } from '../child-profiles/endpoints';
 import { useSelectedChild } from '../child-profiles/use-selected-child';
-import { getCurrentLocalDate } from './journal-entry';
 import { createPatternCharts } from './journal-text';
 import { useJournal } from './use-journal';
 
@@ -43,7 +43,7 @@ export function JournalPatternsScreen(): ReactElement {
   const [child, selectChild] = useSelectedChild(useRouteParams<'JournalPatterns'>()?.childId);
   const [weekCount, setWeekCount] = useState<number>(PERIODS[0].weekCount);
   const [chosenKind, setChosenKind] = useState<JournalKind>();
-  const range = createRangeOfWeeks(getCurrentLocalDate(), weekCount);
+  const range = createRangeOfWeeks(getDeviceDate(), weekCount);
   const { entries, isLoading, isComplete, error, refetch } = useJournal(child?.id, range.fromDate);
   const kind =
     chosenKind ??

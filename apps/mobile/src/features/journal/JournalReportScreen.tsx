@@ -1,5 +1,5 @@
+import { addDays } from '@steadykin/domain';
 import {
-  addDays,
   createRangeOfWeeks,
   getEntryDate,
   isDateInRange,
@@ -10,6 +10,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/language';
+import { getDeviceDate } from '../../platform/device-locale';
 import { AppText } from '../../ui/AppText';
 import { Tag } from '../../ui/Chip';
 import { DateRow } from '../../ui/date-time-rows';
@@ -23,7 +24,7 @@ import { FieldError } from '../../ui/TextField';
 import { ChildPicker } from '../child-profiles/ChildPicker';
 import { PrintActions } from '../child-profiles/PrintActions';
 import { useSelectedChild } from '../child-profiles/use-selected-child';
-import { getCurrentLocalDate, KIND_STYLES } from './journal-entry';
+import { KIND_STYLES } from './journal-entry';
 import { createReportDocument } from './report-document';
 import { useJournal } from './use-journal';
 
@@ -33,7 +34,7 @@ function findRangeError({
   fromDate,
   toDate,
 }: DateRange): 'future' | 'reversed' | 'tooLong' | undefined {
-  if (toDate > getCurrentLocalDate()) return 'future';
+  if (toDate > getDeviceDate()) return 'future';
   if (fromDate > toDate) return 'reversed';
   return addDays(fromDate, MAX_REPORT_DAY_COUNT) <= toDate ? 'tooLong' : undefined;
 }
@@ -42,9 +43,7 @@ export function JournalReportScreen(): ReactElement {
   const { t } = useTranslation('journal');
   const language = useLanguage();
   const [child, selectChild] = useSelectedChild(useRouteParams<'JournalReport'>()?.childId);
-  const [range, setRange] = useState(() =>
-    createRangeOfWeeks(getCurrentLocalDate(), DEFAULT_WEEK_COUNT)
-  );
+  const [range, setRange] = useState(() => createRangeOfWeeks(getDeviceDate(), DEFAULT_WEEK_COUNT));
   const [includesNotes, setIncludesNotes] = useState(true);
   const rangeError = findRangeError(range);
   const journal = useJournal(child?.id, rangeError ? undefined : range.fromDate);

@@ -21,10 +21,6 @@ export function getCurrentLocalDateTime(): string {
   return getLocalDateTime(new Date(), getDeviceTimeZone());
 }
 
-export function getCurrentLocalDate(): string {
-  return getCurrentLocalDateTime().slice(0, 10);
-}
-
 /** An entry at the current time, with no details. */
 export function createJournalEntry(childId: string, kind: JournalKind): JournalEntry {
   const input = journalEntryInputSchema.parse({ kind, localDateTime: getCurrentLocalDateTime() });

@@ -1,11 +1,7 @@
-import { getLocalDate, getNextLocalMidnight } from '@steadykin/domain';
+import { getNextLocalMidnight } from '@steadykin/domain';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { getDeviceTimeZone } from '../../platform/device-locale';
-
-function getDeviceDate(): string {
-  return getLocalDate(new Date(), getDeviceTimeZone());
-}
+import { getDeviceDate, getDeviceTimeZone } from '../../platform/device-locale';
 
 function subscribeToDateChanges(onChange: () => void): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
