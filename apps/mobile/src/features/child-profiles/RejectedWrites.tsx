@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../i18n/error-text';
 import { outboxEntryRemoved, outboxEntryRetried, type OutboxEntry } from '../../sync/outbox';
+import type { RecordWrite } from '../../sync/record-writes';
 import { useAppDispatch, useAppSelector, type AppState } from '../../sync/store-types';
 import { Button } from '../../ui/Button';
 import { useConfirm } from '../../ui/confirm';
 import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
-import type { RecordWrite } from './record-writes';
 
 interface RejectedWritesProps<Item> {
   selectEntries(state: AppState): OutboxEntry<RecordWrite<Item>>[];

@@ -3,15 +3,15 @@ import type { Page } from '@steadykin/domain';
 import type { ChildProfile } from '@steadykin/domain/child-profiles';
 import { api } from '../../sync/api';
 import { selectIsOnline } from '../../sync/connection';
-import { selectIsSignedIn } from '../../sync/session';
-import { useAppSelector, type AppState } from '../../sync/store-types';
 import {
   applyWrites,
   defineRecordWriter,
   isRefetchNeeded,
   listWrites,
-  toAppSelector,
-} from './record-writes';
+} from '../../sync/record-writes';
+import { selectIsSignedIn } from '../../sync/session';
+import { useAppSelector, type AppState } from '../../sync/store-types';
+import { toAppSelector } from '../../sync/to-app-selector';
 
 const childProfilesApi = api.enhanceEndpoints({ addTagTypes: ['ChildProfiles'] }).injectEndpoints({
   endpoints: build => ({

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/format';
 import { useAppDispatch, useAppSelector } from '../../sync/store-types';
+import { toAppSelector } from '../../sync/to-app-selector';
 import { AppText, getTextDirection } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -105,7 +106,7 @@ export function OrderScreen(): ReactElement {
   const { formatDateTime } = useFormatters();
   const isFocused = useIsFocused();
   const order = useAppSelector(
-    state => commerceApi.endpoints.getOrder.select(id)(state as never).data
+    state => toAppSelector(commerceApi.endpoints.getOrder.select(id))(state).data
   );
   const isSettling = order?.state === 'pending' || order?.paymentState === 'refund_pending';
   const query = useGetOrderQuery(id, {

@@ -1,12 +1,9 @@
 import type { Page } from '@steadykin/domain';
 import { JOURNAL_PAGE_SIZE, type JournalEntry } from '@steadykin/domain/journal';
 import { api, cursorPagination } from '../../sync/api';
+import { defineRecordWriter, isRefetchNeeded } from '../../sync/record-writes';
 import type { AppThunk } from '../../sync/store-types';
-import {
-  defineRecordWriter,
-  isRefetchNeeded,
-  toAppSelector,
-} from '../child-profiles/record-writes';
+import { toAppSelector } from '../../sync/to-app-selector';
 
 export const journalApi = api.enhanceEndpoints({ addTagTypes: ['Journal'] }).injectEndpoints({
   endpoints: build => ({

@@ -2,9 +2,9 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { getEntryDate, type JournalEntry } from '@steadykin/domain/journal';
 import { useEffect, useMemo } from 'react';
 import { selectIsOnline } from '../../sync/connection';
+import { applyWrites, listWrites } from '../../sync/record-writes';
 import { useAppSelector } from '../../sync/store-types';
 import { selectSyncedProfiles, useChildProfilesStatus } from '../child-profiles/endpoints';
-import { applyWrites, listWrites } from '../child-profiles/record-writes';
 import { journalApi, journalWriter } from './endpoints';
 import { UNASSIGNED_CHILD_ID } from './unassigned-entries-slice';
 

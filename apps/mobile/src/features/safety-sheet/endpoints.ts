@@ -3,15 +3,15 @@ import type { Page } from '@steadykin/domain';
 import type { SafetySheet } from '@steadykin/domain/safety-sheet';
 import { useEffect } from 'react';
 import { api } from '../../sync/api';
-import { useAppDispatch, useAppSelector, type AppState } from '../../sync/store-types';
-import { selectSyncedProfiles } from '../child-profiles/endpoints';
 import {
   applyWrites,
   defineRecordWriter,
   isRefetchNeeded,
   listWrites,
-  toAppSelector,
-} from '../child-profiles/record-writes';
+} from '../../sync/record-writes';
+import { useAppDispatch, useAppSelector, type AppState } from '../../sync/store-types';
+import { toAppSelector } from '../../sync/to-app-selector';
+import { selectSyncedProfiles } from '../child-profiles/endpoints';
 
 export const safetySheetsApi = api
   .enhanceEndpoints({ addTagTypes: ['SafetySheets'] })

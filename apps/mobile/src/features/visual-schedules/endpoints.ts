@@ -2,14 +2,14 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { Page } from '@steadykin/domain';
 import type { SchedulePhotos, VisualSchedule } from '@steadykin/domain/visual-schedules';
 import { api } from '../../sync/api';
-import type { AppState } from '../../sync/store-types';
 import {
   applyWrites,
   defineRecordWriter,
   isRefetchNeeded,
   listWrites,
-  toAppSelector,
-} from '../child-profiles/record-writes';
+} from '../../sync/record-writes';
+import type { AppState } from '../../sync/store-types';
+import { toAppSelector } from '../../sync/to-app-selector';
 
 export type ScheduleWithPhotos = VisualSchedule & { photos: SchedulePhotos };
 

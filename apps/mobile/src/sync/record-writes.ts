@@ -4,8 +4,8 @@ import {
   outboxEntryRemoved,
   type OutboxEntry,
   type OutboxHandler,
-} from '../../sync/outbox';
-import type { AppState, AppStore, AppThunk } from '../../sync/store-types';
+} from './outbox';
+import type { AppState, AppStore, AppThunk } from './store-types';
 
 interface Identified {
   id: string;
@@ -86,11 +86,4 @@ export function defineRecordWriter<Item extends Identified>({
 /** A cache entry needs a refetch after a write if it is empty or a response from before the write may still arrive. */
 export function isRefetchNeeded(query: { data?: unknown; isLoading: boolean }): boolean {
   return query.data === undefined || query.isLoading;
-}
-
-/** `AppState` is typed before features add their tag types, which an endpoint's selector requires. */
-export function toAppSelector<Result>(
-  selector: (state: never) => Result
-): (state: AppState) => Result {
-  return selector as (state: AppState) => Result;
 }
