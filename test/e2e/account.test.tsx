@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { screen } from '@testing-library/react-native';
+import { listRecordKeys } from '@steadykin/mobile/src/sync/record-storage';
+import { screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import {
   createAccount,
@@ -45,4 +46,13 @@ test('an expired token returns to Welcome', async () => {
   ]);
   await launchApp({ account });
   expect(await screen.findByLabelText('Send me a code')).toBeOnTheScreen();
+});
+
+test('deleting the account on another device wipes this one', async () => {
+  const account = await createAccount();
+  const listStoredKeys = () => listRecordKeys(`account/${account.user.id}/`);
+  await launchApp({ account });
+  await waitFor(async () => expect(await listStoredKeys()).not.toEqual([]));
+  await account.api.delete('/me');
+  await waitFor(async () => expect(await listStoredKeys()).toEqual([]));
 });

@@ -12,6 +12,7 @@ const PUBLIC_ROUTES = [
   'post /auth/code',
   'post /auth/verify',
   'post /payments/webhook',
+  'get /accounts/{id}/status',
   'get /crisis-numbers',
   'get /legal/{document}',
 ];

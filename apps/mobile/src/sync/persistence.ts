@@ -15,6 +15,7 @@ import {
 import type { AccountState } from './session';
 import type { AppState, AppStore } from './store-types';
 
+const ACCOUNTS_PREFIX = 'account/';
 const DEVICE_PREFIX = 'device/';
 const PREFERENCES_KEY = `${DEVICE_PREFIX}preferences`;
 const USER_KEY = `${DEVICE_PREFIX}user`;
@@ -24,6 +25,8 @@ export interface Persistence {
   loadDeviceState(): Promise<User | null>;
   loadAccountState(userId: string): Promise<Pick<AccountState, 'slices' | 'queries'>>;
   deleteAccountState(userId: string): Promise<void>;
+  /** The accounts that have stored state, including those whose token expired. */
+  listAccountIds(): Promise<string[]>;
   /** Writes what changed since the last write. A failure sets `hasStorageFailure`. */
   flushWrites(): Promise<void>;
   /** For every store action: it only compares references unless persisted state has changed. */
@@ -34,7 +37,7 @@ export interface Persistence {
 type Snapshot = Map<string, { revision: unknown; value: unknown }>;
 
 function getAccountPrefix(userId: string): string {
-  return `account/${userId}/`;
+  return `${ACCOUNTS_PREFIX}${userId}/`;
 }
 
 function getRecordsByName(records: Records, prefix: string): Record<string, unknown> {
@@ -174,6 +177,10 @@ export function createPersistence(
         slices: { ...slices, outbox },
         queries: getRecordsByName(records, `${prefix}query/`),
       };
+    },
+    async listAccountIds() {
+      const keys = await listRecordKeys(ACCOUNTS_PREFIX);
+      return [...new Set(keys.flatMap(key => key.split('/')[1] ?? []))];
     },
     async deleteAccountState(userId) {
       await flushWrites();

@@ -7,3 +7,6 @@ export type PostDisposition = z.infer<typeof postDispositionSchema>;
 export const deleteAccountQuerySchema = z.object({
   posts: postDispositionSchema.default('anonymize'),
 });
+
+export const accountStatusSchema = z.object({ isDeleted: z.boolean() });
+export type AccountStatus = z.infer<typeof accountStatusSchema>;

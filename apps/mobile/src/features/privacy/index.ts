@@ -1,6 +1,7 @@
 import type { AppFeature } from '../../ui/feature';
 import { DataControlsScreen } from './DataControlsScreen';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { startDeletedAccountCheck } from './deleted-accounts';
 
 declare module '../../ui/navigation' {
   interface RouteParams {
@@ -14,4 +15,5 @@ export const privacyFeature: AppFeature = {
     DataControls: { path: 'profile/data', getComponent: () => DataControlsScreen },
     DeleteAccount: { path: 'profile/delete', getComponent: () => DeleteAccountScreen },
   },
+  startSocketListeners: store => startDeletedAccountCheck(store),
 };

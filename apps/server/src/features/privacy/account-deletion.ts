@@ -46,3 +46,8 @@ export async function deleteAccount(
       .catch((error: unknown) => logger.warn({ error }, 'media deletion failed'));
   }
 }
+
+/** Deletion leaves no record, so an id that never existed is also reported as deleted. */
+export async function isAccountDeleted(db: Database, userId: string): Promise<boolean> {
+  return (await db.$count(users, eq(users.id, userId))) === 0;
+}

@@ -1,8 +1,9 @@
-import { deleteAccountQuerySchema } from '@steadykin/domain/privacy';
+import { idParamsSchema } from '@steadykin/domain';
+import { accountStatusSchema, deleteAccountQuerySchema } from '@steadykin/domain/privacy';
 import { z } from 'zod';
 import type { ServerContext } from '../../platform/context';
 import { defineRoute, type Route } from '../../platform/http/route';
-import { deleteAccount } from './account-deletion';
+import { deleteAccount, isAccountDeleted } from './account-deletion';
 import { exportUserData } from './data-export';
 
 export function createPrivacyRoutes(context: ServerContext): Route[] {
@@ -27,6 +28,15 @@ export function createPrivacyRoutes(context: ServerContext): Route[] {
       access: 'member',
       query: deleteAccountQuerySchema,
       handle: ({ user, query }) => deleteAccount(context, user.id, query.posts),
+    }),
+    defineRoute({
+      method: 'get',
+      path: '/accounts/{id}/status',
+      summary: 'Tell a device without a valid token whether to wipe an account',
+      access: 'public',
+      params: idParamsSchema,
+      response: accountStatusSchema,
+      handle: async ({ params }) => ({ isDeleted: await isAccountDeleted(context.db, params.id) }),
     }),
   ];
 }

@@ -193,6 +193,15 @@ describe('deleting the account', () => {
     expect((await user.api.get('/me')).status).toBe(401);
   });
 
+  test('changes the status that a device without a token reads', async () => {
+    const user = await server.createUser();
+    const readStatus = async () =>
+      (await server.anonymousApi.get(`/accounts/${user.id}/status`)).data;
+    expect(await readStatus()).toEqual({ isDeleted: false });
+    await user.api.delete('/me');
+    expect(await readStatus()).toEqual({ isDeleted: true });
+  });
+
   test('anonymizes posts by default', async () => {
     const user = await server.createUser();
     const postId = await createPost(user, 'Kept text');
