@@ -1,4 +1,8 @@
+import { File } from 'expo-file-system';
 import { launchCamera, launchImageLibrary, type CameraOptions } from 'react-native-image-picker';
+
+// Android's cache file, or a file directly in the iOS temporary directory.
+const TEMPORARY_FILE_URI = /\/(rn_image_picker_lib_temp_|tmp\/)[^/]+$/;
 
 export type PhotoSource = 'library' | 'camera';
 
@@ -8,6 +12,15 @@ export type PhotoResult =
 export interface PhotoPicker {
   /** Returns the bytes and not a path, because the system may delete the picker's temporary file. */
   pickPhoto(source: PhotoSource, maxEdgePx: number): Promise<PhotoResult>;
+}
+
+/** `uri` is the picker's own copy, which would otherwise outlive a sign-out or account deletion. */
+function deleteTemporaryFile(uri: string): void {
+  try {
+    new File(uri).delete();
+  } catch {
+    // The system eventually clears the directory.
+  }
 }
 
 export const devicePhotoPicker: PhotoPicker = {
@@ -26,6 +39,7 @@ export const devicePhotoPicker: PhotoPicker = {
     if (response.errorCode === 'permission') return { status: 'denied' };
     const asset = response.assets?.[0];
     if (!asset?.base64) return { status: 'failed' };
+    if (asset.uri && TEMPORARY_FILE_URI.test(asset.uri)) deleteTemporaryFile(asset.uri);
     return {
       status: 'picked',
       dataUri: `data:${asset.type ?? 'image/jpeg'};base64,${asset.base64}`,
