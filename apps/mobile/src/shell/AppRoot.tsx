@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
@@ -30,6 +31,10 @@ function FirstFrameEffects({ onFirstFrame }: AppRootProps): null {
 function ThemedApp(props: AppRootProps): ReactElement {
   const { scheme, colors, isRtl } = useTheme();
   const linking = useMemo(() => createLinking(), []);
+  // The native root view shows during a rotation or transition, and would be white in the dark theme.
+  useEffect(() => {
+    setBackgroundColorAsync(colors.background).catch(() => undefined);
+  }, [colors]);
   const navigationTheme = useMemo(() => {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return {
