@@ -4,8 +4,9 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 const PHONE_WIDTH = 430;
-// A multiline field grows with its text on a phone.
-const PAGE_STYLE = 'body { background: #8A93AD33 } textarea { field-sizing: content }';
+// On a phone, a multiline field grows with its text and the caret alone marks the focused field.
+const PAGE_STYLE =
+  'body { background: #8A93AD33 } textarea { field-sizing: content } input, textarea { outline: none }';
 
 function renderNewApp(createServices: () => AppServices): ReactElement {
   const services = createServices();
@@ -13,6 +14,8 @@ function renderNewApp(createServices: () => AppServices): ReactElement {
   const maxWidth = localStorage.getItem('preview/isFullWidth') ? undefined : PHONE_WIDTH;
   // React Native for Web takes the layout direction from `dir`.
   const direction = { dir: services.layoutDirection.isRtl() ? 'rtl' : 'ltr' };
+  // A modal renders outside this view; on a phone it has the app's direction.
+  document.body.dir = direction.dir;
   return (
     <View
       {...direction}

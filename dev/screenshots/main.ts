@@ -7,12 +7,22 @@ import { VARIANTS, type Variant } from './variants';
 
 const SETTLE_DELAY_MS = 300;
 
-/** A browser has no system font scale, so each text element is scaled in place. Icons and charts are not. */
+// React Native for Web drops these two props, so they are read from the element's React ancestors.
+const GET_MAX_FONT_SCALE = `node => {
+  const fiberKey = Object.keys(node).find(key => key.startsWith('__reactFiber'));
+  for (let fiber = node[fiberKey]; fiber; fiber = fiber.return) {
+    if (fiber.memoizedProps?.allowFontScaling === false) return 1;
+    if (fiber.memoizedProps?.maxFontSizeMultiplier) return fiber.memoizedProps.maxFontSizeMultiplier;
+  }
+  return Infinity;
+}`;
+
+/** A browser has no system font scale, so each text element is scaled in place, up to its own limit. */
 async function scaleText(page: Page, scale: number): Promise<void> {
   await page.evaluate(`[...document.querySelectorAll('[dir=auto], [style*=font-size], input, textarea')]
+    .filter(node => !node.closest('svg'))
     .map(node => [node, getComputedStyle(node)])
-    .filter(([node, style]) => !style.fontFamily.includes('MaterialDesignIcons') && !node.closest('[aria-hidden=true], svg'))
-    .map(([node, style]) => [node, parseFloat(style.fontSize), parseFloat(style.lineHeight), node.closest('[data-testid=header], [data-testid=tab-bar]') ? 1.2 : ${scale}])
+    .map(([node, style]) => [node, parseFloat(style.fontSize), parseFloat(style.lineHeight), Math.min(${scale}, (${GET_MAX_FONT_SCALE})(node))])
     .forEach(([node, fontSize, lineHeight, scale]) => Object.assign(node.style, { fontSize: fontSize * scale + 'px', lineHeight: lineHeight * scale + 'px' }))`);
 }
 
