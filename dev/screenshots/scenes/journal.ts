@@ -61,6 +61,15 @@ export const scenes: Scene[] = [
     interact: ({ pressControl }) => pressControl('journal:editor.time'),
   },
   {
+    name: 'journal-time-typing',
+    user: {},
+    path: 'journal/entry',
+    async interact({ pressControl }) {
+      await pressControl('journal:editor.time');
+      await pressControl('common:time.useKeyboard');
+    },
+  },
+  {
     name: 'journal-date-picker',
     user: {},
     path: 'journal/entry',

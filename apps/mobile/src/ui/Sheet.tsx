@@ -20,6 +20,9 @@ import { createStyles } from './theme';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from './tokens';
 import { useAndroidBack } from './use-android-back';
 
+// The title never scrolls, so unbounded scaling would leave no room for the content.
+const MAX_TITLE_FONT_SCALE = 1.5;
+
 export interface SheetProps {
   title: string;
   onClose(): void;
@@ -37,7 +40,7 @@ function SheetTitle({ title }: { title: string }): ReactElement {
   }, []);
   return (
     <View ref={titleView} accessible role="heading" style={{ flexShrink: 1 }}>
-      <AppText variant="heading" role="none">
+      <AppText variant="heading" role="none" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
         {title}
       </AppText>
     </View>
@@ -60,7 +63,7 @@ function SheetBody({ children }: { children: ReactNode }): ReactElement {
     return () => subscription.remove();
   }, []);
   return (
-    <ScrollView ref={scrollView} keyboardShouldPersistTaps="handled">
+    <ScrollView ref={scrollView} alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
       <View
         ref={content}
         collapsable={false}

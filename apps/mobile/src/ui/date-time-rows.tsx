@@ -1,7 +1,6 @@
 import { DateTime } from 'luxon';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import {
   ar,
   DatePickerModal,
@@ -10,19 +9,17 @@ import {
   fr,
   pt,
   registerTranslation,
-  TimePickerModal,
   zh,
 } from 'react-native-paper-dates';
 import { useFormatters } from '../i18n/format';
 import { useLanguage } from '../i18n/language';
 import { ListRow } from './ListRow';
+import { useTheme } from './theme';
+import { TimeSheet } from './TimeSheet';
 
 for (const [language, translation] of Object.entries({ en, es, pt, fr, ar, zh }))
   registerTranslation(language, translation);
 
-// The time picker's own values.
-const TIME_DIGIT_FONT_SIZE = 57;
-const MAX_TIME_DIGIT_SCALE = 1.5;
 const FIRST_SELECTABLE_YEAR = 2000;
 
 interface PickerRowProps {
@@ -49,32 +46,49 @@ export function DateRow({
   const { t } = useTranslation();
   const locale = useLanguage();
   const { formatDate } = useFormatters();
-  // State keeps the Date's identity stable; the calendar resets its selection when that changes.
-  const [openedDate, setOpenedDate] = useState<Date>();
+  const { isRtl } = useTheme();
+  // State keeps the selection's identity stable; the calendar resets when that changes.
+  const [openedDates, setOpenedDates] = useState<[Date]>();
+
+  function confirmDate(date: Date | undefined): void {
+    setOpenedDates(undefined);
+    const isoDate = date && DateTime.fromJSDate(date).toISODate();
+    if (isoDate) onChange(isoDate);
+  }
+
+  const calendarProps = {
+    visible: true,
+    locale,
+    label: title,
+    saveLabel: t('done'),
+    startYear: FIRST_SELECTABLE_YEAR,
+    validRange: minDate ? { startDate: DateTime.fromISO(minDate).toJSDate() } : undefined,
+    onDismiss: () => setOpenedDates(undefined),
+  };
   return (
     <>
       <ListRow
         icon="calendar-outline"
         title={title}
         description={value ? formatDate(value) : placeholder}
-        onPress={() => setOpenedDate(value ? DateTime.fromISO(value).toJSDate() : new Date())}
+        onPress={() => setOpenedDates([value ? DateTime.fromISO(value).toJSDate() : new Date()])}
       />
-      {openedDate && (
+      {openedDates && !isRtl && (
         <DatePickerModal
-          visible
+          {...calendarProps}
           mode="single"
-          locale={locale}
-          label={title}
-          saveLabel={t('done')}
-          date={openedDate}
-          startYear={FIRST_SELECTABLE_YEAR}
-          validRange={minDate ? { startDate: DateTime.fromISO(minDate).toJSDate() } : undefined}
-          onDismiss={() => setOpenedDate(undefined)}
-          onConfirm={({ date }) => {
-            setOpenedDate(undefined);
-            const isoDate = date && DateTime.fromJSDate(date).toISODate();
-            if (isoDate) onChange(isoDate);
-          }}
+          date={openedDates[0]}
+          onConfirm={({ date }) => confirmDate(date)}
+        />
+      )}
+      {/* Mode "single" pages by x offsets that Android does not mirror; "multiple" scrolls vertically. */}
+      {openedDates && isRtl && (
+        <DatePickerModal
+          {...calendarProps}
+          mode="multiple"
+          dates={openedDates}
+          onChange={({ datePressed }) => confirmDate(datePressed)}
+          onConfirm={({ dates }) => confirmDate(dates[0])}
         />
       )}
     </>
@@ -83,9 +97,7 @@ export function DateRow({
 
 /** Shows an HH:mm:ss wall-clock time and opens a clock. */
 export function TimeRow({ title, value, onChange }: PickerRowProps): ReactElement {
-  const { t } = useTranslation();
   const locale = useLanguage();
-  const { fontScale } = useWindowDimensions();
   const [isOpen, setIsOpen] = useState(false);
   const time = DateTime.fromISO(value, { zone: 'utc', locale });
   return (
@@ -97,19 +109,10 @@ export function TimeRow({ title, value, onChange }: PickerRowProps): ReactElemen
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <TimePickerModal
-          visible
-          locale={locale}
-          label={title}
-          cancelLabel={t('cancel')}
-          confirmLabel={t('done')}
-          // The picker has no translation of AM and PM.
-          use24HourClock={locale !== 'en'}
-          // The digits already fill their fixed boxes, so the font scale is cancelled.
-          inputFontSize={TIME_DIGIT_FONT_SIZE / Math.min(fontScale, MAX_TIME_DIGIT_SCALE)}
-          hours={time.hour}
-          minutes={time.minute}
-          onDismiss={() => setIsOpen(false)}
+        <TimeSheet
+          title={title}
+          initialTime={{ hours: time.hour, minutes: time.minute }}
+          onClose={() => setIsOpen(false)}
           onConfirm={({ hours, minutes }) => {
             setIsOpen(false);
             onChange(
