@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { TONE_COLORS, type Tone } from './palette';
 import { useTheme } from './theme';
 import { RADIUS, SPACING } from './tokens';
@@ -27,7 +27,7 @@ export function Card({ children, tone, isFlush, style, onPress, label }: CardPro
       borderWidth: 1,
       borderRadius: RADIUS.card,
     },
-    isFlush ? { overflow: 'hidden' } : { padding: SPACING.lg, gap: SPACING.sm },
+    isFlush ? styles.flush : styles.padded,
     style,
   ];
   if (!onPress) return <View style={cardStyle}>{children}</View>;
@@ -37,3 +37,8 @@ export function Card({ children, tone, isFlush, style, onPress, label }: CardPro
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  flush: { overflow: 'hidden' },
+  padded: { padding: SPACING.lg, gap: SPACING.sm },
+});

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './layout';
 import { TONE_COLORS, type Tone } from './palette';
 import { createStyles, useTheme } from './theme';
-import { RADIUS, SPACING } from './tokens';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from './tokens';
 import { Touchable } from './Touchable';
 
 interface ChipProps {
@@ -45,9 +45,17 @@ export function Chip({
   );
 }
 
-/** One line of chips that scrolls to the screen's edges. */
+/** One line of chips that scrolls to the screen's edges, or wraps where the content ends before them. */
 export function ChipBar({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  // A phone on its side is as wide, but has no height for a second line.
+  if (Math.min(width, height) > MAX_CONTENT_WIDTH)
+    return (
+      <Row wraps style={styles.wrappedBar}>
+        {children}
+      </Row>
+    );
   return (
     <ScrollView
       horizontal
@@ -85,7 +93,7 @@ export function Tag({
 }
 
 const useStyles = createStyles(colors => ({
-  target: { maxWidth: '100%' },
+  target: { maxWidth: '100%', paddingVertical: SPACING.xs },
   chip: {
     minHeight: 40,
     paddingHorizontal: SPACING.md,
@@ -96,6 +104,7 @@ const useStyles = createStyles(colors => ({
   },
   selectedChip: { backgroundColor: colors.primaryContainer, borderColor: colors.primaryContainer },
   bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
+  wrappedBar: { rowGap: 0 },
   barContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   tag: {
     flexDirection: 'row',

@@ -14,6 +14,7 @@ import { Touchable } from './Touchable';
 // The header never scrolls, so unbounded scaling would leave no room for the content.
 const MAX_HEADER_FONT_SCALE = 1.3;
 const COMPACT_WIDTH = 380;
+const NARROW_WIDTH = 350;
 
 /** The controls that the shell adds to the header of every tab screen. */
 export const TabHeaderActionsContext = createContext<ReactNode>(null);
@@ -25,14 +26,18 @@ export interface HeaderProps {
   headerAction?: ReactNode;
 }
 
-export function CrisisSupportButton(): ReactElement {
+export function CrisisSupportButton({ isTab }: { isTab?: boolean }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { navigate } = useNavigator();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / Math.min(fontScale, MAX_HEADER_FONT_SCALE) < NARROW_WIDTH;
+  // A narrow tab header has room for its title or this icon.
+  const showsIcon = !(isTab && isNarrow);
   return (
     <Touchable label={t('helpNow')} onPress={() => navigate('CrisisSupport')}>
-      <Row gap="xs" style={styles.crisisPill}>
-        <Icon name="lifebuoy" size={18} color="urgent" />
+      <Row gap="xs" style={[styles.crisisPill, isNarrow && styles.narrowCrisisPill]}>
+        {showsIcon && <Icon name="lifebuoy" size={18} color="urgent" />}
         <AppText
           variant="label"
           color="urgent"
@@ -78,7 +83,7 @@ export function Header({ title, onBack, headerAction }: HeaderProps): ReactEleme
         {title}
       </AppText>
       {headerAction}
-      {routeName !== 'CrisisSupport' && <CrisisSupportButton />}
+      {routeName !== 'CrisisSupport' && <CrisisSupportButton isTab={isTab} />}
       {isTab && tabActions}
     </Row>
   );
@@ -95,4 +100,5 @@ const useStyles = createStyles(colors => ({
     borderRadius: RADIUS.round,
     backgroundColor: colors.urgentContainer,
   },
+  narrowCrisisPill: { paddingHorizontal: SPACING.sm },
 }));

@@ -1,11 +1,11 @@
 import MaterialDesignIcons, {
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ComponentProps, ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { TONE_COLORS, type ColorName, type Tone } from './palette';
 import { useTheme } from './theme';
-import { RADIUS } from './tokens';
+import { RADIUS, TYPOGRAPHY, type TextVariant } from './tokens';
 
 export type IconName = MaterialDesignIconsIconName;
 
@@ -40,6 +40,19 @@ export function Icon({
       color={colors[color]}
       style={isMirrored && { transform: [{ scaleX: -1 }] }}
     />
+  );
+}
+
+/** Centered on the first line of the `textVariant` text beside it, at any font scale. */
+export function LeadingIcon({
+  textVariant = 'body',
+  ...props
+}: ComponentProps<typeof Icon> & { textVariant?: TextVariant }): ReactElement {
+  const minHeight = TYPOGRAPHY[textVariant].lineHeight * useWindowDimensions().fontScale;
+  return (
+    <View style={{ minHeight, justifyContent: 'center' }}>
+      <Icon {...props} />
+    </View>
   );
 }
 

@@ -5,7 +5,7 @@ import { useErrorText } from '../i18n/error-text';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
-import { Icon, type IconName } from './Icon';
+import { LeadingIcon, type IconName } from './Icon';
 import { Row } from './layout';
 import { TONE_COLORS, type Tone } from './palette';
 
@@ -27,7 +27,7 @@ export function Notice({
   return (
     <Card tone={tone}>
       <Row gap="md" align="flex-start">
-        <Icon name={icon} color={content} />
+        <LeadingIcon name={icon} color={content} />
         <AppText
           color={content}
           role={isUrgent ? 'alert' : undefined}

@@ -76,12 +76,14 @@ export function PhotoField({
           icon="image-outline"
           variant="outlined"
           onPress={() => void pickPhoto('library')}
+          style={{ flexGrow: 1 }}
         />
         <Button
           label={t('photo.take')}
           icon="camera-outline"
           variant="outlined"
           onPress={() => void pickPhoto('camera')}
+          style={{ flexGrow: 1 }}
         />
       </Row>
       {failure === 'denied' && <PermissionNotice text={t('photo.denied')} />}

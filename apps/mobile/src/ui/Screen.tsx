@@ -40,12 +40,15 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [bodyHeight, setBodyHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = Math.floor(contentHeight) > Math.ceil(bodyHeight);
   // The tab bar covers the bottom inset of a tab screen.
   const bottomInset = isTabName(useRoute().name) ? 0 : insets.bottom;
   const footerView = footer ? (
     <View
       onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-      style={styles.footer}
+      style={[styles.footer, isScrollable && isOverflowing && styles.dividedFooter]}
     >
       {footer}
     </View>
@@ -72,6 +75,12 @@ export function Screen({
               keyboardShouldPersistTaps="handled"
               keyboardDismissMode="interactive"
               refreshControl={refreshControl}
+              onLayout={
+                footer ? event => setBodyHeight(event.nativeEvent.layout.height) : undefined
+              }
+              onContentSizeChange={
+                footer ? (_width, height) => setContentHeight(height) : undefined
+              }
               style={styles.body}
               contentContainerStyle={styles.content}
             >
@@ -108,6 +117,10 @@ const useStyles = createStyles(colors => ({
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.md,
+    borderTopWidth: 1,
+    borderColor: colors.background,
     backgroundColor: colors.background,
   },
+  // Keeps the footer's text from reading as part of the content that scrolls under it.
+  dividedFooter: { borderColor: colors.hairline },
 }));

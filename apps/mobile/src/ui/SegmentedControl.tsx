@@ -7,6 +7,9 @@ import { createStyles } from './theme';
 import { RADIUS, SPACING } from './tokens';
 import { Touchable } from './Touchable';
 
+// The labels share one row, in which larger words would break.
+const MAX_LABEL_FONT_SCALE = 1.5;
+
 interface SegmentedControlProps<Value> {
   options: Option<Value>[];
   value: Value;
@@ -34,7 +37,12 @@ export function SegmentedControl<Value>({
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
             {option.icon && <Icon name={option.icon} size={20} color={color} />}
-            <AppText variant={isSelected ? 'bodyStrong' : 'body'} color={color} isCentered>
+            <AppText
+              variant={isSelected ? 'bodyStrong' : 'body'}
+              color={color}
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              isCentered
+            >
               {option.label}
             </AppText>
           </Touchable>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
-import { Icon } from './Icon';
+import { Icon, LeadingIcon } from './Icon';
 import { Column, Row } from './layout';
 import { createStyles, useTheme } from './theme';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING, TYPOGRAPHY } from './tokens';
@@ -58,7 +58,7 @@ export function TextField({
 export function FieldError({ text }: { text: string }): ReactElement {
   return (
     <Row gap="xs" align="flex-start">
-      <Icon name="alert-circle-outline" size={20} color="urgent" />
+      <LeadingIcon textVariant="caption" name="alert-circle-outline" size={20} color="urgent" />
       <AppText variant="caption" color="urgent" role="alert" aria-live="polite">
         {text}
       </AppText>

@@ -7,7 +7,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
@@ -16,7 +16,7 @@ import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from './tokens';
 import { Touchable } from './Touchable';
 
 const TOAST_DURATION_MS = 6000;
-// Clears the tab bar and a screen's footer button.
+// Clears the tab bar and a screen's footer button, which grows with the font scale.
 const TOAST_BOTTOM_OFFSET = 80;
 
 interface ToastAction {
@@ -31,6 +31,7 @@ const ToastContext = createContext<ShowToast>(() => undefined);
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomOffset = TOAST_BOTTOM_OFFSET * Math.max(1, useWindowDimensions().fontScale);
   const [toast, setToast] = useState<{ text: string; action?: ToastAction }>();
   const showToast = useCallback<ShowToast>((text, action) => setToast({ text, action }), []);
 
@@ -50,9 +51,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <KeyboardStickyView
-          style={[styles.container, { bottom: insets.bottom + TOAST_BOTTOM_OFFSET }]}
-        >
+        <KeyboardStickyView style={[styles.container, { bottom: insets.bottom + bottomOffset }]}>
           <View style={[styles.toast, !toast.action && styles.passiveToast]}>
             <AppText color="background" style={styles.text}>
               {toast.text}
@@ -88,7 +87,7 @@ const useStyles = createStyles(colors => ({
     alignItems: 'center',
     gap: SPACING.md,
     width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    maxWidth: MAX_CONTENT_WIDTH - 2 * SPACING.lg,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.small,
     backgroundColor: colors.text,

@@ -13,7 +13,7 @@ import { Card } from '../../ui/Card';
 import { Chip, Tag } from '../../ui/Chip';
 import { useConfirm } from '../../ui/confirm';
 import { FormTextField, useSchemaForm } from '../../ui/form';
-import { Icon } from '../../ui/Icon';
+import { LeadingIcon } from '../../ui/Icon';
 import { Column, Divider, Row } from '../../ui/layout';
 import { ErrorNotice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
@@ -99,7 +99,7 @@ function OrderCard({ order, onShip }: { order: Order; onShip(): void }): ReactEl
       ))}
       <Divider />
       <Row align="flex-start">
-        <Icon name="map-marker-outline" size={20} color="muted" />
+        <LeadingIcon textVariant="caption" name="map-marker-outline" size={20} color="muted" />
         <AppText selectable variant="caption" direction={getTextDirection(addressText)}>
           {addressText}
         </AppText>

@@ -9,7 +9,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Tag } from '../../ui/Chip';
 import { useConfirm } from '../../ui/confirm';
-import { Icon } from '../../ui/Icon';
+import { LeadingIcon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
 import { useNavigator } from '../../ui/navigation';
 import { Screen } from '../../ui/Screen';
@@ -29,7 +29,7 @@ function ReportReasons({ reports }: Pick<ReportQueueItem, 'reports'>): ReactElem
         const matches = reports.filter(report => report.reason === reason);
         return (
           <Row key={reason} align="flex-start">
-            <Icon name="flag-outline" size={20} color="urgent" />
+            <LeadingIcon textVariant="label" name="flag-outline" size={20} color="urgent" />
             <Column gap="none" grows>
               <AppText variant="label">
                 {t(`moderation:reasons.${reason}`, { defaultValue: reason })}

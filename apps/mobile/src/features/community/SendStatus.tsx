@@ -7,7 +7,7 @@ import { outboxEntryRetried, type OutboxEntry } from '../../sync/outbox';
 import { useAppDispatch, useAppSelector } from '../../sync/store-types';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
-import { Icon, type IconName } from '../../ui/Icon';
+import { LeadingIcon, type IconName } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
 import { FieldError } from '../../ui/TextField';
 import type { PendingState } from './outbox-overlay';
@@ -21,7 +21,7 @@ export function StatusLine({
 }): ReactElement {
   return (
     <Row gap="xs" align="flex-start">
-      <Icon name={icon} size={20} color="pending" />
+      <LeadingIcon textVariant="caption" name={icon} size={20} color="pending" />
       <AppText variant="caption" color="pending" aria-live="polite">
         {text}
       </AppText>

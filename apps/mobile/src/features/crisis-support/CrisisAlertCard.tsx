@@ -6,7 +6,7 @@ import { useAppSelector } from '../../sync/store-types';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Icon } from '../../ui/Icon';
+import { LeadingIcon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
 import { RowGroup } from '../../ui/ListRow';
 import { useNavigator } from '../../ui/navigation';
@@ -32,7 +32,7 @@ function EmergencyCard({ kind }: { kind: CrisisKind }): ReactElement {
   return (
     <Card tone="urgent">
       <Row align="flex-start">
-        <Icon name="lifebuoy" color="urgent" />
+        <LeadingIcon textVariant="heading" name="lifebuoy" color="urgent" />
         <AppText variant="heading" color="urgent" aria-live="assertive">
           {t(`cards.${kind}.title`)}
         </AppText>

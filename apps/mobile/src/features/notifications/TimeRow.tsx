@@ -39,7 +39,7 @@ export function TimeRow({ title, minute, note, onChange }: TimeRowProps): ReactE
   const styles = useStyles();
   const locale = useLanguage();
   const { width, fontScale } = useWindowDimensions();
-  const minWidth = width / fontScale < MIN_FOUR_COLUMN_WIDTH ? '48%' : '23%';
+  const flexBasis = width / fontScale < MIN_FOUR_COLUMN_WIDTH ? '48%' : '23%';
   const [isOpen, setIsOpen] = useState(false);
   const formatMinute = (value: number): string =>
     DateTime.fromMillis(value * 60_000, { zone: 'utc', locale }).toLocaleString(
@@ -72,7 +72,11 @@ export function TimeRow({ title, minute, note, onChange }: TimeRowProps): ReactE
                     label={formatMinute(value)}
                     aria-checked={value === minute}
                     onPress={() => selectMinute(value)}
-                    style={[styles.option, { minWidth }, value === minute && styles.selectedOption]}
+                    style={[
+                      styles.option,
+                      { flexBasis },
+                      value === minute && styles.selectedOption,
+                    ]}
                   >
                     <AppText
                       variant="label"

@@ -1,7 +1,7 @@
 import { getTaskDomain, READY_SCORE } from '@steadykin/domain/rbt-study';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useFormatters } from '../../i18n/format';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -15,6 +15,7 @@ import { SPACING } from '../../ui/tokens';
 
 /** Below this percentage a result counts as weak. */
 const ALMOST_READY_SCORE = 70;
+const MIN_SCORE_TEXT_WIDTH = 120;
 
 export function getScoreLevel(score: number): 'ready' | 'almost' | 'building' {
   if (score >= READY_SCORE) return 'ready';
@@ -64,14 +65,15 @@ export function ScoreHeader({
   text: string;
 }): ReactElement {
   const { formatPercent } = useFormatters();
+  const { fontScale } = useWindowDimensions();
   return (
-    <Row gap="lg">
+    <Row gap="lg" wraps>
       <ProgressRing
         fraction={(score ?? 0) / 100}
         text={score === null ? '–' : formatPercent(score / 100)}
         color={score !== null && score >= READY_SCORE ? 'correct' : 'primary'}
       />
-      <Column gap="xs" grows>
+      <Column gap="xs" style={{ flexGrow: 1, flexBasis: MIN_SCORE_TEXT_WIDTH * fontScale }}>
         <AppText variant="heading">{title}</AppText>
         <AppText variant="caption" color="muted">
           {text}

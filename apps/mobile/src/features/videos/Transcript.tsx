@@ -64,7 +64,7 @@ const useStyles = createStyles(colors => ({
     alignItems: 'baseline',
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.md,
   },
   activeRow: { backgroundColor: colors.primaryContainer },
   time: { flexShrink: 0, fontVariant: ['tabular-nums'] },
