@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -7,6 +7,9 @@ import { Icon, type IconName } from './Icon';
 import { Column } from './layout';
 import { useTheme } from './theme';
 import { SPACING } from './tokens';
+
+/** A short line is easier to read when centered. */
+const MAX_TEXT_WIDTH = 288;
 
 export function Illustration({ icon }: { icon: IconName }): ReactElement {
   const { colors } = useTheme();
@@ -46,6 +49,7 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, text, action }: EmptyStateProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <Column align="center" style={styles.container}>
       <Illustration icon={icon} />
@@ -53,16 +57,17 @@ export function EmptyState({ icon, title, text, action }: EmptyStateProps): Reac
         {title}
       </AppText>
       {text ? (
-        <AppText color="muted" isCentered>
+        <AppText color="muted" isCentered style={{ maxWidth: MAX_TEXT_WIDTH * fontScale }}>
           {text}
         </AppText>
       ) : null}
-      {action && <Button label={action.label} onPress={action.onPress} />}
+      {action && <Button label={action.label} onPress={action.onPress} style={styles.action} />}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   container: { paddingVertical: SPACING.xl, paddingHorizontal: SPACING.lg },
+  action: { minWidth: 140, marginTop: SPACING.xs },
   illustration: { width: 180, height: 132, alignItems: 'center', justifyContent: 'center' },
 });

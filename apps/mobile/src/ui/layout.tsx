@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type FlexAlignType, type ViewProps } from 'react-native';
+import { useWindowDimensions, View, type FlexAlignType, type ViewProps } from 'react-native';
 import { AppText } from './AppText';
 import { useTheme } from './theme';
-import { SPACING, type Spacing } from './tokens';
+import { MAX_CONTENT_WIDTH, SPACING, type Spacing } from './tokens';
 
 interface LayoutProps extends ViewProps {
   gap?: Spacing | 'none';
@@ -67,6 +67,12 @@ export function Section({
       {children}
     </Column>
   );
+}
+
+/** How many columns of `minColumnWidth`, which grows with the font scale, fit a screen's content. */
+export function useColumnCount(minColumnWidth: number): number {
+  const { width, fontScale } = useWindowDimensions();
+  return Math.max(1, Math.floor(Math.min(width, MAX_CONTENT_WIDTH) / (minColumnWidth * fontScale)));
 }
 
 export function Divider(): ReactElement {

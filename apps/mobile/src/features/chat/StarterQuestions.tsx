@@ -27,6 +27,7 @@ export function StarterQuestions({
       <SuggestionChips
         questions={STARTER_KEYS[role].map(key => t(`starters.${key}`))}
         isDisabled={isDisabled}
+        isCentered
         onSelect={onSelect}
       />
     </>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { AppText, getTextDirection } from '../../ui/AppText';
-import { Column } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { createStyles } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
@@ -8,17 +8,19 @@ import { Touchable } from '../../ui/Touchable';
 interface SuggestionChipsProps {
   questions: string[];
   isDisabled: boolean;
+  isCentered?: boolean;
   onSelect(question: string): void;
 }
 
 export function SuggestionChips({
   questions,
   isDisabled,
+  isCentered,
   onSelect,
 }: SuggestionChipsProps): ReactElement {
   const styles = useStyles();
   return (
-    <Column gap="sm" align="flex-start">
+    <Row wraps style={isCentered && styles.centeredRow}>
       {questions.map(question => (
         <Touchable
           key={question}
@@ -33,11 +35,12 @@ export function SuggestionChips({
           </AppText>
         </Touchable>
       ))}
-    </Column>
+    </Row>
   );
 }
 
 const useStyles = createStyles(colors => ({
+  centeredRow: { justifyContent: 'center' },
   chip: {
     maxWidth: '100%',
     paddingHorizontal: SPACING.lg,

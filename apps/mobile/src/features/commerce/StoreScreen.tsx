@@ -6,18 +6,18 @@ import {
 } from '@steadykin/domain/commerce';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/format';
 import { useServices } from '../../platform/services';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Chip, ChipBar } from '../../ui/Chip';
-import { Column } from '../../ui/layout';
+import { Column, useColumnCount } from '../../ui/layout';
 import { useNavigator } from '../../ui/navigation';
 import { Notice } from '../../ui/Notice';
 import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../ui/tokens';
+import { SPACING } from '../../ui/tokens';
 import { CartButton } from './CartButton';
 import { useGetStoreSettingsQuery, useListProductsInfiniteQuery } from './endpoints';
 import { ProductImage } from './ProductImage';
@@ -55,14 +55,10 @@ export function ProductTile({ product }: { product: Product | ProductSummary }):
 export function StoreScreen(): ReactElement {
   const { t } = useTranslation(['commerce', 'common']);
   const { CardField } = useServices();
-  const { width, fontScale } = useWindowDimensions();
   const [category, setCategory] = useState<ProductCategory>();
   const query = useListProductsInfiniteQuery({ category });
   const { data: settings } = useGetStoreSettingsQuery();
-  const columnCount = Math.max(
-    1,
-    Math.floor(Math.min(width, MAX_CONTENT_WIDTH) / (MIN_COLUMN_WIDTH * fontScale))
-  );
+  const columnCount = useColumnCount(MIN_COLUMN_WIDTH);
 
   return (
     <Screen title={t('title')} headerAction={<CartButton />} isScrollable={false}>

@@ -3,14 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/format';
 import { AppText } from '../../ui/AppText';
 import { Icon, type IconName } from '../../ui/Icon';
-import { Row } from '../../ui/layout';
+import { Row, useColumnCount } from '../../ui/layout';
 import { TONE_COLORS, type Tone } from '../../ui/palette';
 import { useTheme } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 
 const CELL_HEIGHT = 52;
-const COLUMN_COUNT = 5;
+/** Rows hold five or ten cells, so that a number is easy to find. */
+const GROUP_SIZE = 5;
+const MIN_GROUP_WIDTH = 320;
 
 export interface NumberCell {
   number: number;
@@ -30,17 +32,19 @@ export function NumberGrid({
 }): ReactElement {
   const { colors } = useTheme();
   const { formatNumber } = useFormatters();
+  const columnCount = GROUP_SIZE * useColumnCount(MIN_GROUP_WIDTH);
   return (
     <Row wraps gap="none" style={styles.grid}>
       {cells.map(({ number, label, tone, icon }) => {
         const content = tone ? TONE_COLORS[tone].content : 'text';
         const backgroundColor = colors[tone ? TONE_COLORS[tone].container : 'surface'];
         return (
-          <View key={number} style={styles.slot}>
+          <View key={number} style={[styles.slot, { width: `${100 / columnCount}%` }]}>
             <Touchable
               label={label}
               onPress={() => onSelect(number)}
               style={{
+                flexGrow: 1,
                 minHeight: CELL_HEIGHT,
                 padding: SPACING.xs,
                 alignItems: 'center',
@@ -64,5 +68,5 @@ export function NumberGrid({
 
 const styles = StyleSheet.create({
   grid: { margin: -SPACING.xs },
-  slot: { width: `${100 / COLUMN_COUNT}%`, padding: SPACING.xs },
+  slot: { padding: SPACING.xs },
 });

@@ -82,7 +82,7 @@ export function VideoRow({ video: storedVideo }: { video: Video }): ReactElement
 }
 
 const useStyles = createStyles(colors => ({
-  card: { marginBottom: SPACING.xs },
+  card: { flexGrow: 1, justifyContent: 'flex-start' },
   poster: {
     aspectRatio: 2,
     alignItems: 'center',
