@@ -59,6 +59,7 @@ export const scenes: Scene[] = [
     path: 'rbt/flashcards',
     interact: ({ pressControl }) => pressControl('rbt-study:cards.showAnswer'),
   },
+  { name: 'rbt-study-practice-start', user, path: 'rbt/practice' },
   {
     name: 'rbt-study-practice-menu',
     user,

@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useErrorText } from '../i18n/error-text';
 import { toApiFailure } from '../sync/http';
+import { AppText } from './AppText';
+import { Button } from './Button';
 import { Card } from './Card';
 import { EmptyState } from './EmptyState';
-import { Column } from './layout';
+import { IconTile } from './Icon';
+import { Column, Row } from './layout';
 import { createStyles } from './theme';
 import { RADIUS } from './tokens';
 
@@ -27,13 +30,37 @@ export function Skeleton({ cardCount = 3 }: { cardCount?: number }): ReactElemen
   );
 }
 
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }): ReactElement {
+interface ErrorStateProps {
+  error: unknown;
+  onRetry(): void;
+  /** Shows a small card, for a failed part of a screen whose other parts still work. */
+  isInline?: boolean;
+}
+
+export function ErrorState({ error, onRetry, isInline }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
   const getErrorText = useErrorText();
   const isNetworkFailure = toApiFailure(error).kind === 'network';
+  const icon = isNetworkFailure ? 'cloud-off-outline' : 'alert-circle-outline';
+  if (isInline) {
+    return (
+      <Card>
+        <Row gap="md" align="flex-start">
+          <IconTile name={icon} tone="neutral" />
+          <Column gap="none" grows>
+            <AppText variant="bodyStrong">{t('loadFailed')}</AppText>
+            <AppText variant="caption" color="muted">
+              {getErrorText(error)}
+            </AppText>
+          </Column>
+        </Row>
+        <Button variant="tonal" label={t('retry')} onPress={onRetry} />
+      </Card>
+    );
+  }
   return (
     <EmptyState
-      icon={isNetworkFailure ? 'cloud-off-outline' : 'alert-circle-outline'}
+      icon={icon}
       title={t('loadFailed')}
       text={getErrorText(error)}
       action={{ label: t('retry'), onPress: onRetry }}
@@ -52,18 +79,19 @@ export interface QueryResult<Data> {
 /** Renders a query's loading, error and content states. Cached data outlives a retryable failure. */
 export function QueryView<Data>({
   query,
-  skeletonCardCount,
+  isInline,
   children,
 }: {
   query: QueryResult<Data>;
-  skeletonCardCount?: number;
+  /** Keeps the loading and error states to one card, for a query that fills part of a screen. */
+  isInline?: boolean;
   children(data: Data): ReactNode;
 }): ReactElement {
   const { currentData, error, isFetching } = query;
   const isRefused = error !== undefined && !toApiFailure(error).isRetryable;
   if (currentData !== undefined && !isRefused) return <>{children(currentData)}</>;
-  if (error === undefined || isFetching) return <Skeleton cardCount={skeletonCardCount} />;
-  return <ErrorState error={error} onRetry={() => void query.refetch()} />;
+  if (error === undefined || isFetching) return <Skeleton cardCount={isInline ? 1 : undefined} />;
+  return <ErrorState error={error} isInline={isInline} onRetry={() => void query.refetch()} />;
 }
 
 const useStyles = createStyles(colors => ({

@@ -1,11 +1,10 @@
 import type { Role } from '@steadykin/domain/account';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { selectUser } from '../../sync/session';
 import { useAppSelector } from '../../sync/store-types';
 import { Button } from '../../ui/Button';
-import { Row, Section } from '../../ui/layout';
+import { Column, Row, Section, useColumnCount } from '../../ui/layout';
 import { RowGroup } from '../../ui/ListRow';
 import { useNavigator } from '../../ui/navigation';
 import { QueryView } from '../../ui/QueryView';
@@ -18,30 +17,34 @@ import { DestinationRows, DestinationTile, type Destination } from './destinatio
 import { useGetHomeQuery } from './endpoints';
 import { HeroCard } from './HeroCard';
 
-const MIN_TILE_WIDTH = 88;
+const MIN_COLUMN_WIDTH = 96;
+const MAX_COLUMN_COUNT = 3;
 
 const SHORTCUTS: Record<Role, Destination[]> = {
   caregiver: ['Questionnaire', 'Tools', 'Programmes', 'Guides', 'Videos', 'Store'],
   other: ['Questionnaire', 'Guides', 'Videos', 'Tools', 'Programmes', 'Store'],
   specialist: ['Guides', 'Videos', 'Tools', 'Questionnaire', 'VoiceCall', 'Store'],
-  rbt_applicant: ['Flashcards', 'RbtPath', 'Guides', 'VoiceCall', 'Tools', 'Store'],
+  rbt_applicant: ['Flashcards', 'Practice', 'MockExam', 'RbtPath', 'Tools', 'Store'],
 };
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation(['home', 'common']);
   const { navigate } = useNavigator();
-  const { fontScale } = useWindowDimensions();
+  const columnCount = Math.min(useColumnCount(MIN_COLUMN_WIDTH), MAX_COLUMN_COUNT);
   const user = useAppSelector(selectUser);
   const query = useGetHomeQuery();
   const role = user?.role ?? 'other';
   const news = query.data?.news ?? [];
-  const shortcutRows = [SHORTCUTS[role].slice(0, 3), SHORTCUTS[role].slice(3)];
+  const shortcutRows = Array.from(
+    { length: Math.ceil(SHORTCUTS[role].length / columnCount) },
+    (_, rowIndex) => SHORTCUTS[role].slice(rowIndex * columnCount, (rowIndex + 1) * columnCount)
+  );
 
   return (
     <Screen title={t('greeting', { name: user?.displayName })} onRefresh={query.refetch}>
       <HeroCard role={role} />
       <LanguagePackOffer />
-      <QueryView query={query} skeletonCardCount={1}>
+      <QueryView query={query} isInline>
         {({ tip, upcomingTips, continueCard }) => (
           <>
             <TipCard tips={tip ? [tip, ...upcomingTips] : upcomingTips} />
@@ -49,13 +52,15 @@ export function HomeScreen(): ReactElement {
           </>
         )}
       </QueryView>
-      {shortcutRows.map((destinations, rowIndex) => (
-        <Row key={rowIndex} wraps align="stretch">
-          {destinations.map(name => (
-            <DestinationTile key={name} destination={name} minWidth={MIN_TILE_WIDTH * fontScale} />
-          ))}
-        </Row>
-      ))}
+      <Column gap="sm">
+        {shortcutRows.map((destinations, rowIndex) => (
+          <Row key={rowIndex} align="stretch">
+            {destinations.map(name => (
+              <DestinationTile key={name} destination={name} />
+            ))}
+          </Row>
+        ))}
+      </Column>
       {news.length > 0 && (
         <Section
           title={t('latestNews')}

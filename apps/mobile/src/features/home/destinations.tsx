@@ -14,6 +14,8 @@ const DESTINATION_ICONS = {
   RbtStudy: 'school-outline',
   RbtPath: 'map-marker-path',
   Flashcards: 'cards-outline',
+  Practice: 'format-list-checks',
+  MockExam: 'timer-outline',
   Questionnaire: 'clipboard-check-outline',
   Tools: 'toolbox-outline',
   Programmes: 'bank-outline',
@@ -51,13 +53,7 @@ export function DestinationRows({ destinations }: { destinations: Destination[] 
   );
 }
 
-export function DestinationTile({
-  destination,
-  minWidth,
-}: {
-  destination: Destination;
-  minWidth: number;
-}): ReactElement {
+export function DestinationTile({ destination }: { destination: Destination }): ReactElement {
   const { t } = useTranslation('home');
   const openDestination = useOpenDestination();
   const title = t(`destinations.${destination}.title`);
@@ -66,9 +62,7 @@ export function DestinationTile({
       label={title}
       onPress={() => openDestination(destination)}
       style={{
-        flexGrow: 1,
-        flexBasis: minWidth,
-        minWidth,
+        flex: 1,
         alignItems: 'center',
         gap: SPACING.xs,
         padding: SPACING.xs,

@@ -61,7 +61,8 @@ export function JournalReportScreen(): ReactElement {
 
   function renderCounts(): ReactElement {
     if (isLoading) return <Skeleton cardCount={1} />;
-    if (journal.error) return <ErrorState error={journal.error} onRetry={journal.refetch} />;
+    if (journal.error)
+      return <ErrorState isInline error={journal.error} onRetry={journal.refetch} />;
     if (entries.length === 0) return <AppText color="muted">{t('report.noEntries')}</AppText>;
     return (
       <Row wraps>

@@ -18,7 +18,7 @@ export function PastResults(): ReactElement {
   const results = query.currentData?.pages.flatMap(page => page.items) ?? [];
   return (
     <Section title={t('history.title')}>
-      <QueryView query={query}>
+      <QueryView query={query} isInline>
         {() =>
           results.length === 0 ? (
             <AppText color="muted">{t('history.empty')}</AppText>

@@ -29,7 +29,9 @@ export function RbtStudyScreen(): ReactElement {
 
   return (
     <Screen title={t('title')} onRefresh={query.refetch}>
-      <QueryView query={query}>{data => <ReadinessCard progress={data} />}</QueryView>
+      <QueryView query={query} isInline>
+        {data => <ReadinessCard progress={data} />}
+      </QueryView>
       <RowGroup>
         <ListRow
           icon="cards-outline"

@@ -149,7 +149,7 @@ export function PaywallScreen(): ReactElement {
       ) : (
         <>
           <Introduction />
-          <QueryView<unknown> query={status ? offersQuery : statusQuery}>
+          <QueryView<unknown> query={status ? offersQuery : statusQuery} isInline>
             {() =>
               billing && selectedOffer ? (
                 <Column gap="sm">

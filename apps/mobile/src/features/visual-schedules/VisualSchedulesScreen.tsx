@@ -12,9 +12,9 @@ import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Column, Row, Section } from '../../ui/layout';
 import { useNavigator, useRouteParams } from '../../ui/navigation';
-import { ErrorNotice, Notice } from '../../ui/Notice';
+import { Notice } from '../../ui/Notice';
 import { ActionSheet } from '../../ui/OptionSheet';
-import { Skeleton } from '../../ui/QueryView';
+import { ErrorState, Skeleton } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { RejectedWrites } from '../child-profiles/RejectedWrites';
 import { schedulesApi, scheduleWriter, selectSchedulePhotos, selectSchedules } from './endpoints';
@@ -81,7 +81,9 @@ function ScheduleLibrary(): ReactElement {
       />
       {isFull && <Notice tone="pending" text={t('errors.schedule_limit')} />}
       {schedules.length === 0 && query.isLoading && <Skeleton cardCount={1} />}
-      {query.data === undefined && <ErrorNotice error={query.error} />}
+      {query.data === undefined && query.isError && (
+        <ErrorState isInline error={query.error} onRetry={() => void query.refetch()} />
+      )}
       {schedules.length > 0 && (
         <Section title={t('saved')}>
           {schedules.map(schedule => (
