@@ -1,7 +1,8 @@
 import { scaleLinear, scalePoint } from 'd3-scale';
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import Svg, { Line, Text as SvgText } from 'react-native-svg';
+import { AppText } from '../AppText';
 import { useTheme } from '../theme';
 import { TYPOGRAPHY } from '../tokens';
 import { getLabelInterval, type ChartPoint } from './chart-data';
@@ -11,8 +12,7 @@ const PLOT_HEIGHT_EM = 16;
 const MAX_FONT_SCALE = 1.4;
 const LABEL_GAP = 6;
 const GLYPH_WIDTH_EM = 0.7;
-/** Arabic dates contain these marks, which reorder their digits in the chart's left-to-right text. */
-const RIGHT_TO_LEFT_MARK = /\u200f/g;
+const LABEL_BOX_WIDTH_EM = 10;
 
 interface PlotScales {
   getX(index: number): number;
@@ -60,14 +60,26 @@ export function Plot({
   const labelInterval = getLabelInterval(data, right - left, fontSize);
   const textStyle = { fill: colors.muted, fontFamily: TYPOGRAPHY.small.fontFamily, fontSize };
 
+  function getLabelBox(label: string, index: number): ViewStyle {
+    const centerX = Math.min(getX(index), width - (label.length * fontSize * GLYPH_WIDTH_EM) / 2);
+    const boxWidth = LABEL_BOX_WIDTH_EM * fontSize;
+    return {
+      position: 'absolute',
+      top: bottom + LABEL_GAP,
+      left: centerX - boxWidth / 2,
+      width: boxWidth,
+    };
+  }
+
   return (
     <View
       accessible
       role="img"
       aria-label={description}
+      style={{ direction: 'ltr' }}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
     >
-      <Svg width="100%" height={bottom + fontSize + 2 * LABEL_GAP} style={{ direction: 'ltr' }}>
+      <Svg width="100%" height={bottom + fontSize + 2 * LABEL_GAP}>
         {ticks.map(tick => (
           <Fragment key={tick}>
             <Line
@@ -87,20 +99,6 @@ export function Plot({
             </SvgText>
           </Fragment>
         ))}
-        {data.map(
-          ({ label }, index) =>
-            index % labelInterval === Math.floor((labelInterval - 1) / 2) && (
-              <SvgText
-                key={index}
-                {...textStyle}
-                x={Math.min(getX(index), width - (label.length * fontSize * GLYPH_WIDTH_EM) / 2)}
-                y={bottom + fontSize + LABEL_GAP}
-                textAnchor="middle"
-              >
-                {label.replace(RIGHT_TO_LEFT_MARK, '')}
-              </SvgText>
-            )
-        )}
         {children({
           getX,
           getY: yScale,
@@ -108,6 +106,22 @@ export function Plot({
           bounds: { left, right, top, bottom },
         })}
       </Svg>
+      {/* Unlike SVG text, these labels take the interface's direction, which an Arabic date needs. */}
+      {data.map(
+        ({ label }, index) =>
+          index % labelInterval === Math.floor((labelInterval - 1) / 2) && (
+            <View key={index} style={getLabelBox(label, index)}>
+              <AppText
+                variant="small"
+                color="muted"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                isCentered
+              >
+                {label}
+              </AppText>
+            </View>
+          )
+      )}
     </View>
   );
 }
