@@ -24,6 +24,7 @@ import { ReplyButtons } from './ReplyButtons';
 
 /** The height of everything but the circle, on a turn with one row of replies. */
 const CONTENT_HEIGHT = 660;
+const LARGE_FONT_SCALE = 1.5;
 
 interface ActiveCallProps {
   call: CallController;
@@ -139,7 +140,11 @@ export function ActiveCall({ call, snapshot, childPicker }: ActiveCallProps): Re
         )}
         <Card>
           {visibleExchanges.map((exchange, index) => (
-            <ExchangeLines key={index} exchange={exchange} />
+            <ExchangeLines
+              key={index}
+              exchange={exchange}
+              isCompact={!isTranscriptOpen && fontScale >= LARGE_FONT_SCALE}
+            />
           ))}
           {partialText ? <CallerLine text={partialText} /> : null}
         </Card>

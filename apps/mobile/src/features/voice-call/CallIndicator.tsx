@@ -25,6 +25,7 @@ const MAX_CIRCLE_SIZE = 260;
 /** With less room than this, a small circle sits beside the status instead of above it. */
 const MIN_STACKED_CIRCLE_SIZE = 96;
 const COMPACT_CIRCLE_SIZE = 56;
+const MAX_STATUS_FONT_SCALE = 1.5;
 const EASING = Easing.inOut(Easing.sin);
 
 type Breath = 'in' | 'out';
@@ -116,7 +117,11 @@ export function CallIndicator({
         />
       </Animated.View>
       <Column gap="none" grows={isCompact}>
-        <AppText variant="title" isCentered={!isCompact}>
+        <AppText
+          variant="title"
+          isCentered={!isCompact}
+          maxFontSizeMultiplier={MAX_STATUS_FONT_SCALE}
+        >
           {breath ? t(`breath.${breath}`) : statusText}
         </AppText>
         {(hintText || !isCompact) && (

@@ -18,10 +18,14 @@ export function CallerLine({ text }: { text: string }): ReactElement {
 
 export function ExchangeLines({
   exchange: { input, sentences },
+  isCompact,
 }: {
   exchange: Exchange;
+  /** Shows only the assistant's sentences, which leaves room for the reply buttons. */
+  isCompact: boolean;
 }): ReactElement {
   const { t } = useTranslation('voice-call');
+  if (isCompact && sentences.length > 0) return <AppText>{sentences.join(' ')}</AppText>;
   return (
     <Column gap="sm">
       {input && (

@@ -6,11 +6,12 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { playSelectionHaptic } from '../../platform/haptics';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/layout';
+import { SPACING } from '../../ui/tokens';
 
 const PRIMARY_CHOICES: Choice[] = ['safe', 'ready', 'finish'];
 /** Two buttons fit in a row, or the three one-word answers that follow a step. */
 const MIN_BUTTON_WIDTH = 132;
-const MIN_STEP_BUTTON_WIDTH = 100;
+const MIN_STEP_BUTTON_WIDTH = 84;
 /** The next question's buttons appear under the finger, so a double tap must not answer it. */
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
@@ -49,4 +50,6 @@ export function ReplyButtons({ state, onSelect }: ReplyButtonsProps): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, minHeight: 56 } });
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, minHeight: 56, paddingHorizontal: SPACING.sm },
+});
