@@ -177,6 +177,13 @@ test('a provider list is located by postcode', async () => {
   expect(data.items).toMatchObject([{ name: 'Example Clinic', isApproximate: true }]);
 });
 
+test.each([
+  ['tips', '```csv\ntext\nA fenced tip\n```\n'],
+  ['flashcards', '~~~\ntaskCode,front,back\nA.1,Fenced front,Fenced back\n~~~\n'],
+])('the Markdown code fence around a sheet of %s is not a row', async (type, content) => {
+  expect(await importSheet(type, content)).toMatchObject({ createdCount: 1, skippedCount: 0 });
+});
+
 test('an empty file is refused', async () => {
   expect((await importSheet('tips', '\n')).error.code).toBe('invalid_spreadsheet');
 });

@@ -33,6 +33,7 @@ import { formatCells, getColumnPath, parseCells, SHEET_COLUMNS, type SheetCells 
 
 const BATCH_SIZE = 500;
 const MAX_QUOTED_VALUE_LENGTH = 40;
+const CODE_FENCE = /^(`{3,}|~{3,})\w*$/;
 const TITLE_COLUMNS: Record<SheetType, string> = {
   tips: 'text',
   flashcards: 'front',
@@ -57,6 +58,11 @@ function getRecordId({ values }: SheetRecord): string | undefined {
 
 function getRecordTitle(type: SheetType, { values }: SheetRecord): string {
   return unescapeFormula(values[TITLE_COLUMNS[type]] ?? '');
+}
+
+/** CSV copied from a Markdown document or a chat assistant often keeps its fence lines. */
+function isCodeFence({ values }: SheetRecord): boolean {
+  return CODE_FENCE.test(Object.values(values).join(''));
 }
 
 /** Reading normalizes whitespace, so a stored cell is kept unless the sheet changed it. */
@@ -183,6 +189,7 @@ export async function importRecords(
   const dateOrder = await readDateOrder(path, layout);
   const batch: SheetRecord[] = [];
   for await (const record of readTable(path, layout)) {
+    if (isCodeFence(record)) continue;
     record.values.date &&= normalizeDate(record.values.date, dateOrder);
     if (batch.push(record) === BATCH_SIZE) await importBatch(run, batch.splice(0));
   }
