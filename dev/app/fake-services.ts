@@ -9,7 +9,7 @@ export const API_PORT = process.env.EXPO_PUBLIC_API_PORT || '3000';
 export function injectFakeServices(services: AppServices): AppServices {
   return {
     ...services,
-    ...createFakeMapServices(services.apiUrl),
+    ...createFakeMapServices(),
     ...createFakeNotificationServices(services.apiUrl),
     ...createFakePaymentServices(services.apiUrl),
     WelcomeFooter: DemoSignIn,

@@ -4,6 +4,6 @@ import { createElement } from 'react';
 import { SvgMapView } from './SvgMapView';
 
 /** A phone with a Google Maps key keeps the release map. */
-export function createFakeMapServices(_apiUrl: string): MapServices {
+export function createFakeMapServices(): MapServices {
   return hasGoogleMapsKey() ? {} : { MapView: props => createElement(SvgMapView, props) };
 }

@@ -1,12 +1,11 @@
-import { once } from 'node:events';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import type { PushMessage } from '@steadykin/domain/notifications';
 import { newsFeeds } from '@steadykin/server/src/features/news/tables';
 import type { Database } from '@steadykin/server/src/platform/database/connection';
 import { enqueueJob } from '@steadykin/server/src/platform/jobs';
 import { Hono } from 'hono';
 import type { DevModule } from '../dev-module';
+import { listenOnLoopback } from '../ports';
 import { createSampleFeed, renderSampleArticle } from './sample-feed';
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
@@ -23,9 +22,8 @@ async function seedSampleFeed(transaction: Database, url: string): Promise<void>
 /** A news feed on loopback, which the real job imports, and a push service that the app polls. */
 export async function startDailyContentModule(): Promise<DevModule> {
   const messagesByToken = new Map<string, PushMessage[]>();
-  const feedServer = createServer().listen(0, LOOPBACK_ADDRESS).unref();
-  await once(feedServer, 'listening');
-  const feedUrl = `http://${LOOPBACK_ADDRESS}:${(feedServer.address() as AddressInfo).port}/feed.xml`;
+  const feedServer = createServer().unref();
+  const feedUrl = `http://${LOOPBACK_ADDRESS}:${await listenOnLoopback(feedServer)}/feed.xml`;
 
   const pages = new Hono()
     .get('/dev/news/:slug', http => {

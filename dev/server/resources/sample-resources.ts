@@ -25,7 +25,7 @@ interface SampleProvider {
   street: string;
   northKm: number;
   eastKm: number;
-  approximate?: boolean;
+  isApproximate?: boolean;
 }
 
 const SAMPLE_PROVIDERS: SampleProvider[] = [
@@ -42,7 +42,7 @@ const SAMPLE_PROVIDERS: SampleProvider[] = [
     street: '340 Example Avenue',
     northKm: -2.6,
     eastKm: 3.1,
-    approximate: true,
+    isApproximate: true,
   },
   {
     name: 'Sample Parent Support Group',
@@ -50,7 +50,7 @@ const SAMPLE_PROVIDERS: SampleProvider[] = [
     street: '88 Example Court',
     northKm: -2.6,
     eastKm: 3.1,
-    approximate: true,
+    isApproximate: true,
   },
   {
     name: 'Sample Elementary School',
@@ -125,8 +125,8 @@ export async function seedSampleResources(transaction: Database): Promise<void> 
     select provider.name, provider.type,
       city.lat + "northKm" / ${KM_PER_LATITUDE_DEGREE},
       city.lng + "eastKm" / (${KM_PER_LATITUDE_DEGREE} * cos(radians(city.lat))),
-      coalesce(approximate, false), street || ', ' || city.name, ${SAMPLE_PHONE}, 'https://example.com/', ${SAMPLE_DESCRIPTION}
+      coalesce("isApproximate", false), street || ', ' || city.name, ${SAMPLE_PHONE}, 'https://example.com/', ${SAMPLE_DESCRIPTION}
     from json_to_recordset(${JSON.stringify(cities)}) as city(name text, lat float8, lng float8),
       json_to_recordset(${JSON.stringify(SAMPLE_PROVIDERS)})
-        as provider(name text, type text, street text, "northKm" float8, "eastKm" float8, approximate boolean)`);
+        as provider(name text, type text, street text, "northKm" float8, "eastKm" float8, "isApproximate" boolean)`);
 }
