@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const errorDetailSchema = z.object({
+const errorDetailSchema = z.object({
   code: z.string(),
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),

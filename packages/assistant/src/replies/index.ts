@@ -6,7 +6,6 @@ export {
   buildReplyRequest,
   parseCrisisOpinion,
   parseFollowUps,
-  type PromptContext,
 } from './prompts';
 export type { AnsweredQuestion } from './render-study-material';
 export type { ReplyState } from './reply-state';

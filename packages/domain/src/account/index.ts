@@ -87,7 +87,7 @@ export const emailAddressSchema = z
     params: { code: 'invalid_email' },
   });
 
-export const phoneAddressSchema = z
+const phoneAddressSchema = z
   .string()
   .max(40)
   .overwrite(address => address.replace(/[\s().-]/g, ''))

@@ -49,7 +49,7 @@ export const announcementSchema = z.object({
 export const announcementRequestSchema = announcementSchema.extend({ id: idSchema.optional() });
 export type AnnouncementRequest = z.infer<typeof announcementRequestSchema>;
 
-export const auditActionSchema = z.enum([
+const auditActionSchema = z.enum([
   'create',
   'update',
   'delete',

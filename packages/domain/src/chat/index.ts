@@ -25,7 +25,7 @@ export type Conversation = z.infer<typeof conversationSchema>;
 export const createConversationRequestSchema = z.object({ id: idSchema.optional() });
 export const renameConversationRequestSchema = z.object({ title: createSingleLineSchema(1, 80) });
 
-export const guideReferenceSchema = z.object({ id: idSchema, title: z.string() });
+const guideReferenceSchema = z.object({ id: idSchema, title: z.string() });
 export type GuideReference = z.infer<typeof guideReferenceSchema>;
 
 export const messageSchema = z.object({

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createSingleLineSchema, createTextSchema, idSchema } from '../primitives';
 
 export const MAX_CHILD_PROFILE_COUNT = 10;
-export const MAX_CHILD_DETAIL_LENGTH = 300;
+const MAX_CHILD_DETAIL_LENGTH = 300;
 export const MIN_BIRTH_YEAR = 1930;
 
 /** The free-text fields, in display order. */

@@ -4,11 +4,11 @@ import { MAX_CART_ITEM_COUNT, MAX_ITEM_QUANTITY, priceMinorSchema } from './prod
 
 export const ORDER_RESERVATION_MINUTES = 30;
 
-export const ORDER_STATES = ['pending', 'paid', 'failed', 'shipped', 'cancelled'] as const;
+const ORDER_STATES = ['pending', 'paid', 'failed', 'shipped', 'cancelled'] as const;
 export const orderStateSchema = z.enum(ORDER_STATES);
 export type OrderState = z.infer<typeof orderStateSchema>;
 
-export const paymentStateSchema = z.enum([
+const paymentStateSchema = z.enum([
   'unconfirmed',
   'declined',
   'captured',
@@ -18,7 +18,7 @@ export const paymentStateSchema = z.enum([
 export type PaymentState = z.infer<typeof paymentStateSchema>;
 
 /** Why an order is `failed` or `cancelled`. */
-export const closeReasonSchema = z.enum([
+const closeReasonSchema = z.enum([
   'card_declined',
   'expired',
   'out_of_stock',
@@ -79,7 +79,7 @@ export const createOrderRequestSchema = z.object({
 });
 export type CreateOrderRequest = z.infer<typeof createOrderRequestSchema>;
 
-export const orderItemSchema = cartLineSchema.extend({ name: z.string() });
+const orderItemSchema = cartLineSchema.extend({ name: z.string() });
 export type OrderItem = z.infer<typeof orderItemSchema>;
 
 export const orderSchema = z.object({

@@ -14,7 +14,7 @@ export const PRODUCT_CATEGORIES = [
   'toys',
   'educational',
 ] as const;
-export const productCategorySchema = z.enum(PRODUCT_CATEGORIES);
+const productCategorySchema = z.enum(PRODUCT_CATEGORIES);
 export type ProductCategory = z.infer<typeof productCategorySchema>;
 
 export const priceMinorSchema = z.number().int().min(1).max(MAX_PRICE_MINOR);
@@ -35,7 +35,6 @@ export const productInputSchema = z.object({
   imageKey: z.string().max(100).nullable(),
   isPublished: z.boolean(),
 });
-export type ProductInput = z.infer<typeof productInputSchema>;
 
 export const productSchema = z.object({
   id: idSchema,

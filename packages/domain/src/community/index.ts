@@ -4,18 +4,18 @@ import { languageSchema, languageTagSchema } from '../languages';
 import { createTextSchema, idSchema, instantSchema, pageQuerySchema } from '../primitives';
 
 export const MAX_POST_LENGTH = 5000;
-export const MAX_COMMENT_LENGTH = 2000;
-export const MAX_SEARCH_LENGTH = 120;
+const MAX_COMMENT_LENGTH = 2000;
+const MAX_SEARCH_LENGTH = 120;
 
 export const TOPICS = ['general', 'wins', 'self_care', ...INTERESTS] as const;
-export const topicSchema = z.enum(TOPICS);
+const topicSchema = z.enum(TOPICS);
 export type Topic = z.infer<typeof topicSchema>;
 
 export const POST_SORTS = ['newest', 'most_liked'] as const;
 export type PostSort = (typeof POST_SORTS)[number];
 
 /** `hidden` is pending review, and only the author sees it. */
-export const contentStatusSchema = z.enum(['visible', 'hidden', 'deleted']);
+const contentStatusSchema = z.enum(['visible', 'hidden', 'deleted']);
 export type ContentStatus = z.infer<typeof contentStatusSchema>;
 
 const VISIBLE_CHARACTER = /[^\s\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\u3164\ufeff]/;

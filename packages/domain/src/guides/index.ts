@@ -37,7 +37,7 @@ const guideStepSchema = z.object({
 });
 export type GuideStep = z.infer<typeof guideStepSchema>;
 
-export const guideSourceSchema = z.object({
+const guideSourceSchema = z.object({
   title: createSingleLineSchema(1, 200),
   url: httpUrlSchema,
 });
@@ -56,7 +56,7 @@ const guideBodySchema = z.object({
     .default([]),
 });
 
-export const guideTextSchema = guideBodySchema.extend({
+const guideTextSchema = guideBodySchema.extend({
   /** Messages that this guide answers; they train the classifier. */
   examples: z.array(createSingleLineSchema(1, 500)).max(300).default([]),
 });

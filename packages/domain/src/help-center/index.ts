@@ -5,7 +5,7 @@ import { createSingleLineSchema, createTextSchema, idSchema, instantSchema } fro
 
 export const MAX_FEEDBACK_LENGTH = 1000;
 
-export const feedbackKindSchema = z.enum(['suggestion', 'contact']);
+const feedbackKindSchema = z.enum(['suggestion', 'contact']);
 export type FeedbackKind = z.infer<typeof feedbackKindSchema>;
 
 const ratingSchema = z.number().int().min(1).max(5);

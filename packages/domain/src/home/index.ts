@@ -4,7 +4,7 @@ import { nextPathStepSchema } from '../rbt-path';
 import { dailyTipSchema } from '../tips';
 import { videoSchema } from '../videos';
 
-export const continueCardSchema = z.discriminatedUnion('kind', [
+const continueCardSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('video'), video: videoSchema }),
   nextPathStepSchema.extend({ kind: z.literal('path_step') }),
 ]);

@@ -48,8 +48,8 @@ export type JournalLocation = (typeof JOURNAL_LOCATIONS)[number];
 export const JOURNAL_INTENSITIES = ['mild', 'medium', 'strong'] as const;
 export type JournalIntensity = (typeof JOURNAL_INTENSITIES)[number];
 
-export const MAX_JOURNAL_NOTE_LENGTH = 1000;
-export const MAX_JOURNAL_DURATION_MIN = 24 * 60;
+const MAX_JOURNAL_NOTE_LENGTH = 1000;
+const MAX_JOURNAL_DURATION_MIN = 24 * 60;
 export const JOURNAL_PAGE_SIZE = 200;
 
 /**

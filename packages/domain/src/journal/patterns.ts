@@ -10,7 +10,7 @@ import {
 /** Below this count no pattern is reported. */
 export const MIN_PATTERN_ENTRY_COUNT = 5;
 export const MAX_REPORT_DAY_COUNT = 366;
-export const HOURS_PER_DAY = 24;
+const HOURS_PER_DAY = 24;
 
 const DAYS_PER_WEEK = 7;
 const PEAK_WINDOW_HOURS = 2;

@@ -5,8 +5,8 @@ import { createTextSchema, idSchema, instantSchema } from '../primitives';
 export const AUTO_HIDE_REPORT_COUNT = 3;
 
 /** `message` is an assistant reply and `question` an exam question. */
-export const REPORT_TARGET_TYPES = ['post', 'comment', 'message', 'question'] as const;
-export const reportTargetTypeSchema = z.enum(REPORT_TARGET_TYPES);
+const REPORT_TARGET_TYPES = ['post', 'comment', 'message', 'question'] as const;
+const reportTargetTypeSchema = z.enum(REPORT_TARGET_TYPES);
 export type ReportTargetType = z.infer<typeof reportTargetTypeSchema>;
 
 export const COMMUNITY_RULES = [
@@ -29,10 +29,10 @@ export type ReportReason = (typeof REPORT_REASONS)[ReportTargetType][number];
 
 export const MAX_REPORT_TEXT_LENGTH = 500;
 
-export const reportStateSchema = z.enum(['open', 'actioned', 'dismissed']);
+const reportStateSchema = z.enum(['open', 'actioned', 'dismissed']);
 export type ReportState = z.infer<typeof reportStateSchema>;
 
-export const reportTargetReferenceSchema = z.object({
+const reportTargetReferenceSchema = z.object({
   targetType: reportTargetTypeSchema,
   targetId: idSchema,
 });

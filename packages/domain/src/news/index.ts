@@ -18,7 +18,6 @@ export const newsItemInputSchema = z.object({
   /** Members do not see an item before this time. */
   publishedAt: instantSchema,
 });
-export type NewsItemInput = z.infer<typeof newsItemInputSchema>;
 
 export const newsItemSchema = z.object({
   id: idSchema,

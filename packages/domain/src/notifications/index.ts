@@ -3,8 +3,8 @@ import { createSingleLineSchema, idSchema, instantSchema } from '../primitives';
 
 export * from './quiet-hours';
 
-export const NOTIFICATION_KINDS = ['tip', 'news', 'community', 'path', 'order', 'system'] as const;
-export const notificationKindSchema = z.enum(NOTIFICATION_KINDS);
+const NOTIFICATION_KINDS = ['tip', 'news', 'community', 'path', 'order', 'system'] as const;
+const notificationKindSchema = z.enum(NOTIFICATION_KINDS);
 export type NotificationKind = z.infer<typeof notificationKindSchema>;
 
 /** The kinds that the device schedules itself, and that are therefore never pushed. */

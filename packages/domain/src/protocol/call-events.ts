@@ -4,7 +4,7 @@ import { idSchema } from '../primitives';
 import { callerInputSchema, dialogueContextSchema, dialogueStateSchema } from '../voice-call';
 
 /** One second of 16-bit audio at the highest sample rate. */
-export const MAX_AUDIO_CHUNK_BYTES = 96_000;
+const MAX_AUDIO_CHUNK_BYTES = 96_000;
 
 const turnIdSchema = z.number().int().min(0);
 

@@ -11,7 +11,7 @@ import {
 export * from './next-steps';
 export * from './scoring';
 
-export const childAgeMonthsSchema = z
+const childAgeMonthsSchema = z
   .number()
   .int()
   .refine(value => value >= MIN_CHILD_AGE_MONTHS && value <= MAX_CHILD_AGE_MONTHS, {
@@ -19,7 +19,7 @@ export const childAgeMonthsSchema = z
       `must be from ${MIN_CHILD_AGE_MONTHS} to ${MAX_CHILD_AGE_MONTHS} months; received ${String(issue.input)}. At other ages, ask the child's doctor`,
   });
 
-export const questionnaireItemSchema = z.object({
+const questionnaireItemSchema = z.object({
   id: z.string(),
   text: z.string(),
   example: z.string(),

@@ -1,7 +1,7 @@
 export const MIN_CHILD_AGE_MONTHS = 16;
 export const MAX_CHILD_AGE_MONTHS = 48;
 export const QUESTIONNAIRE_ITEM_COUNT = 20;
-export const SKILL_LOSS_ITEM_ID = 'skill_loss';
+const SKILL_LOSS_ITEM_ID = 'skill_loss';
 
 export const BANDS = ['low', 'medium', 'high'] as const;
 export type Band = (typeof BANDS)[number];

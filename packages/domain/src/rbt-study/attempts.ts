@@ -6,7 +6,7 @@ import { examModeSchema, examQuestionSchema, optionIndexSchema } from './questio
 export const PRACTICE_QUESTION_COUNT = 10;
 export const DOWNLOAD_QUESTION_COUNT = 50;
 
-export const examStateSchema = z.enum(['in_progress', 'submitted', 'expired']);
+const examStateSchema = z.enum(['in_progress', 'submitted', 'expired']);
 export type ExamState = z.infer<typeof examStateSchema>;
 
 /** The fields after `mode` apply to practice only. */
@@ -29,7 +29,7 @@ export const answerRequestSchema = z.object({
 });
 export type AnswerRequest = z.infer<typeof answerRequestSchema>;
 
-export const domainScoreSchema = z.object({
+const domainScoreSchema = z.object({
   domain: examDomainSchema,
   correctCount: z.number(),
   questionCount: z.number(),

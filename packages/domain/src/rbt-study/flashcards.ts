@@ -18,7 +18,7 @@ export const flashcardSchema = z.object({
 export type Flashcard = z.infer<typeof flashcardSchema>;
 
 /** The FSRS memory model of one card. */
-export const cardMemorySchema = z.object({
+const cardMemorySchema = z.object({
   stability: z.number(),
   difficulty: z.number(),
   scheduledDays: z.number(),

@@ -10,12 +10,12 @@ import {
   type ExamDomain,
 } from './outline';
 
-export const MIN_TASK_ANSWER_COUNT = 3;
+const MIN_TASK_ANSWER_COUNT = 3;
 export const MIN_DOMAIN_ANSWER_COUNT = 5;
 const MIN_DAILY_GOAL = 10;
 
 /** Counts first tries only. */
-export const taskResultSchema = z.object({
+const taskResultSchema = z.object({
   taskCode: z.string(),
   answerCount: z.number(),
   correctCount: z.number(),

@@ -7,18 +7,18 @@ import {
 } from '../primitives';
 import { examDomainSchema, taskCodeSchema } from './outline';
 
-export const OPTION_COUNT = 4;
+const OPTION_COUNT = 4;
 export const optionIndexSchema = z
   .number()
   .int()
   .min(0)
   .max(OPTION_COUNT - 1);
 
-export const EXAM_MODES = ['practice', 'mock'] as const;
+const EXAM_MODES = ['practice', 'mock'] as const;
 export const examModeSchema = z.enum(EXAM_MODES);
 export type ExamMode = z.infer<typeof examModeSchema>;
 
-export const questionGraphSchema = z.object({
+const questionGraphSchema = z.object({
   xLabel: createSingleLineSchema(1, 60),
   yLabel: createSingleLineSchema(1, 60),
   values: z.array(z.number().min(0)).min(2).max(20),
@@ -41,7 +41,6 @@ export const questionInputSchema = z.object({
   premium: z.boolean(),
   review: professionalReviewSchema.nullable().default(null),
 });
-export type QuestionInput = z.infer<typeof questionInputSchema>;
 
 /** A question inside an attempt. The answer key is absent while the server withholds it. */
 export const examQuestionSchema = z.object({

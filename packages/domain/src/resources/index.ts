@@ -104,7 +104,6 @@ export const programmeInputSchema = z.object({
   website: httpUrlSchema,
   phone: phoneSchema.nullable().default(null),
 });
-export type ProgrammeInput = z.infer<typeof programmeInputSchema>;
 
 export const programmeSchema = z.object({
   id: idSchema,
@@ -125,26 +124,24 @@ export const programmeQuerySchema = z.object({
 });
 export type ProgrammeQuery = z.infer<typeof programmeQuerySchema>;
 
-const rowIssueSchema = z.object({
-  rowNumber: z.number(),
-  sheetName: z.string().optional(),
-  name: z.string(),
-  reason: z.string(),
-});
-export type ResourceImportIssue = z.infer<typeof rowIssueSchema>;
+export interface ResourceImportIssue {
+  rowNumber: number;
+  sheetName?: string;
+  name: string;
+  reason: string;
+}
 
-export const resourceImportReportSchema = z.object({
-  rowCount: z.number(),
-  createdCount: z.number(),
+export interface ResourceImportReport {
+  rowCount: number;
+  createdCount: number;
   /** Resources that existed before the import. */
-  updatedCount: z.number(),
+  updatedCount: number;
   /** Rows that repeat an earlier row of the file. */
-  mergedCount: z.number(),
+  mergedCount: number;
   /** NPPES rows that are not active organisations in a relevant taxonomy. */
-  filteredCount: z.number(),
-  approximateCount: z.number(),
-  skippedRows: z.array(rowIssueSchema),
+  filteredCount: number;
+  approximateCount: number;
+  skippedRows: ResourceImportIssue[];
   /** Rows that were imported without one of their values. */
-  warnings: z.array(rowIssueSchema),
-});
-export type ResourceImportReport = z.infer<typeof resourceImportReportSchema>;
+  warnings: ResourceImportIssue[];
+}

@@ -8,7 +8,7 @@ export const MAX_SAFETY_PHOTO_LENGTH = 800_000;
 // The length limits are sized for a printed sheet of one page.
 const detailSchema = createTextSchema(0, 300).default('');
 
-export const safetyContactSchema = z.object({
+const safetyContactSchema = z.object({
   name: createSingleLineSchema(1, 60),
   phone: createSingleLineSchema(1, 30).refine(
     phone => /^\+?[\d\s().-]+$/.test(phone) && phone.replace(/\D/g, '').length >= 3,

@@ -1,23 +1,22 @@
 import { z } from 'zod';
 import { instantSchema } from '../primitives';
 
-export const planSchema = z.enum(['monthly', 'yearly']);
+const planSchema = z.enum(['monthly', 'yearly']);
 export type Plan = z.infer<typeof planSchema>;
 
 /**
  * `cancelled` means that the store revoked the purchase. A subscription whose renewal was turned
  * off stays `active`, with `willRenew` false, until the paid period ends.
  */
-export const subscriptionStateSchema = z.enum(['active', 'grace', 'expired', 'cancelled']);
+const subscriptionStateSchema = z.enum(['active', 'grace', 'expired', 'cancelled']);
 export type SubscriptionState = z.infer<typeof subscriptionStateSchema>;
 
-export const subscriptionSchema = z.object({
-  plan: planSchema,
-  state: subscriptionStateSchema,
-  /** The end of the paid period or, in `grace`, of the grace period. */
-  expiresAt: instantSchema,
-});
-export type Subscription = z.infer<typeof subscriptionSchema>;
+export interface Subscription {
+  plan: Plan;
+  state: SubscriptionState;
+  /** The end of the paid period or, in `grace`, of the grace period, as an ISO instant. */
+  expiresAt: string;
+}
 
 /** The subscription's fields are null for an account that has never subscribed. */
 export const premiumStatusSchema = z.object({

@@ -3,13 +3,13 @@ import type { Role } from '../account';
 import { createLocalizedSchema } from '../languages';
 import { createTextSchema, idSchema } from '../primitives';
 
-export const MAX_TIP_LENGTH = 280;
+const MAX_TIP_LENGTH = 280;
 /** Today and the coming week. */
-export const DAILY_TIP_COUNT = 8;
+const DAILY_TIP_COUNT = 8;
 
 const MS_PER_DAY = 24 * 60 * 60 * 1000;
 
-export const TIP_AUDIENCES = ['caregiver', 'specialist', 'all'] as const;
+const TIP_AUDIENCES = ['caregiver', 'specialist', 'all'] as const;
 export const tipAudienceSchema = z.enum(TIP_AUDIENCES);
 export type TipAudience = z.infer<typeof tipAudienceSchema>;
 

@@ -11,7 +11,7 @@ import { captionCueSchema, parseCaptions } from './captions';
 
 export * from './captions';
 
-export const MAX_VIDEO_DURATION_SEC = 6 * 60 * 60;
+const MAX_VIDEO_DURATION_SEC = 6 * 60 * 60;
 const COMPLETION_FRACTION = 0.95;
 
 export const VIDEO_CATEGORIES = ['communication', 'social', 'daily_living', 'emotional'] as const;

@@ -3,8 +3,8 @@ import { createSingleLineSchema, idSchema } from '../primitives';
 
 export const MAX_SCHEDULE_COUNT = 30;
 export const MAX_SCHEDULE_STEP_COUNT = 15;
-export const FIRST_THEN_STEP_COUNT = 2;
-export const MAX_STEP_DURATION_MIN = 120;
+const FIRST_THEN_STEP_COUNT = 2;
+const MAX_STEP_DURATION_MIN = 120;
 export const STEP_PHOTO_EDGE_PX = 512;
 export const MAX_STEP_PHOTO_LENGTH = 600_000;
 
@@ -23,10 +23,10 @@ export const SCHEDULE_TEMPLATE_IDS = [
 ] as const;
 export type ScheduleTemplateId = (typeof SCHEDULE_TEMPLATE_IDS)[number];
 
-export const SCHEDULE_KINDS = ['sequence', 'first_then'] as const;
+const SCHEDULE_KINDS = ['sequence', 'first_then'] as const;
 export type ScheduleKind = (typeof SCHEDULE_KINDS)[number];
 
-export const scheduleStepSchema = z.object({
+const scheduleStepSchema = z.object({
   id: idSchema,
   label: createSingleLineSchema(1, 60),
   /** Not an enum, so that an app release can add symbols without a server release. */

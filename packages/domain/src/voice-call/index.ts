@@ -85,7 +85,7 @@ export const dialogueContextSchema = z.object({
 });
 export type DialogueContext = z.infer<typeof dialogueContextSchema>;
 
-export const callSessionSchema = z.object({
+const callSessionSchema = z.object({
   id: idSchema,
   userId: idSchema,
   startedAt: instantSchema,
