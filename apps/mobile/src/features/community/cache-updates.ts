@@ -3,13 +3,11 @@ import type { Comment, Post, PostFilters } from '@steadykin/domain/community';
 import { applyCacheUpdate } from '../../sync/apply-cache-update';
 import { discardCachedQuery } from '../../sync/retain-cached-queries';
 import type { AppState, AppStore } from '../../sync/store-types';
+import { toAppSelector } from '../../sync/to-app-selector';
 import { communityApi } from './endpoints';
 
 const FEED_ENDPOINTS = ['listPosts', 'searchPosts'] as const;
 const READ_ENDPOINTS = [...FEED_ENDPOINTS, 'getPost', 'listComments'];
-
-/** `AppState` is typed without the tags that features add. */
-type CommunityState = Parameters<ReturnType<typeof communityApi.endpoints.getPost.select>>[0];
 
 /** Search runs only on the server, so no post matches a filter that has `q`. */
 export function matchesFilters(post: Post, { q, topic, role, language }: PostFilters): boolean {
@@ -51,7 +49,7 @@ function updateFeeds(
 export function selectFeedPost(state: AppState, id: string): Post | undefined {
   for (const endpoint of FEED_ENDPOINTS) {
     for (const filters of communityApi.util.selectCachedArgsForQuery(state, endpoint)) {
-      const { data } = communityApi.endpoints[endpoint].select(filters)(state as CommunityState);
+      const { data } = toAppSelector(communityApi.endpoints[endpoint].select(filters))(state);
       const post = findItem(data?.pages ?? [], id);
       if (post) return post;
     }
@@ -86,8 +84,8 @@ export function removeCachedPost(store: AppStore, id: string): void {
 
 export function addCachedComment(store: AppStore, comment: Comment): void {
   const { postId } = comment;
-  const hasCachedComments = communityApi.endpoints.listComments.select(postId)(
-    store.getState() as CommunityState
+  const hasCachedComments = toAppSelector(communityApi.endpoints.listComments.select(postId))(
+    store.getState()
   ).data;
   if (!hasCachedComments) {
     const value = { pages: [{ items: [comment], nextCursor: null }], pageParams: [null] };
@@ -119,7 +117,7 @@ function removeAuthorItems(pages: Page<Post | Comment>[], authorId: string): voi
 /** An offline copy is refetched only when its screen opens, and must not show a blocked author. */
 export function removeCachedAuthor(store: AppStore, authorId: string): void {
   const { selectCachedArgsForQuery, updateQueryData } = communityApi.util;
-  const state = store.getState() as CommunityState;
+  const state = store.getState();
   updateFeeds(store, pages => removeAuthorItems(pages, authorId));
   for (const postId of selectCachedArgsForQuery(state, 'listComments')) {
     store.dispatch(
@@ -127,8 +125,8 @@ export function removeCachedAuthor(store: AppStore, authorId: string): void {
     );
   }
   for (const postId of selectCachedArgsForQuery(state, 'getPost')) {
-    if (communityApi.endpoints.getPost.select(postId)(state).data?.authorId === authorId)
-      store.dispatch(discardCachedQuery('getPost', postId));
+    const post = toAppSelector(communityApi.endpoints.getPost.select(postId))(state).data;
+    if (post?.authorId === authorId) store.dispatch(discardCachedQuery('getPost', postId));
   }
 }
 

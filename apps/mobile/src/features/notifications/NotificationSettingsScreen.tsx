@@ -22,8 +22,8 @@ import {
   useGetNotificationPreferencesQuery,
   useRequestAlertPermissionMutation,
 } from './endpoints';
+import { HalfHourRow } from './HalfHourRow';
 import { KIND_ICONS } from './kind-icons';
-import { TimeRow } from './TimeRow';
 
 const REMINDER_KINDS = ['tip', 'path'] as const;
 const UPDATE_KINDS = ['community', 'news', 'order', 'system'] as const;
@@ -82,7 +82,7 @@ function PreferenceRows({ preferences }: { preferences: NotificationPreferences 
             <RowGroup key={kind}>
               {renderKindSwitch(kind)}
               {!mutedKinds.includes(kind) && (
-                <TimeRow
+                <HalfHourRow
                   title={t(`settings.${field}`)}
                   minute={preferences[field]}
                   note={isDeferred ? t('settings.deferred') : undefined}
@@ -108,7 +108,7 @@ function PreferenceRows({ preferences }: { preferences: NotificationPreferences 
           />
           {hasQuietHours &&
             (['quietStartMinute', 'quietEndMinute'] as const).map(field => (
-              <TimeRow
+              <HalfHourRow
                 key={field}
                 title={t(`settings.${field}`)}
                 minute={preferences[field]}

@@ -25,7 +25,7 @@ function listPeriodMinutes(periodIndex: number): number[] {
   );
 }
 
-interface TimeRowProps {
+interface HalfHourRowProps {
   title: string;
   /** Minutes after midnight. */
   minute: number;
@@ -34,7 +34,7 @@ interface TimeRowProps {
 }
 
 /** A row that shows a time of day and opens a choice of half hours. */
-export function TimeRow({ title, minute, note, onChange }: TimeRowProps): ReactElement {
+export function HalfHourRow({ title, minute, note, onChange }: HalfHourRowProps): ReactElement {
   const { t } = useTranslation('notifications');
   const styles = useStyles();
   const locale = useLanguage();
