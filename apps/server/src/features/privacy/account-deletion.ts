@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import type { PostDisposition } from '@steadykin/domain/privacy';
 import { eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
@@ -7,6 +8,11 @@ import { signInChallenges, users } from '../account/tables';
 import { anonymizeOrders } from '../commerce/order-lifecycle';
 import { removeUserContent } from '../community/account-removal';
 import { listForeignKeys, listMediaColumns, listOwnedTables } from './schema-catalog';
+import { deletedAccounts } from './tables';
+
+function hashUserId(userId: string): string {
+  return hash('sha256', userId, 'base64url');
+}
 
 async function listOwnedMediaKeys(db: Database, userId: string): Promise<string[]> {
   const ownedTables = listOwnedTables(await listForeignKeys(db), userId);
@@ -36,6 +42,10 @@ export async function deleteAccount(
     const [user] = await transaction.delete(users).where(eq(users.id, userId)).returning();
     if (user)
       await transaction.delete(signInChallenges).where(eq(signInChallenges.address, user.authId));
+    await transaction
+      .insert(deletedAccounts)
+      .values({ userIdHash: hashUserId(userId) })
+      .onConflictDoNothing();
     return ownedKeys;
   });
   io.in(getUserRoom(userId)).disconnectSockets(true);
@@ -47,7 +57,6 @@ export async function deleteAccount(
   }
 }
 
-/** Deletion leaves no record, so an id that never existed is also reported as deleted. */
 export async function isAccountDeleted(db: Database, userId: string): Promise<boolean> {
-  return (await db.$count(users, eq(users.id, userId))) === 0;
+  return (await db.$count(deletedAccounts, eq(deletedAccounts.userIdHash, hashUserId(userId)))) > 0;
 }

@@ -202,6 +202,11 @@ describe('deleting the account', () => {
     expect(await readStatus()).toEqual({ isDeleted: true });
   });
 
+  test('is not reported for an account that the database merely lacks', async () => {
+    const { data } = await server.anonymousApi.get(`/accounts/${randomUUID()}/status`);
+    expect(data).toEqual({ isDeleted: false });
+  });
+
   test('anonymizes posts by default', async () => {
     const user = await server.createUser();
     const postId = await createPost(user, 'Kept text');

@@ -9,6 +9,7 @@ import { listForeignKeys, listOwnedTables, OWNER_COLUMN_NAMES } from '../schema-
 const SHARED_TABLES = [
   'audit_entries',
   'crisis_numbers',
+  'deleted_accounts',
   'flashcards',
   'guide_index_state',
   'guides',
