@@ -2,7 +2,7 @@ import { ROLES } from '@steadykin/domain/account';
 import { announcementSchema, RECORD_SCHEMAS } from '@steadykin/domain/admin';
 import strings from '../../../i18n/locales/en/admin.json';
 import { describeFields, normalizeValues, type Field } from '../form/fields';
-import { parseDecimal, parsePriceMinor } from '../form/numbers';
+import { parseDecimal, parseInteger, parsePriceMinor } from '../form/numbers';
 
 function listNames(field: Field): string[] {
   if (field.kind === 'group') return [field.name, ...field.fields.flatMap(listNames)];
@@ -32,4 +32,21 @@ test.each([
 
 test('Arabic-Indic digits are read', () => {
   expect(parseDecimal('١٢٫٥')).toBe(12.5);
+});
+
+test.each([
+  ['1,000', 1000],
+  ['1.000', 1000],
+  ['12 500', 12500],
+  ['1,5', 1.5],
+])('"%s" in an integer field is %s', (text, expected) => {
+  expect(parseInteger(text)).toBe(expected);
+});
+
+test.each([
+  [' www.example.com/step ', 'https://www.example.com/step'],
+  ['http://example.com', 'http://example.com'],
+  ['not a link', 'not a link'],
+])('the link "%s" is submitted as "%s"', (url, expected) => {
+  expect(normalizeValues(describeFields(RECORD_SCHEMAS['path-steps']), { url }).url).toBe(expected);
 });

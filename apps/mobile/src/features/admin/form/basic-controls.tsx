@@ -10,7 +10,7 @@ import { SelectRow, type Option } from '../../../ui/OptionSheet';
 import { FieldError, TextField, type TextFieldProps } from '../../../ui/TextField';
 import { getOptionLabel } from '../record-appearance';
 import { useFieldText, type ControlProps } from './field-text';
-import { parseDecimal } from './numbers';
+import { parseDecimal, parseInteger } from './numbers';
 import { useDraftFormContext } from './use-draft-form';
 
 const MIN_WRAPPED_LENGTH = 300;
@@ -79,6 +79,8 @@ export function NumberControl({
 }: ControlProps<number> & { isSigned?: boolean }): ReactElement {
   const [text, setText] = useState('');
   const value = control.value ?? null;
+  const { field } = control;
+  const parseNumber = field.kind === 'number' && field.isInteger ? parseInteger : parseDecimal;
   // iOS has no number pad with a minus sign.
   const signedKeyboard = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
   return (
@@ -86,10 +88,10 @@ export function NumberControl({
       control={control}
       keyboardType={isSigned ? signedKeyboard : 'decimal-pad'}
       // The typed text, such as "1.", is shown for as long as it stands for the value.
-      value={Object.is(parseDecimal(text), value) ? text : String(value ?? '')}
+      value={Object.is(parseNumber(text), value) ? text : String(value ?? '')}
       onChangeText={nextText => {
         setText(nextText);
-        onChange(parseDecimal(nextText));
+        onChange(parseNumber(nextText));
       }}
     />
   );

@@ -3,10 +3,12 @@ import { isPlainObject, type RecordValues } from '@steadykin/domain/admin';
 import { z } from 'zod';
 
 const MIN_MULTILINE_LENGTH = 280;
+const URL_WITHOUT_SCHEME = /^[\w-]+(\.[\w-]+)+([/?#]|$)/;
 
 type FieldShape =
   | { kind: 'text' | 'multiline' | 'url'; maxLength?: number }
-  | { kind: 'number' | 'boolean' | 'date' | 'instant' }
+  | { kind: 'number'; isInteger: boolean }
+  | { kind: 'boolean' | 'date' | 'instant' }
   | { kind: 'select'; options: string[] }
   | { kind: 'list'; item: Field; minCount: number; maxCount: number }
   | { kind: 'group'; fields: Field[] }
@@ -33,7 +35,8 @@ function describeShape(name: string, schema: z.ZodType): FieldShape {
   if (schema instanceof z.ZodISODate) return { kind: 'date' };
   if (schema instanceof z.ZodISODateTime) return { kind: 'instant' };
   if (schema instanceof z.ZodString) return describeString(schema);
-  if (schema instanceof z.ZodNumber) return { kind: 'number' };
+  if (schema instanceof z.ZodNumber)
+    return { kind: 'number', isInteger: z.toJSONSchema(schema).type === 'integer' };
   if (schema instanceof z.ZodBoolean) return { kind: 'boolean' };
   if (schema instanceof z.ZodEnum) return { kind: 'select', options: schema.options.map(String) };
   if (schema instanceof z.ZodArray) {
@@ -107,8 +110,14 @@ export function isBlank(value: unknown): boolean {
   return value === null || value === undefined;
 }
 
+function normalizeUrl(text: string): string {
+  const url = text.trim();
+  return URL_WITHOUT_SCHEME.test(url) ? `https://${url}` : url;
+}
+
 function normalizeValue(field: Field, value: unknown): unknown {
   if (field.absence && isBlank(value)) return field.absence.value;
+  if (field.kind === 'url' && typeof value === 'string') return normalizeUrl(value);
   if (field.kind === 'list' && Array.isArray(value)) {
     const items =
       field.minCount === 0 && field.item.kind === 'text'

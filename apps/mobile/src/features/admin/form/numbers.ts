@@ -7,6 +7,13 @@ export function parseDecimal(text: string): number | null {
   return /^-?(\d+\.?\d*|\.\d+)$/.test(normalized) ? Number(normalized) : NaN;
 }
 
+/** Like `parseDecimal`, but reads "1,000", "1.000" and "1 000" as one thousand. */
+export function parseInteger(text: string): number | null {
+  const normalized = normalizeDigits(text).trim();
+  const isGrouped = /^[1-9]\d{0,2}([,.٬\s]\d{3})+$/.test(normalized);
+  return parseDecimal(isGrouped ? normalized.replace(/\D/g, '') : normalized);
+}
+
 export function getCurrencyDigitCount(currency: string): number {
   if (!/^[a-z]{3}$/i.test(currency)) return 2;
   return (
