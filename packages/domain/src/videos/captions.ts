@@ -32,6 +32,7 @@ function parseCue(block: string): CaptionCue[] {
     .join(' ')
     .replace(/<[^<>]*>/g, '')
     .replace(/&\w+;/g, reference => CHARACTER_REFERENCES[reference] ?? reference)
+    .replace(/[ \t]+/g, ' ')
     .trim();
   const cue = { startSec: parseTimestamp(start), endSec: parseTimestamp(end), text };
   return text && cue.startSec < cue.endSec ? [cue] : [];

@@ -13,6 +13,12 @@ test('SubRip with CRLF line endings is read', () => {
   expect(parseCaptions(source).map(cue => cue.endSec)).toEqual([3602.25, 3604]);
 });
 
+test('a line with trailing spaces joins the next with one space', () => {
+  expect(parseCaptions('00:01.000 --> 00:02.000\nWait,  \nthen watch.')[0]?.text).toBe(
+    'Wait, then watch.'
+  );
+});
+
 test('captions without a cue are invalid input', () => {
   expect(videoInputSchema.shape.captions.safeParse({ en: 'Only prose.' }).success).toBe(false);
 });

@@ -108,9 +108,10 @@ export function CaptionsControl({ onChange, ...control }: ControlProps<string>):
       (file.sizeBytes ?? 0) > MAX_CAPTION_FILE_BYTES
         ? ''
         : await documents.readText(file.uri).catch(() => '');
-    const hasCues = parseCaptions(text).length > 0;
-    setIsRefused(!hasCues);
-    if (hasCues) onChange(text);
+    // Decoding another encoding as UTF-8 turns accented letters into U+FFFD.
+    const isReadable = parseCaptions(text).length > 0 && !text.includes('\uFFFD');
+    setIsRefused(!isReadable);
+    if (isReadable) onChange(text);
   }
 
   return (
