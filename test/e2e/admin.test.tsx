@@ -70,6 +70,24 @@ test('a product published in two languages shows its price to a Spanish member',
   );
 });
 
+test('a stock count typed with a thousands separator is saved in full', async () => {
+  const { record, readRecord } = await createRecord('products', {
+    name: { en: 'Sand timer' },
+    description: { en: 'Runs for five minutes.' },
+    category: 'toys',
+    priceMinor: 1250,
+    currency: 'USD',
+    stock: 3,
+    imageKey: null,
+    isPublished: false,
+  });
+  await launchAsStaff(`admin/records/products/${record.id}`);
+  await typeText('In stock', '1,000');
+  await pressControl(/^Save/);
+  await screen.findByText('Saved');
+  expect((await readRecord()).values.stock).toBe(1000);
+});
+
 test('an error in another language opens that language and keeps the form', async () => {
   await launchAsStaff('admin/new/tips');
   await pressControl('Français');
@@ -144,6 +162,29 @@ test('a video over 2 GB is refused without an upload', async () => {
   await pressControl('Choose a video');
   expect(await screen.findByText(/^That video is over 2 GB/)).toBeOnTheScreen();
   expect(documents.uploadDocument).not.toHaveBeenCalled();
+});
+
+test('a caption file that is not UTF-8 is refused', async () => {
+  const captions = '1\n00:00:01,000 --> 00:00:02,000\nEl ni\uFFFDo';
+  await launchAsStaff('admin/new/videos', createDocumentsStub(captions));
+  await pressControl('Choose a caption file');
+  expect(await screen.findByText(/saved as UTF-8/)).toBeOnTheScreen();
+});
+
+test('a search of the reports queue leaves only the matching post', async () => {
+  const [author, reporter] = await Promise.all([createAccount(), createAccount()]);
+  const [matchingBody, otherBody] = [`First ${randomUUID()}`, `Second ${randomUUID()}`];
+  for (const body of [matchingBody, otherBody]) {
+    const { data: post } = await author.api.post('/posts', { topic: 'general', body });
+    await reporter.api.post('/reports', { targetType: 'post', targetId: post.id, reason: 'spam' });
+  }
+  await launchAsStaff('admin/reports');
+  await typeText('Search', matchingBody);
+  await waitFor(() =>
+    expect(screen.getAllByText(/^(First|Second) /).map(text => text.props.children)).toEqual([
+      matchingBody,
+    ])
+  );
 });
 
 test('a member who opens an admin link stays outside Admin', async () => {

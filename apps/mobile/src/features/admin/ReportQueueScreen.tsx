@@ -18,6 +18,7 @@ import { RADIUS, SPACING } from '../../ui/tokens';
 import { AdminList } from './AdminList';
 import { useListReportQueueInfiniteQuery, useResolveReportsMutation } from './endpoints';
 import { useActionReport } from './use-action-report';
+import { useListFilters } from './use-list-filters';
 import { useSuspensionToggle } from './use-suspension';
 
 function ReportReasons({ reports }: Pick<ReportQueueItem, 'reports'>): ReactElement {
@@ -156,12 +157,15 @@ function ReportCard({ item }: { item: ReportQueueItem }): ReactElement {
 }
 
 export function ReportQueueScreen(): ReactElement {
-  const { t } = useTranslation('admin');
-  const query = useListReportQueueInfiniteQuery({});
+  const { t } = useTranslation(['admin', 'common']);
+  const { q, sort, renderControls } = useListFilters(['oldest', 'newest']);
+  const query = useListReportQueueInfiniteQuery({ q, sort });
   return (
     <Screen title={t('attention.reports')} isScrollable={false}>
       <AdminList
         query={query}
+        controls={renderControls(t('common:search'))}
+        isSearching={Boolean(q)}
         emptyState={{
           icon: 'flag-checkered',
           title: t('list.allDone'),

@@ -121,7 +121,7 @@ const adminApi = api.enhanceEndpoints({ addTagTypes: ADMIN_TAGS }).injectEndpoin
       }),
       invalidatesTags: (_report, _error, { isDryRun }) => (isDryRun ? [] : CONTENT_TAGS),
     }),
-    listReportQueue: build.infiniteQuery<Page<ReportQueueItem>, object, Cursor>(
+    listReportQueue: build.infiniteQuery<Page<ReportQueueItem>, Partial<ListQuery>, Cursor>(
       defineList('/admin/reports')
     ),
     resolveReports: build.mutation<void, ReportResolution>({

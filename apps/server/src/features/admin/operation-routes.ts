@@ -1,9 +1,4 @@
-import {
-  createPageSchema,
-  idParamsSchema,
-  pageQuerySchema,
-  selectLocalized,
-} from '@steadykin/domain';
+import { createPageSchema, idParamsSchema, selectLocalized } from '@steadykin/domain';
 import {
   accountQuerySchema,
   adminAccountSchema,
@@ -37,6 +32,7 @@ import { grantPremium } from '../subscriptions/premium-access';
 import { listAuditEntries, runAsStaff } from './audit';
 import { listAccounts, listFeedback, listOrders } from './operation-lists';
 import { getOverview } from './overview';
+import { matchReportSearch } from './report-search';
 
 export function createOperationRoutes(context: ServerContext): Route[] {
   return [
@@ -60,11 +56,12 @@ export function createOperationRoutes(context: ServerContext): Route[] {
     defineRoute({
       method: 'get',
       path: '/admin/reports',
-      summary: 'List reported content, longest waiting first',
+      summary: 'List reported content, by default the longest waiting first',
       access: 'staff',
-      query: pageQuerySchema,
+      query: listQuerySchema.extend({ sort: z.enum(['newest', 'oldest']).default('oldest') }),
       response: createPageSchema(reportQueueItemSchema),
-      handle: ({ query }) => listReportQueue(context, REPORT_TARGETS, query),
+      handle: ({ query: { q, ...query } }) =>
+        listReportQueue(context, REPORT_TARGETS, { ...query, targetFilter: matchReportSearch(q) }),
     }),
     defineRoute({
       method: 'post',

@@ -4,11 +4,11 @@ import type {
   ReportResolution,
   ReportTargetReference,
 } from '@steadykin/domain/moderation';
-import { and, countDistinct, eq, sql } from 'drizzle-orm';
+import { and, countDistinct, eq, sql, type SQL } from 'drizzle-orm';
 import { createNotFoundError } from '../../platform/api-error';
 import type { ServerContext } from '../../platform/context';
 import { getSingleRow, type Database } from '../../platform/database/connection';
-import { createPage, decodeCursor, instantCursorSchema } from '../../platform/pagination';
+import { orderByCreation, selectPage } from '../../platform/pagination';
 import { users } from '../account/tables';
 import { raiseModerationNotice } from './notices';
 import { closeReports } from './reports';
@@ -48,36 +48,38 @@ async function loadQueueItem(
   };
 }
 
-/** Lists the targets that have open reports, the longest waiting first. */
+interface QueueQuery extends PageQuery {
+  /** By the time of each target's first open report. The default is `oldest`. */
+  sort?: 'newest' | 'oldest';
+  /** A condition on the `targetType` and `targetId` columns of `reports`. */
+  targetFilter?: SQL;
+}
+
+/** Lists the targets that have open reports. */
 export async function listReportQueue(
   context: ServerContext,
   targets: ReportTargets,
-  { cursor, limit }: PageQuery
+  { sort = 'oldest', targetFilter, ...pageQuery }: QueueQuery
 ): Promise<Page<ReportQueueItem>> {
-  const after = decodeCursor(instantCursorSchema, cursor);
   // Unlike grouping by target, this reads only as many reports as the page needs.
   const isFirstOpenReport = sql`${reports.state} = 'open' and ${reports.id} = (
     select id from ${reports} as siblings
     where siblings.state = 'open' and siblings.target_id = ${reports.targetId}
       and siblings.target_type = ${reports.targetType}
     order by siblings.created_at, siblings.id limit 1)`;
-  const groups = await context.db
-    .select({
-      targetType: reports.targetType,
-      targetId: reports.targetId,
-      firstReportedAt: reports.createdAt,
-    })
-    .from(reports)
-    .where(
-      and(
-        isFirstOpenReport,
-        after && sql`(${reports.createdAt}, ${reports.targetId}) > (${after[0]}, ${after[1]})`
-      )
+  const page = await selectPage(
+    context.db
+      .select({ id: reports.targetId, targetType: reports.targetType, sortKey: reports.createdAt })
+      .from(reports),
+    and(isFirstOpenReport, targetFilter),
+    orderByCreation({ id: reports.targetId, createdAt: reports.createdAt }, sort),
+    pageQuery
+  );
+  const items = await Promise.all(
+    page.items.map(({ id, targetType, sortKey }) =>
+      loadQueueItem(context, targets, { targetType, targetId: id, firstReportedAt: sortKey })
     )
-    .orderBy(reports.createdAt, reports.targetId)
-    .limit(limit + 1);
-  const page = createPage(groups, limit, group => [group.firstReportedAt, group.targetId]);
-  const items = await Promise.all(page.items.map(group => loadQueueItem(context, targets, group)));
+  );
   return { ...page, items };
 }
 

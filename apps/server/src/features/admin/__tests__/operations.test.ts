@@ -1,10 +1,11 @@
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import type { ReportQueueItem } from '@steadykin/domain/moderation';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { useTestServer, type TestUser } from '../../../../../../test/server/test-server';
 import { conversations, messages } from '../../chat/tables';
 import { orders } from '../../commerce/tables';
-import { createRecord, PRODUCT } from './fixtures';
+import { createRecord, PRODUCT, QUESTION } from './fixtures';
 
 const server = useTestServer({
   services: { feedFetchPolicy: { allowedIpAddresses: ['127.0.0.1'] } },
@@ -106,6 +107,57 @@ test('the queue shows a reported reply and nothing else of its conversation', as
   const queueText = JSON.stringify((await staff.api.get('/admin/reports')).data);
   expect(queueText).toContain('Reported reply');
   expect(queueText).not.toContain('Private');
+});
+
+async function reportNewPost({
+  body = 'Hello',
+  displayName = 'Jamie',
+  note = '',
+} = {}): Promise<string> {
+  const author = await server.createUser({ displayName });
+  const { data: post } = await author.api.post('/posts', { topic: 'general', body });
+  const reporter = await server.createUser();
+  await reporter.api.post('/reports', {
+    targetType: 'post',
+    targetId: post.id,
+    reason: 'spam',
+    note,
+  });
+  return post.id;
+}
+
+async function listReportedIds(params: object): Promise<string[]> {
+  const { data } = await staff.api.get('/admin/reports', { params });
+  return data.items.map((item: ReportQueueItem) => item.targetId);
+}
+
+test.each([
+  ['text', { body: 'Buy my Trampoline' }, 'trampol'],
+  ["author's name", { displayName: 'Quillon' }, 'quillon'],
+  ["reporter's note", { note: 'Posted 100% twice' }, '100%'],
+])('the queue finds a post by its %s', async (_field, fields, q) => {
+  await reportNewPost();
+  const postId = await reportNewPost(fields);
+  expect(await listReportedIds({ q })).toEqual([postId]);
+});
+
+test('the queue finds a question by its stem', async () => {
+  const { id } = await createRecord(staff, 'questions', { ...QUESTION, stem: 'Is it a zeppelin?' });
+  await staff.api.post('/reports', { targetType: 'question', targetId: id, reason: 'unclear' });
+  expect(await listReportedIds({ q: 'zeppelin' })).toEqual([id]);
+});
+
+test('the queue lists the longest waiting first by default', async () => {
+  const postIds = [await reportNewPost({ body: 'Kayak' }), await reportNewPost({ body: 'Kayak' })];
+  expect(await listReportedIds({ q: 'kayak' })).toEqual(postIds);
+});
+
+test('the second page of the queue sorted by newest holds the older report', async () => {
+  const olderPostId = await reportNewPost({ body: 'Canoe' });
+  await reportNewPost({ body: 'Canoe' });
+  const params = { q: 'canoe', sort: 'newest', limit: 1 };
+  const { nextCursor } = (await staff.api.get('/admin/reports', { params })).data;
+  expect(await listReportedIds({ ...params, cursor: nextCursor })).toEqual([olderPostId]);
 });
 
 test('a suspended account cannot post', async () => {
