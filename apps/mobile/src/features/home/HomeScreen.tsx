@@ -9,6 +9,7 @@ import { RowGroup } from '../../ui/ListRow';
 import { useNavigator } from '../../ui/navigation';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
+import { StaleNotice } from '../../ui/StaleNotice';
 import { NewsRow } from '../news/NewsRow';
 import { TipCard } from '../tips/TipCard';
 import { LanguagePackOffer } from '../voice-call/LanguagePackOffer';
@@ -44,6 +45,7 @@ export function HomeScreen(): ReactElement {
     <Screen title={t('greeting', { name: user?.displayName })} onRefresh={query.refetch}>
       <HeroCard role={role} />
       <LanguagePackOffer />
+      <StaleNotice query={query} />
       <QueryView query={query} isInline>
         {({ tip, upcomingTips, continueCard }) => (
           <>

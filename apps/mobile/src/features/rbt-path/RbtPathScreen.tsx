@@ -11,6 +11,7 @@ import { Notice } from '../../ui/Notice';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
+import { StaleNotice } from '../../ui/StaleNotice';
 import { applyStepChange, stepProgressWrite, useListPathStepsQuery } from './endpoints';
 import { PathStepCard } from './PathStepCard';
 
@@ -72,6 +73,7 @@ export function RbtPathScreen(): ReactElement {
   const unsentChanges = useAppSelector(stepProgressWrite.selectEntries).map(entry => entry.payload);
   return (
     <Screen title={t('title')} onRefresh={query.refetch}>
+      <StaleNotice query={query} />
       <QueryView query={query}>
         {steps => <Checklist steps={unsentChanges.reduce(applyStepChange, steps)} />}
       </QueryView>

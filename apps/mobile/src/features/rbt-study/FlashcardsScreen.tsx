@@ -10,6 +10,7 @@ import { OptionSheet } from '../../ui/OptionSheet';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
+import { StaleNotice } from '../../ui/StaleNotice';
 import { FlashcardView } from './FlashcardView';
 import { ButtonPair } from './parts';
 import { useFlashcardRound, type DeckChoice } from './use-flashcard-round';
@@ -39,6 +40,7 @@ export function FlashcardsScreen(): ReactElement {
 
   return (
     <Screen title={t('cards.title')} footer={card && actions}>
+      <StaleNotice query={query} />
       <QueryView query={query}>
         {({ cards, states }) => {
           const knownCount = cards.filter(({ id }) => states[id]?.known).length;

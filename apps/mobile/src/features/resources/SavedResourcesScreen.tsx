@@ -11,6 +11,7 @@ import { useNavigator } from '../../ui/navigation';
 import { Notice } from '../../ui/Notice';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
+import { StaleNotice, useIsStale } from '../../ui/StaleNotice';
 import { ResourceCard } from './ResourceCard';
 import { savedResourceWrite } from './saved-resource-write';
 import { useSavedResources } from './use-saved-resources';
@@ -21,6 +22,7 @@ export function SavedResourcesScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const getErrorText = useErrorText();
   const savedResources = useSavedResources();
+  const isStale = useIsStale(savedResources.query);
   const rejectedEntries = useAppSelector(savedResourceWrite.selectEntries).filter(
     entry => entry.rejection
   );
@@ -47,7 +49,12 @@ export function SavedResourcesScreen(): ReactElement {
         keyExtractor={resource => resource.id}
         renderItem={({ item }) => <ResourceCard resource={item} savedResources={savedResources} />}
         ListHeaderComponent={
-          rejectionNotices.length > 0 ? <Column>{rejectionNotices}</Column> : null
+          isStale || rejectionNotices.length > 0 ? (
+            <Column>
+              <StaleNotice query={savedResources.query} />
+              {rejectionNotices}
+            </Column>
+          ) : null
         }
         ListEmptyComponent={
           <QueryView query={savedResources.query}>
