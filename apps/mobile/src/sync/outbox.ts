@@ -50,13 +50,9 @@ export const outboxSlice = createSlice({
   },
 });
 
-export const {
-  outboxEntryAdded,
-  outboxEntryDeferred,
-  outboxEntryRemoved,
-  outboxEntryRejected,
-  outboxEntryRetried,
-} = outboxSlice.actions;
+const { outboxEntryAdded } = outboxSlice.actions;
+export const { outboxEntryDeferred, outboxEntryRemoved, outboxEntryRejected, outboxEntryRetried } =
+  outboxSlice.actions;
 
 export interface OutboxHandler<Payload = unknown, Result = unknown> {
   /** Persisted with each entry: changing it, or the payload's shape, needs a storage migration. */
