@@ -75,12 +75,8 @@ export function Screen({
               keyboardShouldPersistTaps="handled"
               keyboardDismissMode="interactive"
               refreshControl={refreshControl}
-              onLayout={
-                footer ? event => setBodyHeight(event.nativeEvent.layout.height) : undefined
-              }
-              onContentSizeChange={
-                footer ? (_width, height) => setContentHeight(height) : undefined
-              }
+              onLayout={event => setBodyHeight(event.nativeEvent.layout.height)}
+              onContentSizeChange={(_width, height) => setContentHeight(height)}
               style={styles.body}
               contentContainerStyle={styles.content}
             >

@@ -87,7 +87,7 @@ function ConversationView({
         style={{
           justifyContent: 'center',
           paddingHorizontal: SPACING.lg,
-          paddingBottom: SPACING.xs,
+          paddingBottom: SPACING.sm,
         }}
       >
         <Icon name="information-outline" size={18} color="muted" />
