@@ -7,12 +7,14 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/format';
-import { useAppDispatch } from '../../sync/store-types';
+import { selectIsOnline } from '../../sync/connection';
+import { useAppDispatch, useAppSelector } from '../../sync/store-types';
 import { Button, IconButton } from '../../ui/Button';
 import { useConfirm } from '../../ui/confirm';
 import { Column, Row, Section } from '../../ui/layout';
 import { ListRow, RowGroup } from '../../ui/ListRow';
 import { useNavigator } from '../../ui/navigation';
+import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useToast } from '../../ui/toast';
 import { submitAttempt, useOpenAttempts, useStartAttempt } from './exam-session';
@@ -75,6 +77,7 @@ export function PracticeScreen(): ReactElement {
   const showToast = useToast();
   const { startAttempt, isStarting } = useStartAttempt();
   const progress = useStudyProgress().currentData;
+  const isOnline = useAppSelector(selectIsOnline);
   const domains = listDomainReadiness(progress?.tasks ?? []);
 
   function downloadSet(): void {
@@ -94,6 +97,7 @@ export function PracticeScreen(): ReactElement {
         />
       }
     >
+      {!isOnline && <Notice icon="cloud-off-outline" text={t('practice.offline')} />}
       <RowGroup>
         <ListRow
           icon="target"
@@ -105,9 +109,10 @@ export function PracticeScreen(): ReactElement {
           icon="replay"
           title={t('practice.missed')}
           description={
-            progress?.missedCount
+            progress &&
+            (progress.missedCount > 0
               ? t('practice.missedCount', { count: progress.missedCount })
-              : t('practice.noneMissed')
+              : t('practice.noneMissed'))
           }
           onPress={
             progress?.missedCount
@@ -132,7 +137,7 @@ export function PracticeScreen(): ReactElement {
               title={t(`domains.${domain}`)}
               description={
                 readiness === null
-                  ? t('notEnoughAnswers')
+                  ? progress && t('notEnoughAnswers')
                   : t('progress.firstTry', { percent: formatPercent(readiness / 100) })
               }
               onPress={() => startAttempt({ mode: 'practice', domain })}
