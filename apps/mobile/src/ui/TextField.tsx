@@ -1,12 +1,23 @@
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, type TextInputProps } from 'react-native';
+import { TextInput, type KeyboardTypeOptions, type TextInputProps } from 'react-native';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Icon, LeadingIcon } from './Icon';
 import { Column, Row } from './layout';
 import { createStyles, useTheme } from './theme';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING, TYPOGRAPHY } from './tokens';
+
+// An address or number reads left to right in every language.
+const LTR_KEYBOARD_TYPES: KeyboardTypeOptions[] = [
+  'decimal-pad',
+  'email-address',
+  'number-pad',
+  'numbers-and-punctuation',
+  'numeric',
+  'phone-pad',
+  'url',
+];
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -27,6 +38,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { colors, scheme, isRtl } = useTheme();
+  const isLtrOnly = LTR_KEYBOARD_TYPES.includes(props.keyboardType ?? 'default');
   return (
     <Column gap="xs">
       {!isLabelHidden && <AppText variant="label">{label}</AppText>}
@@ -38,7 +50,7 @@ export function TextField({
         {...props}
         style={[
           styles.input,
-          isRtl && styles.rtlInput,
+          isRtl && (isLtrOnly ? styles.ltrInput : styles.rtlInput),
           props.multiline && styles.multilineInput,
           Boolean(errorText) && styles.invalidInput,
           style,
@@ -126,6 +138,8 @@ const useStyles = createStyles(colors => {
     multilineInput: { minHeight: 120, borderRadius: RADIUS.card, textAlignVertical: 'top' },
     // Unlike `Text`, an input is not mirrored by `I18nManager`.
     rtlInput: { textAlign: 'right' },
+    // iOS orders text without letters by `writingDirection`, and Android by the view's `direction`.
+    ltrInput: { direction: 'ltr', writingDirection: 'ltr', textAlign: 'left' },
     invalidInput: { borderColor: colors.urgent },
     search: {
       paddingStart: SPACING.lg,

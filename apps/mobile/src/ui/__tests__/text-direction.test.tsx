@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { ServicesContext } from '../../platform/services';
 import { AppText, getTextDirection } from '../AppText';
+import { TextField } from '../TextField';
 import { ThemeProvider } from '../theme';
 
 function renderInLayout(direction: 'ltr' | 'rtl', element: ReactElement) {
@@ -32,4 +33,21 @@ test("a user's text sets its own layout direction, by which Android aligns it", 
   const text = 'She said مرحبا';
   renderInLayout('rtl', <AppText direction={getTextDirection(text)}>{text}</AppText>);
   expect(screen.getByText(text)).toHaveStyle({ direction: 'ltr' });
+});
+
+test.each(['email-address', 'phone-pad', 'number-pad', 'decimal-pad', 'url'] as const)(
+  'a field with the %s keyboard stays left to right in a right-to-left layout',
+  keyboardType => {
+    renderInLayout('rtl', <TextField label="Field" keyboardType={keyboardType} />);
+    expect(screen.getByLabelText('Field')).toHaveStyle({
+      direction: 'ltr',
+      writingDirection: 'ltr',
+      textAlign: 'left',
+    });
+  }
+);
+
+test('a text field starts at the right in a right-to-left layout', () => {
+  renderInLayout('rtl', <TextField label="Field" />);
+  expect(screen.getByLabelText('Field')).toHaveStyle({ textAlign: 'right' });
 });
