@@ -9,6 +9,8 @@ export function injectFontScale(fontScale: number): void {
 /** Adds the React Native APIs that React Native for Web or Safari lacks. */
 export function injectMissingApis(): void {
   AccessibilityInfo.sendAccessibilityEvent ??= () => undefined;
+  // React Native for Web always reports a screen reader.
+  AccessibilityInfo.isScreenReaderEnabled = async () => false;
   Linking.openSettings ??= async () =>
     alert("On a phone this opens Settings. Here, use the browser's site permissions.");
   window.requestIdleCallback ??= callback => window.setTimeout(callback);

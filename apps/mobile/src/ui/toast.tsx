@@ -16,6 +16,8 @@ import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from './tokens';
 import { Touchable } from './Touchable';
 
 const TOAST_DURATION_MS = 6000;
+// The action is the last element of the screen, which takes many swipes to reach.
+const SCREEN_READER_ACTION_DURATION_MS = 30_000;
 // Clears the tab bar and a screen's footer button, which grows with the font scale.
 const TOAST_BOTTOM_OFFSET = 80;
 
@@ -38,7 +40,12 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(() => setToast(undefined), TOAST_DURATION_MS);
+    const hideToast = (): void => setToast(current => (current === toast ? undefined : current));
+    let timer = setTimeout(async () => {
+      if (toast.action && (await AccessibilityInfo.isScreenReaderEnabled().catch(() => false)))
+        timer = setTimeout(hideToast, SCREEN_READER_ACTION_DURATION_MS - TOAST_DURATION_MS);
+      else hideToast();
+    }, TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
