@@ -6,7 +6,7 @@ import { View } from 'react-native';
 const PHONE_WIDTH = 430;
 // On a phone, a multiline field grows with its text and the caret alone marks the focused field.
 const PAGE_STYLE =
-  'body { background: #8A93AD33 } textarea { field-sizing: content } input, textarea { outline: none }';
+  'body { background: #8A93AD33 !important } textarea { field-sizing: content } input, textarea { outline: none }';
 
 function renderNewApp(createServices: () => AppServices): ReactElement {
   const services = createServices();
