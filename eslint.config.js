@@ -8,11 +8,10 @@ import typescript from 'typescript-eslint';
 const FEATURE_LAYERS = [
   ['account'],
   ['subscriptions', 'notifications', 'crisis-support', 'child-profiles'],
-  ['moderation'],
+  ['moderation', 'rbt-path'],
   [
     'guides',
     'rbt-study',
-    'rbt-path',
     'resources',
     'videos',
     'tips',

@@ -1,4 +1,4 @@
-import { isPathReminderDate } from '@steadykin/domain/rbt-path';
+import { isPathReminderDate, selectNextPathStep } from '@steadykin/domain/rbt-path';
 import { listDueCards } from '@steadykin/domain/rbt-study';
 import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { selectUser } from '../../sync/session';
 import { useAppSelector, type AppState } from '../../sync/store-types';
 import { useScheduledReminders } from '../notifications/use-scheduled-reminders';
-import { useGetNextPathStepTitleQuery } from './endpoints';
+import { useListPathStepsQuery } from '../rbt-path/endpoints';
 import { useFlashcards } from './use-flashcards';
 
 const SCHEDULED_DAY_COUNT = 7;
@@ -15,11 +15,11 @@ function selectIsApplicant(state: AppState): boolean {
   return selectUser(state)?.role === 'rbt_applicant';
 }
 
-/** Also keeps an applicant's flashcards downloaded before the first visit to the deck. */
+/** Also keeps an applicant's flashcards and path steps downloaded before their screens are opened. */
 function ApplicantReminders(): null {
   const { t } = useTranslation('rbt-study');
   const collection = useFlashcards().currentData;
-  const nextStepTitle = useGetNextPathStepTitleQuery().currentData;
+  const nextStepTitle = selectNextPathStep(useListPathStepsQuery().currentData ?? [])?.step.title;
   const days = Array.from({ length: SCHEDULED_DAY_COUNT }, (_, index) =>
     DateTime.now().plus({ days: index })
   );

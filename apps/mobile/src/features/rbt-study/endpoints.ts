@@ -1,5 +1,4 @@
 import type { Page } from '@steadykin/domain';
-import { selectNextPathStep, type PathStep } from '@steadykin/domain/rbt-path';
 import type {
   ExamAttempt,
   ExamSummary,
@@ -72,12 +71,6 @@ export const studyApi = api
           Object.fromEntries(page.items.map(state => [state.cardId, state])),
         providesTags: ['Offline'],
       }),
-      getNextPathStepTitle: build.query<string | null, void>({
-        query: () => ({ url: '/path-steps' }),
-        transformResponse: (page: Page<PathStep>) =>
-          selectNextPathStep(page.items)?.step.title ?? null,
-        providesTags: ['Home', 'Offline'],
-      }),
     }),
   });
 
@@ -90,5 +83,4 @@ export const {
   useListExamsInfiniteQuery,
   useListFlashcardsQuery,
   useGetFlashcardStatesQuery,
-  useGetNextPathStepTitleQuery,
 } = studyApi;

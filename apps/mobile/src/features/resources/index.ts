@@ -5,6 +5,7 @@ import { ResourceScreen } from './ResourceScreen';
 import { ResourcesScreen } from './ResourcesScreen';
 import { savedResourceWrite } from './saved-resource-write';
 import { SavedResourcesScreen } from './SavedResourcesScreen';
+import { SavedResourcesSync } from './SavedResourcesSync';
 import { searchAreaSlice } from './search-area-slice';
 
 declare module '../../ui/navigation' {
@@ -26,4 +27,5 @@ export const resourcesFeature: AppFeature = {
   },
   transientSlices: [searchAreaSlice],
   getOutboxHandlers: () => [savedResourceWrite],
+  SessionEffects: SavedResourcesSync,
 };
