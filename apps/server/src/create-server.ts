@@ -9,13 +9,16 @@ import type { ServerContext } from './platform/context';
 import type { ServerFeature } from './platform/feature';
 import { createHttpApp } from './platform/http/app';
 import { startJobRunner, type Job } from './platform/jobs';
-import { acquireLock } from './platform/locks';
+import { acquireLock } from './platform/database/locks';
 import { attachSocketServer } from './platform/socket/server';
 
 const DRAIN_TIMEOUT_MS = 10_000;
 // Long enough for a 2 GB video upload. The idle timeout ends a request that stalls.
 const REQUEST_TIMEOUT_MS = 2 * 60 * 60_000;
 const IDLE_SOCKET_TIMEOUT_MS = 120_000;
+// Longer than a proxy or client keeps an unused connection, so that none is closed as it is reused.
+const KEEP_ALIVE_TIMEOUT_MS = 100_000;
+const DRAIN_POLL_INTERVAL_MS = 100;
 
 export interface ServerOptions extends ContextOptions {
   createExtraFeatures?: (context: ServerContext) => ServerFeature[];
@@ -49,6 +52,7 @@ export async function createServer(options: ServerOptions): Promise<ServerHandle
   );
   httpServer.requestTimeout = REQUEST_TIMEOUT_MS;
   httpServer.timeout = IDLE_SOCKET_TIMEOUT_MS;
+  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   attachSocketServer(context, httpServer, features, authenticateToken);
   await once(httpServer.listen(context.config.PORT, context.config.HOST), 'listening');
 
@@ -65,9 +69,14 @@ export async function createServer(options: ServerOptions): Promise<ServerHandle
     async close() {
       httpServer.close();
       const drainTimer = setTimeout(() => httpServer.closeAllConnections(), DRAIN_TIMEOUT_MS);
+      const idleTimer = setInterval(
+        () => httpServer.closeIdleConnections(),
+        DRAIN_POLL_INTERVAL_MS
+      );
       await Promise.all([jobRunner?.stop(), ...features.map(feature => feature.close?.())]);
       await context.io.close();
       clearTimeout(drainTimer);
+      clearInterval(idleTimer);
       await context.pool.end();
     },
   };

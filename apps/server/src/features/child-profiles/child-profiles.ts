@@ -9,7 +9,7 @@ import { and, eq, ne } from 'drizzle-orm';
 import { ApiError, createNotFoundError } from '../../platform/api-error';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/connection';
-import { acquireLock } from '../../platform/locks';
+import { acquireLock } from '../../platform/database/locks';
 import { childProfiles } from './tables';
 
 export function listChildProfiles(db: Database, userId: string): Promise<ChildProfile[]> {

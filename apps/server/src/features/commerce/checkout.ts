@@ -14,7 +14,7 @@ import type { Caller } from '../../platform/caller';
 import type { CardProcessor } from '../../platform/card-processor';
 import type { ServerContext } from '../../platform/context';
 import { getSingleRow, type Database } from '../../platform/database/connection';
-import { acquireLock } from '../../platform/locks';
+import { acquireLock } from '../../platform/database/locks';
 import type { ProductRow } from './catalog';
 import { applyPayment, type OrderRow } from './order-lifecycle';
 import { lockProducts, reserveStock } from './stock';

@@ -1,7 +1,7 @@
 import type { ReportTargetReference, ReportTargetType } from '@steadykin/domain/moderation';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { Database } from '../../platform/database/connection';
-import { acquireLock } from '../../platform/locks';
+import { acquireLock } from '../../platform/database/locks';
 import { reports } from './tables';
 
 interface ReportTarget {

@@ -10,7 +10,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/connection';
 import { createNotFoundError } from '../../platform/api-error';
-import { acquireLock } from '../../platform/locks';
+import { acquireLock } from '../../platform/database/locks';
 import { flashcardReviews, flashcards, flashcardStates } from './tables';
 
 export async function listFlashcards(db: Database): Promise<Flashcard[]> {

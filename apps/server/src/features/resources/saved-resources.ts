@@ -2,7 +2,7 @@ import { MAX_SAVED_RESOURCE_COUNT, type Resource } from '@steadykin/domain/resou
 import { and, desc, eq, getTableColumns, ne } from 'drizzle-orm';
 import { ApiError, createNotFoundError } from '../../platform/api-error';
 import type { Database } from '../../platform/database/connection';
-import { acquireLock } from '../../platform/locks';
+import { acquireLock } from '../../platform/database/locks';
 import { resources, savedResources } from './tables';
 
 export async function getResource(db: Database, id: string): Promise<Resource> {

@@ -9,7 +9,7 @@ import {
 import { and, eq, ne, type SQL } from 'drizzle-orm';
 import { ApiError, createNotFoundError } from '../../platform/api-error';
 import type { Database } from '../../platform/database/connection';
-import { acquireLock } from '../../platform/locks';
+import { acquireLock } from '../../platform/database/locks';
 import { createInlinePhoto } from '../../platform/media/photos';
 import { visualSchedules } from './tables';
 

@@ -11,7 +11,7 @@ import { inArray, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Database } from '../../../platform/database/connection';
 import { createTitleSortKey } from '../../../platform/database/title-indexes';
-import { acquireLock } from '../../../platform/locks';
+import { acquireLock } from '../../../platform/database/locks';
 import {
   cleanCell,
   readTable,

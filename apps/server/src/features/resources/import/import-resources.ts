@@ -2,7 +2,7 @@ import type { ResourceImportIssue, ResourceImportReport } from '@steadykin/domai
 import { loadBulkGeocoder } from '@steadykin/geocoder';
 import { TransactionRollbackError } from 'drizzle-orm';
 import type { Database } from '../../../platform/database/connection';
-import { acquireLock } from '../../../platform/locks';
+import { acquireLock } from '../../../platform/database/locks';
 import type { SpreadsheetSource } from '../../../platform/spreadsheet';
 import { convertRecord, type ImportDefaults, type ImportedResource } from './convert-record';
 import { readSourceRecords } from './read-source';

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import type { Database } from './database/connection';
+import type { Database } from './connection';
 
 /** Waits for the advisory lock `name`, and holds it until `transaction` ends. */
 export async function acquireLock(transaction: Database, name: string): Promise<void> {
