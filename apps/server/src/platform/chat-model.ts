@@ -2,7 +2,7 @@ import type { ChatModel, ChatRequest } from '@steadykin/assistant/model';
 import { createParser } from 'eventsource-parser';
 import type OpenAI from 'openai';
 import type { ChatConfig } from './config';
-import { createModelClient } from './model-client';
+import { createChatServerClient } from './chat-server-client';
 
 function requestCompletion(
   client: OpenAI,
@@ -78,7 +78,7 @@ async function* streamFromModel(
 /** Returns undefined when STEADYKIN_CHAT_URL is unset. */
 export async function createChatModel(config: ChatConfig): Promise<ChatModel | undefined> {
   if (!config.STEADYKIN_CHAT_URL) return undefined;
-  const client = await createModelClient(config.STEADYKIN_CHAT_URL, config.STEADYKIN_CHAT_KEY);
+  const client = await createChatServerClient(config.STEADYKIN_CHAT_URL, config.STEADYKIN_CHAT_KEY);
 
   return {
     async *streamCompletion(request) {

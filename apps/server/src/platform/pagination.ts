@@ -7,6 +7,9 @@ import { ApiError } from './api-error';
 /** The sort key of a list ordered by a timestamp and then by id. */
 export const instantCursorSchema = z.tuple([instantSchema, idSchema]);
 
+/** With an instant, it makes the sort key that precedes the first page of a descending list. */
+export const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+
 export function decodeCursor<Key>(
   schema: z.ZodType<Key>,
   cursor: string | undefined

@@ -1,9 +1,9 @@
-import type { Page, PageQuery } from '@steadykin/domain';
+import { instantSchema, type Page, type PageQuery } from '@steadykin/domain';
 import type { Conversation } from '@steadykin/domain/chat';
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import { createNotFoundError } from '../../platform/api-error';
 import type { Database } from '../../platform/database/connection';
-import { createPage, decodeCursor, instantCursorSchema } from '../../platform/pagination';
+import { selectPage } from '../../platform/pagination';
 import { conversations } from './tables';
 
 function isOwnedConversation(userId: string, id: string): SQL | undefined {
@@ -40,25 +40,18 @@ export async function createConversation(
   return created ?? getConversation(db, userId, id);
 }
 
-export async function listConversations(
+export function listConversations(
   db: Database,
   userId: string,
   query: PageQuery
 ): Promise<Page<Conversation>> {
-  const cursor = decodeCursor(instantCursorSchema, query.cursor);
-  const rows = await db
-    .select()
-    .from(conversations)
-    .where(
-      and(
-        eq(conversations.userId, userId),
-        cursor &&
-          sql`(${conversations.updatedAt}, ${conversations.id}) < (${cursor[0]}, ${cursor[1]})`
-      )
-    )
-    .orderBy(desc(conversations.updatedAt), desc(conversations.id))
-    .limit(query.limit + 1);
-  return createPage(rows, query.limit, row => [row.updatedAt, row.id]);
+  const { id, updatedAt } = conversations;
+  return selectPage(
+    db.select({ ...getTableColumns(conversations), sortKey: updatedAt }).from(conversations),
+    eq(conversations.userId, userId),
+    { key: updatedAt, keySchema: instantSchema, id, isDescending: true },
+    query
+  );
 }
 
 export async function renameConversation(

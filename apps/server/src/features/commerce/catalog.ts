@@ -8,13 +8,11 @@ import type {
 import { and, desc, eq, inArray, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
 import { preparePageQuery } from '../../platform/database/page-query';
-import { createPage, decodeCursor, instantCursorSchema } from '../../platform/pagination';
+import { createPage, decodeCursor, instantCursorSchema, MAX_UUID } from '../../platform/pagination';
 import { products } from './tables';
 
 export type ProductRow = typeof products.$inferSelect;
 type SummaryRow = Omit<ProductSummary, 'imageUrl'> & { imageKey: string | null };
-
-const FIRST_PAGE_CURSOR = ['infinity', '00000000-0000-0000-0000-000000000000'];
 
 /** Picks the language in SQL, so that the other translations are neither sent nor parsed. */
 function selectTranslation(column: Column, language: Language | Placeholder): SQL<string> {
@@ -67,7 +65,7 @@ export function createProductLister(
   );
 
   return async ({ category, cursor, limit }, languageTag) => {
-    const [createdAt, id] = decodeCursor(instantCursorSchema, cursor) ?? FIRST_PAGE_CURSOR;
+    const [createdAt, id] = decodeCursor(instantCursorSchema, cursor) ?? ['infinity', MAX_UUID];
     const rows = await (category ? selectCategoryPage : selectPage)(limit, {
       category,
       createdAt,

@@ -5,14 +5,14 @@ import type {
   CreateCommentRequest,
   CreatedComment,
 } from '@steadykin/domain/community';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import { ApiError, createNotFoundError } from '../../platform/api-error';
 import type { Caller } from '../../platform/caller';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/connection';
 import { detectLanguage } from '../../platform/language-detection';
 import { createMessageFormatter } from '../../platform/messages';
-import { createPage, decodeCursor, instantCursorSchema } from '../../platform/pagination';
+import { orderByCreation, selectPage } from '../../platform/pagination';
 import type { RateLimit } from '../../platform/rate-limits';
 import { users } from '../account/tables';
 import { closeReports, createAutomaticReport } from '../moderation/reports';
@@ -48,24 +48,22 @@ export async function listComments(
   { db }: ServerContext,
   viewerId: string,
   postId: string,
-  { cursor, limit }: PageQuery
+  query: PageQuery
 ): Promise<Page<Comment>> {
-  const after = decodeCursor(instantCursorSchema, cursor);
   await getReadablePostRow(db, viewerId, postId);
-  const rows = await db
-    .select({ ...getTableColumns(comments), authorName: users.displayName })
-    .from(comments)
-    .leftJoin(users, eq(users.id, comments.authorId))
-    .where(
-      and(
-        eq(comments.postId, postId),
-        matchReadable(comments, viewerId),
-        after && sql`(${comments.createdAt}, ${comments.id}) > (${after[0]}, ${after[1]})`
-      )
-    )
-    .orderBy(comments.createdAt, comments.id)
-    .limit(limit + 1);
-  return createPage(rows, limit, row => [row.createdAt, row.id]);
+  return selectPage(
+    db
+      .select({
+        ...getTableColumns(comments),
+        authorName: users.displayName,
+        sortKey: comments.createdAt,
+      })
+      .from(comments)
+      .leftJoin(users, eq(users.id, comments.authorId)),
+    and(eq(comments.postId, postId), matchReadable(comments, viewerId)),
+    orderByCreation(comments, 'oldest'),
+    query
+  );
 }
 
 async function publishComment(

@@ -5,11 +5,9 @@ import { createNotFoundError } from '../../platform/api-error';
 import type { ServerContext } from '../../platform/context';
 import { preparePageQuery } from '../../platform/database/page-query';
 import { defineRoute, type Route } from '../../platform/http/route';
-import { createPage, decodeCursor, instantCursorSchema } from '../../platform/pagination';
+import { createPage, decodeCursor, instantCursorSchema, MAX_UUID } from '../../platform/pagination';
 import { newsItemColumns } from './latest-news';
 import { newsItems } from './tables';
-
-const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
 export function createNewsRoutes({ db, getNow }: ServerContext): Route[] {
   const { id, publishedAt } = newsItems;

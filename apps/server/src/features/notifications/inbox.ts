@@ -9,12 +9,11 @@ import { createNotFoundError } from '../../platform/api-error';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/connection';
 import { preparePageQuery } from '../../platform/database/page-query';
-import { createPage, decodeCursor, instantCursorSchema } from '../../platform/pagination';
+import { createPage, decodeCursor, instantCursorSchema, MAX_UUID } from '../../platform/pagination';
 import { getUserRoom } from '../../platform/socket/events';
 import { notifications } from './tables';
 
 const RETENTION_MS = 90 * 24 * 60 * 60 * 1000;
-const FIRST_PAGE_KEY = ['infinity', '00000000-0000-0000-0000-000000000000'];
 
 const { id, userId, kind, title, body, path, read, createdAt } = notifications;
 const notificationColumns = { id, kind, title, body, path, read, createdAt };
@@ -54,7 +53,10 @@ export function createInboxReader(db: Database): InboxReader {
 
   return {
     async listNotifications(ownerId, { cursor, limit }) {
-      const [beforeTime, beforeId] = decodeCursor(instantCursorSchema, cursor) ?? FIRST_PAGE_KEY;
+      const [beforeTime, beforeId] = decodeCursor(instantCursorSchema, cursor) ?? [
+        'infinity',
+        MAX_UUID,
+      ];
       const rows = await selectPage(limit, { ownerId, beforeTime, beforeId });
       return createPage(rows, limit, row => [row.createdAt, row.id]);
     },

@@ -1,7 +1,7 @@
 import type { ServerContext } from '../../platform/context';
 import type { ServerFeature } from '../../platform/feature';
 import { createVideoRoutes } from './routes';
-import { seedVideos } from './seed-videos';
+import { seedVideos } from './seed';
 
 export function createVideosFeature(context: ServerContext): ServerFeature {
   return {

@@ -4,12 +4,10 @@ import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Caller } from '../../platform/caller';
 import type { ServerContext } from '../../platform/context';
 import { preparePageQuery } from '../../platform/database/page-query';
-import { createPage, decodeCursor, instantCursorSchema } from '../../platform/pagination';
+import { createPage, decodeCursor, instantCursorSchema, MAX_UUID } from '../../platform/pagination';
 import { hasPremiumAccess } from '../subscriptions/premium-access';
 import { videos } from './tables';
 import { selectVideoRows, toVideo } from './video-records';
-
-const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
 export type VideoLister = (user: Caller, query: VideoListQuery) => Promise<Page<Video>>;
 

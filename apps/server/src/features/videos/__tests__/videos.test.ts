@@ -7,7 +7,7 @@ import { parseFile } from 'music-metadata';
 import { describe, expect, test } from 'vitest';
 import { useTestServer, type TestUser } from '../../../../../../test/server/test-server';
 import { findContinueVideo } from '../continue-video';
-import { seedVideos } from '../seed-videos';
+import { seedVideos } from '../seed';
 import { videos } from '../tables';
 
 const server = useTestServer();

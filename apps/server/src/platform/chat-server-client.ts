@@ -1,7 +1,7 @@
 import type OpenAI from 'openai';
 
 /** The libraries are imported here, so that a server without a chat model never loads them. */
-export async function createModelClient(baseUrl: string, apiKey = 'none'): Promise<OpenAI> {
+export async function createChatServerClient(baseUrl: string, apiKey = 'none'): Promise<OpenAI> {
   const [{ default: OpenAiClient }, { Agent, request }] = await Promise.all([
     import('openai'),
     import('undici'),
