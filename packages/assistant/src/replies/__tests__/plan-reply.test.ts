@@ -50,6 +50,15 @@ describe('small talk', () => {
   });
 });
 
+test.each([
+  ['mi hijo no come', 'es', 'picky-eating'],
+  ['meu filho nao dorme', 'pt', 'falling-asleep'],
+  ['ابني لا ينام', 'ar', 'falling-asleep'],
+  ['my son doesnt talk', 'en', 'not-talking-yet'],
+])('the short complaint "%s" in %s gets the guide %s', (text, language, slug) => {
+  expect(planMessage(text, { language }).guide.slug).toBe(slug);
+});
+
 describe('a continuation', () => {
   test.each([
     ['what about at school?', /^\*\*At school/],
