@@ -63,6 +63,15 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'videos-full-screen-playing',
+    user: {},
+    path: startFirstVideo,
+    async interact({ pressControl }) {
+      await pressControl('videos:player.enterFullScreen');
+      await pressControl('videos:player.play');
+    },
+  },
+  {
     name: 'videos-player-failed',
     user: {},
     async path(tools) {

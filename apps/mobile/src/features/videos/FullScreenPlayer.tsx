@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../ui/Button';
 import { CrisisSupportButton, Header } from '../../ui/Header';
@@ -29,14 +29,16 @@ interface FullScreenPlayerProps extends PlayerProps {
 
 /**
  * The app's own layout, because nothing can be drawn over the native full-screen player. During
- * playback the header gives its height to the picture, and its Help now joins the controls.
+ * landscape playback the header gives its height to the picture, and its Help now joins the controls.
  */
 export function FullScreenPlayer({ video, playback, onExit }: FullScreenPlayerProps): ReactElement {
   const { t } = useTranslation('videos');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const isPlaying = playback.status === 'playing';
+  const { width, height } = useWindowDimensions();
+  // A tablet or a split screen can ignore the requested orientation.
+  const showsHeader = playback.status !== 'playing' || height > width;
   useLandscapeOrientation();
   useAndroidBack(isFocused ? onExit : undefined);
   const padding = {
@@ -47,7 +49,7 @@ export function FullScreenPlayer({ video, playback, onExit }: FullScreenPlayerPr
   return (
     <View style={[styles.screen, padding]}>
       {isFocused && <StatusBar hidden />}
-      {!isPlaying && <Header title={video.title} onBack={onExit} />}
+      {showsHeader && <Header title={video.title} onBack={onExit} />}
       <VideoPicture video={video} playback={playback} />
       <Caption video={video} playback={playback} lineCount={1} />
       <Row style={styles.controls}>
@@ -59,7 +61,7 @@ export function FullScreenPlayer({ video, playback, onExit }: FullScreenPlayerPr
             onSeek={playback.seekTo}
           />
         </View>
-        {isPlaying && <CrisisSupportButton />}
+        {!showsHeader && <CrisisSupportButton />}
         <IconButton
           icon="fullscreen-exit"
           color="text"

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { pressControl, renderScreen } from '../../../../../../test/app/component';
@@ -98,7 +99,11 @@ test('playback continues from its position in full screen', async () => {
   expect(getPlayerProps()).toMatchObject({ source: { startPosition: 6000 }, paused: false });
 });
 
-test('Help now opens from a lesson that plays in full screen', async () => {
+test.each([
+  ['landscape', { width: 844, height: 390 }],
+  ['portrait', { width: 390, height: 844 }],
+])('Help now opens from a lesson that plays in full screen, in %s', async (_name, size) => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), ...size } });
   await renderPlayer();
   await pressControl('Play');
   await pressControl('Full screen');
