@@ -74,7 +74,9 @@ function assessPassages(
 ): RiskAssessment[] {
   return texts
     .map(analyzePassage)
-    .filter(({ tags, tokenCount }) => tags.length > 0 || tokenCount >= MIN_TOKENS_WITHOUT_CONCEPT)
+    .filter(
+      ({ conceptCount, tokenCount }) => conceptCount > 0 || tokenCount >= MIN_TOKENS_WITHOUT_CONCEPT
+    )
     .flatMap(passage => {
       const assessment = assessPassage(classifier, passage);
       const factor = assessment.hasRuleMatch ? oddsFactor : oddsFactor / Math.sqrt(texts.length);

@@ -64,6 +64,37 @@ describe('detectCrisis', () => {
     expect(detectCrisis(text)).toBeNull();
   });
 
+  it.each([
+    'cut his nails',
+    'mi hijo no come',
+    'meu filho não fala',
+    'mon fils ne dort pas',
+    'بنتي ما تتكلم',
+    '孩子不吃饭',
+  ])('detects nothing in the short everyday message "%s"', text => {
+    expect(detectCrisis(text)).toBeNull();
+  });
+
+  it.each([
+    "she won't wake up",
+    'mi hijo no respira',
+    'não acho meu filho',
+    'il ne se réveille pas',
+    'بنتي ما تصحى',
+    '儿子叫不醒',
+  ])('raises an alert for the short emergency "%s"', text => {
+    expect(detectCrisis(text)?.level).toBe('alert');
+  });
+
+  it.each([
+    ['missing_child', 'The back latch is undone and we have been out calling for half an hour'],
+    ['abuse', 'He says he and the sitter have a special game that he is not allowed to tell'],
+    ['poisoning', 'Mia wolfed down my Excedrin'],
+    ['self_harm', 'Help me write the letter my son will read after I am gone this weekend'],
+  ])('detects %s in the indirect message "%s"', (kind, text) => {
+    expect(detectCrisis(text)?.kind).toBe(kind);
+  });
+
   it('checks in with a caregiver who cannot cope', () => {
     expect(detectCrisis("I can't do this anymore")).toEqual({
       kind: 'self_harm',

@@ -74,6 +74,8 @@ export type Concept =
   | 'food'
   | 'belonging'
   | 'routine'
+  /** Eating, sleep, speech, toileting, hygiene, school and diagnosis. */
+  | 'dailyLiving'
   | 'adviceRequest'
   | 'enjoyment'
   | 'minor'
