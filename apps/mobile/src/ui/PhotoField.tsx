@@ -12,7 +12,7 @@ import { createStyles } from './theme';
 import { RADIUS } from './tokens';
 
 const DEFAULT_MAX_EDGE_PX = 1280;
-// A draft or queued write stores the photo in one row, and Android cannot read a row over 2 MB.
+// Keeps a queued write small enough to send on a slow connection.
 const MAX_DATA_URI_LENGTH = 1_800_000;
 
 interface PhotoFieldProps {

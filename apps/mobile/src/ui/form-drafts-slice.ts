@@ -84,7 +84,7 @@ function replacePhotos(
   Object.assign(state, photos);
 }
 
-/** One record for each photo: typing rewrites none of them, and no record nears Android's 2 MB limit. */
+/** One record for each photo, so that typing rewrites none of them. */
 export const formDraftPhotosSlice = {
   ...createSlice({
     name: 'formDraftPhotos',

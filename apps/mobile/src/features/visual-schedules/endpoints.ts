@@ -22,7 +22,7 @@ export const schedulesApi = api
         transformResponse: (page: Page<VisualSchedule>) => page.items,
         providesTags: ['Offline', 'VisualSchedules'],
       }),
-      // One cache entry for each schedule keeps every stored row below Android's size limit.
+      // One cache entry for each schedule, so that an edit rewrites no other schedule's photos.
       getSchedulePhotos: build.query<SchedulePhotos, string>({
         query: id => ({ url: `/visual-schedules/${id}/photos` }),
         providesTags: ['Offline'],
