@@ -79,7 +79,7 @@ export function selectFollowUps({
     ...candidates.map(toTitleFollowUp),
     ...(topic ? listTopicFollowUps(topic) : []),
     ...profileSlugs.flatMap(slug => index.findGuide(slug) ?? []).map(toTitleFollowUp),
-    ...index.guides.map(toTitleFollowUp),
+    ...index.guides.slice(0, shownSections.length + FOLLOW_UP_COUNT).map(toTitleFollowUp),
   ];
 
   const followUps: FollowUp[] = [];

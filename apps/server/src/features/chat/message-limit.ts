@@ -3,7 +3,6 @@ import { FREE_DAILY_MESSAGE_LIMIT } from '@steadykin/domain/chat';
 import { eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Caller } from '../../platform/caller';
 import type { Database } from '../../platform/database/connection';
-import { cacheStatement } from '../../platform/database/statements';
 import { messageUsage } from './tables';
 
 export interface Allowance {
@@ -19,7 +18,11 @@ function isNewDay(localDate: string | Placeholder, now: string | Placeholder): S
   return sql`(${localDate} > ${messageUsage.localDate} and ${now} >= ${messageUsage.resetsAt})`;
 }
 
-const getConsumeStatement = cacheStatement(db => {
+/**
+ * Counts one message and returns a row, or returns none at the limit. The row lock makes it exact.
+ * Its placeholders take `getAllowanceValues`.
+ */
+export function buildAllowanceUpsert(db: Database) {
   const isReset = isNewDay(sql.placeholder('localDate'), sql.placeholder('now'));
   return db
     .insert(messageUsage)
@@ -38,31 +41,16 @@ const getConsumeStatement = cacheStatement(db => {
       },
       setWhere: sql`${isReset} or ${messageUsage.messageCount} < ${FREE_DAILY_MESSAGE_LIMIT}`,
     })
-    .returning({ userId: messageUsage.userId })
-    .prepare('consume_message_allowance');
-});
+    .returning({ userId: messageUsage.userId });
+}
 
-/** Counts one message and returns true, or returns false at the limit. The row lock makes it exact. */
-export async function consumeMessageAllowance(
-  db: Database,
-  user: Caller,
-  now: Date
-): Promise<boolean> {
-  const rows = await getConsumeStatement(db).execute({
+export function getAllowanceValues(user: Caller, now: Date): Record<string, string> {
+  return {
     userId: user.id,
     now: now.toISOString(),
     localDate: getLocalDate(now, user.timeZone),
     resetsAt: getNextLocalMidnight(now, user.timeZone).toISOString(),
-  });
-  return rows.length > 0;
-}
-
-/** Reverses `consumeMessageAllowance` for a message that was not stored. */
-export async function refundMessageAllowance(db: Database, userId: string): Promise<void> {
-  await db
-    .update(messageUsage)
-    .set({ messageCount: sql`greatest(${messageUsage.messageCount} - 1, 0)` })
-    .where(eq(messageUsage.userId, userId));
+  };
 }
 
 export async function getMessageAllowance(

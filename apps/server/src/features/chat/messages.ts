@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Database } from '../../platform/database/connection';
 import { cacheStatement } from '../../platform/database/statements';
 import { createPage, decodeCursor } from '../../platform/pagination';
-import { conversations, messages } from './tables';
+import { messages } from './tables';
 
 export type MessageRow = typeof messages.$inferSelect;
 export type NewMessage = typeof messages.$inferInsert;
@@ -15,7 +15,6 @@ export type ReplyOutcome = Partial<
 
 export const HEARTBEAT_INTERVAL_MS = 500;
 const HEARTBEAT_TIMEOUT_MS = 5 * HEARTBEAT_INTERVAL_MS;
-const MAX_TITLE_LENGTH = 60;
 
 const sequenceCursorSchema = z.tuple([z.number().int()]);
 
@@ -72,13 +71,6 @@ export async function hasMessage(
   return (await db.$count(messages, isMessage)) > 0;
 }
 
-function createTitle(text: string): string {
-  const characters = [...text.replace(/\s+/g, ' ')];
-  return characters.length > MAX_TITLE_LENGTH
-    ? `${characters.slice(0, MAX_TITLE_LENGTH).join('').trimEnd()}…`
-    : characters.join('');
-}
-
 /** The columns of a reply before its first chunk. */
 export const EMPTY_REPLY = {
   sender: 'assistant',
@@ -86,53 +78,6 @@ export const EMPTY_REPLY = {
   status: 'streaming',
   showsCrisisLink: true,
 } as const;
-
-const getExchangeStatement = cacheStatement(db => {
-  const conversationId = sql.placeholder('conversationId');
-  const language = sql.placeholder('language');
-  const updatedConversation = db.$with('updated_conversation').as(
-    db
-      .update(conversations)
-      .set({
-        updatedAt: sql`now()`,
-        title: sql`coalesce(nullif(${conversations.title}, ''), ${sql.placeholder('title')})`,
-      })
-      .where(eq(conversations.id, conversationId))
-  );
-  return db
-    .with(updatedConversation)
-    .insert(messages)
-    .values([
-      {
-        id: sql.placeholder('id'),
-        conversationId,
-        language,
-        sender: 'user',
-        status: 'complete',
-        text: sql.placeholder('text'),
-        // The column's own encoder would store a null parameter as JSON null.
-        crisis: sql`${sql.placeholder('crisisJson')}::jsonb`,
-      },
-      { ...EMPTY_REPLY, id: sql.placeholder('replyId'), conversationId, language },
-    ])
-    .returning()
-    .prepare('insert_chat_exchange');
-});
-
-/** Stores a user message with its empty reply, and titles the conversation if it has no title. */
-export async function insertExchange(
-  db: Database,
-  question: Pick<NewMessage, 'id' | 'conversationId' | 'text' | 'language' | 'crisis'>,
-  replyId: string
-): Promise<[question: MessageRow, emptyReply: MessageRow]> {
-  const rows = await getExchangeStatement(db).execute({
-    ...question,
-    replyId,
-    title: createTitle(question.text),
-    crisisJson: question.crisis ? JSON.stringify(question.crisis) : null,
-  });
-  return rows as [MessageRow, MessageRow];
-}
 
 const getFinishStatement = cacheStatement(db =>
   db

@@ -22,16 +22,12 @@ import {
 } from '../../platform/socket/events';
 import { hasPremiumAccess } from '../subscriptions/premium-access';
 import type { ActiveReplies, ActiveReply } from './active-replies';
-import {
-  consumeMessageAllowance,
-  getMessageAllowance,
-  refundMessageAllowance,
-} from './message-limit';
+import { insertExchange, type Exchange } from './exchanges';
+import { getMessageAllowance } from './message-limit';
 import {
   EMPTY_REPLY,
   failAbandonedReplies,
   hasMessage,
-  insertExchange,
   replaceReply,
   type MessageRow,
 } from './messages';
@@ -73,21 +69,25 @@ export function createChatSocketEvents(
     if (inputs.history.some(message => message.id === id))
       return emitStart(socket, conversationId, inputs.history);
 
-    if (!isPremium && !(await consumeMessageAllowance(db, inputs.user, context.getNow()))) {
-      const { resetsAt } = await getMessageAllowance(db, inputs.user, context.getNow());
-      return void socket.emit('chat:limit', { conversationId, resetsAt });
-    }
-
+    const { user } = inputs;
     const language = detectMessageLanguage(inputs, text, payload.language);
-    let rows: [MessageRow, MessageRow];
+    let exchange: Exchange | undefined;
     try {
-      rows = await insertExchange(db, { id, conversationId, text, language, crisis }, reply.id);
+      exchange = await insertExchange(context, {
+        user,
+        isPremium,
+        question: { id, conversationId, text, language, crisis },
+        replyId: reply.id,
+      });
     } catch (error) {
-      if (!isPremium) await refundMessageAllowance(db, reply.userId);
       return handleInsertError(socket, conversationId, id, error);
     }
-    const [question, emptyReply] = rows;
-    emitStart(socket, conversationId, rows);
+    if (!exchange) {
+      const { resetsAt } = await getMessageAllowance(db, user, context.getNow());
+      return void socket.emit('chat:limit', { conversationId, resetsAt });
+    }
+    const [question, emptyReply] = exchange;
+    emitStart(socket, conversationId, exchange);
     await streamReply(context, { socket, reply, question, emptyReply, inputs });
   }
 

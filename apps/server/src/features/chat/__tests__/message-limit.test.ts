@@ -2,17 +2,38 @@ import { expect, test, vi } from 'vitest';
 import { openChat } from '../../../../../../test/server/chat-client';
 import { waitForEvent } from '../../../../../../test/server/clients';
 import { useTestServer, type TestUser } from '../../../../../../test/server/test-server';
-import { consumeMessageAllowance } from '../message-limit';
+import { createConversation } from '../conversations';
+import { insertExchange } from '../exchanges';
 
 const server = useTestServer();
+
+/** Resolves to false when the limit refuses the message. */
+async function storeMessage(user, instant: string) {
+  const { id: conversationId } = await createConversation(server.db, user.id, {});
+  const exchange = await insertExchange(
+    { db: server.db, getNow: () => new Date(instant) },
+    {
+      user,
+      isPremium: false,
+      question: {
+        id: crypto.randomUUID(),
+        conversationId,
+        text: 'Hi',
+        language: 'en',
+        crisis: null,
+      },
+      replyId: crypto.randomUUID(),
+    }
+  );
+  return exchange !== undefined;
+}
 
 async function consumeAllowance(
   user: TestUser,
   instant = new Date().toISOString(),
   messageCount = 20
 ) {
-  for (let index = 0; index < messageCount; index++)
-    await consumeMessageAllowance(server.db, user, new Date(instant));
+  for (let index = 0; index < messageCount; index++) await storeMessage(user, instant);
 }
 
 async function getRemainingCount(user: TestUser, instant?: string) {
@@ -73,7 +94,7 @@ test.each([
     await consumeAllowance(user, dayStart);
     const outcomes = [];
     for (const instant of [beforeMidnight, midnight]) {
-      outcomes.push(await consumeMessageAllowance(server.db, user, new Date(instant)));
+      outcomes.push(await storeMessage(user, instant));
     }
     expect(outcomes).toEqual([false, true]);
   }
@@ -82,25 +103,17 @@ test.each([
 test('moving east to a later date gives no extra messages', async () => {
   const user = await server.createUser({ timeZone: 'America/New_York' });
   await consumeAllowance(user, '2027-01-10T18:00:00Z');
-  expect(
-    await consumeMessageAllowance(
-      server.db,
-      { ...user, timeZone: 'Asia/Tokyo' },
-      new Date('2027-01-10T18:01:00Z')
-    )
-  ).toBe(false);
+  expect(await storeMessage({ ...user, timeZone: 'Asia/Tokyo' }, '2027-01-10T18:01:00Z')).toBe(
+    false
+  );
 });
 
 test("after moving west, the allowance resets at the new zone's midnight", async () => {
   const user = await server.createUser({ timeZone: 'Europe/Paris' });
   await consumeAllowance(user, '2027-01-10T12:00:00Z');
   const movedUser = { ...user, timeZone: 'America/New_York' };
-  expect(
-    await consumeMessageAllowance(server.db, movedUser, new Date('2027-01-11T04:59:00Z'))
-  ).toBe(false);
-  expect(
-    await consumeMessageAllowance(server.db, movedUser, new Date('2027-01-11T05:00:00Z'))
-  ).toBe(true);
+  expect(await storeMessage(movedUser, '2027-01-11T04:59:00Z')).toBe(false);
+  expect(await storeMessage(movedUser, '2027-01-11T05:00:00Z')).toBe(true);
 });
 
 test('concurrent sends of one id are all acknowledged and count once', async () => {
