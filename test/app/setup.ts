@@ -8,6 +8,8 @@ import XMLHttpRequest from 'xhr2';
 Object.assign(globalThis, { XMLHttpRequest, WebSocket });
 Object.assign(globalThis, { requestIdleCallback: jest.fn(), cancelIdleCallback: jest.fn() });
 Object.assign(Platform.constants.reactNativeVersion, { major: 0, minor: 86 });
+// React's development build captures a stack for every element, and Jest raises the limit to 100.
+Error.stackTraceLimit = 15;
 // Each test closes its app in `closeApp`, after the rendered tree has been checked.
 process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
 configure({ asyncUtilTimeout: 20_000 });

@@ -15,6 +15,8 @@ const { endpoints } = api.injectEndpoints({
 const NOTE = { text: 'Stored' };
 const UNSUBSCRIBED = { subscribe: false, forceRefetch: true };
 
+const stores = [];
+
 async function startStore() {
   const { adapter, routes } = createInMemoryApi({ 'GET /note': NOTE });
   const { store, extra } = createStore(
@@ -22,6 +24,7 @@ async function startStore() {
     [],
     []
   );
+  stores.push(store);
   const stored = await extra.persistence.loadAccountState('a');
   store.dispatch(accountStateLoaded({ token: 'token', user: { id: 'a' }, ...stored }));
 
@@ -39,7 +42,12 @@ async function startStore() {
   return { store, routes, viewNote, readStoredData };
 }
 
-afterEach(() => AsyncStorage.clear());
+afterEach(async () => {
+  for (const store of stores.splice(0)) store.dispatch(api.util.resetApiState());
+  // Lets the store's batched notification run before the environment closes.
+  await new Promise(resolve => setTimeout(resolve, 20));
+  await AsyncStorage.clear();
+});
 
 test('an offline copy survives a reconnection during its request', async () => {
   const { store, routes, viewNote, readStoredData } = await startStore();

@@ -249,6 +249,7 @@ describe('a mock exam', () => {
 
   test('can be continued offline after the timer reaches zero, with the age of each answer', async () => {
     const api = await openAttempt('mock');
+    await screen.findByText('90:00');
     await reportNetworkState(false);
     monotonicMs += 90 * 60_000;
     await pressControl('Keep going');
