@@ -8,6 +8,9 @@ import { Column, Row } from './layout';
 import { createStyles, useTheme } from './theme';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING, TYPOGRAPHY } from './tokens';
 
+// iOS orders text without letters by `writingDirection`, and Android by the view's `direction`.
+const LTR_INPUT_STYLE = { direction: 'ltr', writingDirection: 'ltr', textAlign: 'left' } as const;
+
 // An address or number reads left to right in every language.
 const LTR_KEYBOARD_TYPES: KeyboardTypeOptions[] = [
   'decimal-pad',
@@ -50,7 +53,7 @@ export function TextField({
         {...props}
         style={[
           styles.input,
-          isRtl && (isLtrOnly ? styles.ltrInput : styles.rtlInput),
+          isRtl && (isLtrOnly ? LTR_INPUT_STYLE : styles.rtlInput),
           props.multiline && styles.multilineInput,
           Boolean(errorText) && styles.invalidInput,
           style,
@@ -138,8 +141,6 @@ const useStyles = createStyles(colors => {
     multilineInput: { minHeight: 120, borderRadius: RADIUS.card, textAlignVertical: 'top' },
     // Unlike `Text`, an input is not mirrored by `I18nManager`.
     rtlInput: { textAlign: 'right' },
-    // iOS orders text without letters by `writingDirection`, and Android by the view's `direction`.
-    ltrInput: { direction: 'ltr', writingDirection: 'ltr', textAlign: 'left' },
     invalidInput: { borderColor: colors.urgent },
     search: {
       paddingStart: SPACING.lg,
