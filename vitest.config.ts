@@ -1,14 +1,14 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
-// Each test server holds up to 8 connections, and PostgreSQL allows 100 by default.
-const MAX_WORKER_COUNT = 4;
+// Tests mostly wait, so two cores keep four workers busy. More would near PostgreSQL's default of
+// 100 connections, at up to 8 for each test server.
+const WORKER_COUNT = 4;
 // These files mock a module, which would leak into files that share a module cache.
 const ISOLATED_TESTS = ['packages/geocoder/src/__tests__/load-index.test.ts'];
 
 export default defineConfig({
   test: {
-    maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+    maxWorkers: WORKER_COUNT,
     projects: [
       {
         test: {

@@ -81,6 +81,8 @@ export async function openPreviewPage(
     if (message.type() === 'error' && !NETWORK_ERROR.test(message.text()))
       errors.push(message.text());
   });
+  // React's development build would create a debugger task for every element.
+  await page.addInitScript('delete console.createTask');
   // Hot reloading would restart the scene whenever a source file changes.
   await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
   await page.goto(previewUrl, { timeout: LOAD_TIMEOUT_MS });

@@ -1,6 +1,7 @@
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native/pure';
+import React from 'react';
 import { AppState, DeviceEventEmitter, Linking, PermissionsAndroid, Platform } from 'react-native';
 import WebSocket from 'ws';
 import XMLHttpRequest from 'xhr2';
@@ -8,8 +9,14 @@ import XMLHttpRequest from 'xhr2';
 Object.assign(globalThis, { XMLHttpRequest, WebSocket });
 Object.assign(globalThis, { requestIdleCallback: jest.fn(), cancelIdleCallback: jest.fn() });
 Object.assign(Platform.constants.reactNativeVersion, { major: 0, minor: 86 });
-// React's development build captures a stack for every element, and Jest raises the limit to 100.
-Error.stackTraceLimit = 15;
+// React captures a stack for each element until this counter passes a limit: an eighth of the run time.
+Object.defineProperty(
+  React.__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE,
+  'recentlyCreatedOwnerStacks',
+  { get: () => Infinity, set: () => undefined }
+);
+// The preset's mock would record each of the scheduler's calls.
+performance.now = () => Date.now();
 // Each test closes its app in `closeApp`, after the rendered tree has been checked.
 process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
 configure({ asyncUtilTimeout: 20_000 });
