@@ -45,7 +45,7 @@ export function selectPostRows(db: Database, viewerId: string | SQLWrapper) {
 
 export function toPost({ config }: ServerContext, row: PostRow): Post {
   const imageKey = row.status === 'visible' ? row.imageKey : null;
-  return { ...row, imageUrl: imageKey && createPhotoUrl(config, imageKey) };
+  return Object.assign(row, { imageUrl: imageKey && createPhotoUrl(config, imageKey) });
 }
 
 export async function getReadablePostRow(
